@@ -1,0 +1,23 @@
+/** Each name is both the file name (Android) and the PostScript name (iOS). */
+export const fontFamilies = {
+  medium: 'Montserrat-Medium',
+  semiBold: 'Montserrat-SemiBold',
+  bold: 'Montserrat-Bold',
+  monospace: 'JetBrainsMono-Medium',
+};
+
+export const typography = {
+  timer: { fontFamily: fontFamilies.bold, fontSize: 60, lineHeight: 70 },
+  result: { fontFamily: fontFamilies.bold, fontSize: 40, lineHeight: 48 },
+  figure: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34 },
+  headline: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32 },
+  title: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 24 },
+  instruction: { fontFamily: fontFamilies.medium, fontSize: 18, lineHeight: 26 },
+  bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  hash: { fontFamily: fontFamilies.monospace, fontSize: 13, lineHeight: 22 },
+};
+
+export type TextVariant = keyof typeof typography;
