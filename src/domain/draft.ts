@@ -1,0 +1,77 @@
+import type { SessionContent } from './record';
+
+import { canonicalize } from 'json-canonicalize';
+import { z } from 'zod';
+
+import { idSchema } from './fields';
+import { pendingPhotoSchema } from './pendingPhoto';
+import { sessionContentSchema } from './record';
+import { listRecordFiles } from './recordFiles';
+
+/** An open session. Only `content` is sealed. */
+export const draftSchema = z.strictObject({
+  content: sessionContentSchema,
+  currentStageOrder: z.int().positive(),
+  /** At most one for each sheet. */
+  pendingPhotos: z.array(pendingPhotoSchema),
+  /** Shared by the sessions of one firing line; null for a guard who shoots alone. */
+  lineId: idSchema.nullable(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+/** What is known when a session starts. */
+export type SessionStart = Pick<
+  SessionContent,
+  | 'id'
+  | 'company'
+  | 'guard'
+  | 'instructor'
+  | 'course'
+  | 'firearm'
+  | 'location'
+  | 'startedAt'
+  | 'timeZone'
+  | 'laneNumber'
+>;
+
+export function createDraft(start: SessionStart, lineId: string | null = null): Draft {
+  return {
+    content: {
+      ...start,
+      targetImages: [],
+      interruptions: [],
+      signatures: [],
+      correctedSessionId: null,
+      correctionReason: null,
+      termination: null,
+      remarks: null,
+    },
+    currentStageOrder: 1,
+    pendingPhotos: [],
+    lineId,
+  };
+}
+
+export function updateContent(draft: Draft, changes: Partial<SessionContent>): Draft {
+  return { ...draft, content: { ...draft.content, ...changes } };
+}
+
+function serializeAttestedContent({ content }: Draft): string {
+  return canonicalize({ ...content, signatures: [] });
+}
+
+/** A signature attests to the content that was signed, so any change to that content clears both. */
+export function clearOutdatedSignatures(previous: Draft, next: Draft): Draft {
+  const isOutdated =
+    next.content.signatures.length > 0 &&
+    serializeAttestedContent(previous) !== serializeAttestedContent(next);
+  return isOutdated ? updateContent(next, { signatures: [] }) : next;
+}
+
+export function listDraftFileHashes({ content, pendingPhotos }: Draft): string[] {
+  return [
+    ...listRecordFiles(content).map((file) => file.hash),
+    ...pendingPhotos.map((photo) => photo.rawHash),
+  ];
+}

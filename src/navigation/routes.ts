@@ -1,0 +1,26 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SheetReference } from '@/domain/sheets';
+
+export type RouteParams = {
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  Home: undefined;
+  GuardPicker: undefined;
+  /** Several guards start a firing line. `repeatedRecordId` prefills that record's setup. */
+  SessionSetup: { guardIds: string[]; repeatedRecordId?: string };
+  /** Runs the whole firing line when the session belongs to one. */
+  StageRunner: { sessionId: string };
+  /** Scores the sheet's pending or saved photo, and opens the camera when it has neither. */
+  TargetScoring: SheetReference & { sessionId: string };
+  InterruptionLog: { sessionId: string; stageOrder: number };
+  Signatures: { sessionId: string };
+  Review: { sessionId: string };
+  RecordDetail: { recordId: string };
+  RecordList: undefined;
+  ImageViewer: { recordId: string; fileHash: string };
+  Requalification: undefined;
+  SyncStatus: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
