@@ -25,3 +25,7 @@ export function addMonths(date: string, monthCount: number): string {
 export function countDaysBetween(startDate: string, endDate: string): number {
   return parseDate(endDate).diff(parseDate(startDate), 'days').days;
 }
+
+export function addDays(date: string, dayCount: number): string {
+  return serializeDate(parseDate(date).plus({ days: dayCount }));
+}
