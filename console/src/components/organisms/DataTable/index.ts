@@ -1,0 +1,3 @@
+export * from './DataTable';
+export * from './PageControls';
+export * from './Table';

@@ -1,0 +1,51 @@
+import type { MantineThemeComponents } from '@mantine/core';
+
+import classes from './components.module.css';
+
+const ON_PRIMARY = 'var(--color-on-primary)';
+
+/** Default props and class names of the Mantine components, by component name. */
+export const componentDefaults: MantineThemeComponents = {
+  ActionIcon: { defaultProps: { variant: 'subtle', size: 36 } },
+  Anchor: { classNames: { root: classes.anchor } },
+  Button: { classNames: { root: classes.button } },
+  Checkbox: {
+    defaultProps: { radius: 'sm', iconColor: ON_PRIMARY },
+    classNames: { input: classes.checkbox },
+  },
+  Combobox: { classNames: { option: classes.option } },
+  Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
+  InputWrapper: {
+    defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
+    classNames: { label: classes.label, description: classes.hint, error: classes.hint },
+  },
+  Menu: {
+    defaultProps: { position: 'bottom-end', shadow: 'md' },
+    classNames: { item: classes.option },
+  },
+  Modal: {
+    defaultProps: {
+      centered: true,
+      radius: 'lg',
+      padding: 'xl',
+      closeButtonProps: { 'aria-label': 'Close' },
+    },
+    classNames: {
+      overlay: classes.overlay,
+      content: classes.modal,
+      header: classes.modalHeader,
+      title: classes.modalTitle,
+    },
+  },
+  Pagination: { classNames: { control: classes.pageControl } },
+  Radio: { defaultProps: { iconColor: ON_PRIMARY }, classNames: { radio: classes.checkbox } },
+  SegmentedControl: { defaultProps: { withItemsBorders: false } },
+  Select: { defaultProps: { checkIconPosition: 'right', comboboxProps: { shadow: 'md' } } },
+  Skeleton: { classNames: { root: classes.skeleton } },
+  Switch: {
+    defaultProps: { withThumbIndicator: false },
+    classNames: { track: classes.switchTrack },
+  },
+  Tabs: { classNames: { tab: classes.tab } },
+  Tooltip: { defaultProps: { events: { hover: true, focus: true, touch: true } } },
+};

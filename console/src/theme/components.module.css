@@ -1,0 +1,129 @@
+.anchor {
+  font-weight: 600;
+}
+
+.button {
+  --button-height-sm: 2.5rem;
+  --button-padding-x-sm: 1rem;
+
+  font-size: 0.875rem;
+  font-weight: 600;
+
+  &[data-size='xs'],
+  &[data-size^='compact'] {
+    font-size: var(--mantine-font-size-sm);
+  }
+}
+
+.inputWrapper {
+  --input-height-sm: 2.5rem;
+
+  &:not([data-error]) {
+    --input-bd: var(--color-input-border);
+  }
+}
+
+.input {
+  color: var(--color-text-primary);
+  font-size: 0.875rem;
+  font-weight: 500;
+  text-overflow: ellipsis;
+
+  &:not(:disabled) {
+    background-color: var(--color-surface);
+  }
+
+  &:focus,
+  &:focus-within {
+    box-shadow: 0 0 0 1px var(--input-bd);
+    --input-bd: var(--color-primary);
+  }
+
+  &[data-error] {
+    --input-bd: var(--color-error);
+  }
+}
+
+.label {
+  margin-bottom: 0.375rem;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+}
+
+.hint {
+  margin-top: 0.375rem;
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1.4;
+}
+
+.checkbox:not(:checked) {
+  border-color: var(--color-text-secondary);
+}
+
+.switchTrack {
+  input:not(:checked) + & {
+    background-color: var(--color-input-border);
+  }
+
+  input:checked + & {
+    --switch-thumb-bg: var(--color-on-primary);
+  }
+}
+
+.option {
+  padding-block: 0.5rem;
+  border-radius: 0.5rem;
+  font-size: 0.875rem;
+
+  &[data-combobox-selected] {
+    color: var(--color-on-primary);
+  }
+}
+
+.overlay {
+  background: var(--color-backdrop);
+}
+
+.modal {
+  border: 1px solid var(--color-border);
+}
+
+.modalHeader {
+  align-items: flex-start;
+  padding-bottom: var(--mantine-spacing-sm);
+}
+
+.modalTitle {
+  font-size: var(--mantine-font-size-lg);
+  font-weight: 600;
+  line-height: 1.5;
+  overflow-wrap: anywhere;
+}
+
+.pageControl {
+  border-color: transparent;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+
+  &[data-active] {
+    color: var(--color-on-primary);
+  }
+
+  &:not([data-active], :hover) {
+    background: transparent;
+  }
+}
+
+.skeleton::after {
+  background-color: var(--color-border);
+}
+
+.tab {
+  color: var(--color-text-secondary);
+  font-size: 0.875rem;
+  font-weight: 600;
+
+  &[data-active] {
+    color: var(--color-primary);
+  }
+}
