@@ -1,0 +1,3 @@
+export { getRecordPdfFileName } from './fileName';
+export { buildRecordPdf } from './recordPdf';
+export type { PdfResources, RecordPdfInput, RecordStatus } from './types';
