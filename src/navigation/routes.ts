@@ -1,4 +1,7 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { SheetReference } from '@/domain/sheets';
 
 export type RouteParams = {
@@ -24,3 +27,5 @@ export type RouteParams = {
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+export type Navigation = NativeStackNavigationProp<RouteParams>;

@@ -51,8 +51,14 @@ export const lightColors: Colors = {
 
 export type Tone = 'neutral' | 'success' | 'warning' | 'error';
 
+/** Returns the token of text and icons in `tone`. */
+export function getToneToken(tone: Tone): keyof Colors {
+  return tone === 'neutral' ? 'textPrimary' : tone;
+}
+
 export function getToneColors(colors: Colors, tone: Tone): { content: string; container: string } {
-  return tone === 'neutral'
-    ? { content: colors.textPrimary, container: colors.surfaceRaised }
-    : { content: colors[tone], container: colors[`${tone}Container`] };
+  return {
+    content: colors[getToneToken(tone)],
+    container: tone === 'neutral' ? colors.surfaceRaised : colors[`${tone}Container`],
+  };
 }

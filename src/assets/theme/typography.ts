@@ -21,3 +21,10 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Body text follows the system's text size up to 200%. Text that is already large grows less. */
+export function getMaxFontScale(fontSize: number): number {
+  return Math.min(2, Math.max(1.1, MAX_SCALED_FONT_SIZE / fontSize));
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import type { PressableProps } from 'react-native';
+
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { Column, Icon, Row, Text, Touchable } from '@/components/atoms';
+
+const MIN_TEXT_WIDTH = 120;
+
+interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'onLongPress'> {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A pressable row shows a chevron by default. It wraps under the text when the row is too narrow. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressableProps }: Props) {
+  const content = (
+    <>
+      {leading}
+      <Row fill gap={spacing.small} wrap>
+        <Column gap={0} style={styles.text}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? (
+            <Text color="textSecondary" variant="caption">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
+      {onPress && !trailing && <Icon color="textSecondary" icon={ChevronRight} size={20} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row} {...pressableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.gap,
+    paddingVertical: spacing.gap,
+  },
+  text: { flexBasis: MIN_TEXT_WIDTH, flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export * from './ErrorBoundary';
+export * from './FeedbackProvider';
+export * from './ThemeProvider';

@@ -1,0 +1,34 @@
+import type { RouteParams } from './routes';
+
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAppSelector } from '@/hooks/store';
+import { useColors } from '@/hooks/theme/useColors';
+import { HomeScreen } from '@/screens/Home/HomeScreen';
+import { selectIsSignedIn } from '@/store';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function AppNavigator() {
+  const colors = useColors();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <Stack.Group>
+            <Stack.Screen component={HomeScreen} name="Home" />
+          </Stack.Group>
+        ) : (
+          <Stack.Group></Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
