@@ -1,0 +1,356 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("retention_months", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("actor_id", sa.String(length=36), nullable=True),
+        sa.Column("actor_name", sa.String(), nullable=False),
+        sa.Column("action", sa.String(), nullable=False),
+        sa.Column("subject_id", sa.String(length=36), nullable=True),
+        sa.Column("subject_name", sa.String(), nullable=False),
+        sa.Column("details", sa.JSON(), nullable=False),
+        sa.Column("guard_id", sa.String(length=36), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_audit_entries_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_company_id_action_id"),
+        "audit_entries",
+        ["company_id", "action", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_company_id_id"), "audit_entries", ["company_id", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_guard_id"), "audit_entries", ["guard_id"], unique=False)
+
+    op.create_table(
+        "courses",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("latest_version", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_courses_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+    )
+    op.create_index(op.f("ix_courses_company_id"), "courses", ["company_id"], unique=False)
+
+    op.create_table(
+        "erased_guards",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("erased_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_erased_guards_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_erased_guards")),
+    )
+    op.create_table(
+        "files",
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("sha256", sa.String(length=64), nullable=False),
+        sa.Column("media_type", sa.String(length=16), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_files_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "sha256", name=op.f("pk_files")),
+    )
+    op.create_table(
+        "guards",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("full_name", sa.String(), nullable=False),
+        sa.Column("employee_no", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("hired_on", sa.Date(), nullable=True),
+        sa.Column("deactivated_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_guards_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guards")),
+        sa.UniqueConstraint(
+            "company_id", "employee_no", name=op.f("uq_guards_company_id_employee_no")
+        ),
+    )
+    op.create_index(
+        op.f("ix_guards_company_id_search_text"),
+        "guards",
+        ["company_id", "search_text"],
+        unique=False,
+    )
+
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=True),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("instructor_cert_no", sa.String(), nullable=False),
+        sa.Column("role", sa.String(length=16), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_company_id"), "users", ["company_id"], unique=False)
+
+    op.create_table(
+        "course_versions",
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("snapshot", sa.JSON(), nullable=False),
+        sa.Column("published_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_course_versions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_course_versions_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", "version", name=op.f("pk_course_versions")),
+    )
+    op.create_table(
+        "licenses",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("guard_id", sa.String(length=36), nullable=False),
+        sa.Column("state", sa.String(length=2), nullable=False),
+        sa.Column("license_number", sa.String(), nullable=True),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("firearm_types", sa.JSON(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_licenses_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["guards.id"], name=op.f("fk_licenses_guard_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_licenses")),
+        sa.UniqueConstraint("guard_id", "state", name=op.f("uq_licenses_guard_id_state")),
+    )
+    op.create_index(
+        op.f("ix_licenses_company_id_expires_on"),
+        "licenses",
+        ["company_id", "expires_on"],
+        unique=False,
+    )
+
+    op.create_table(
+        "logins",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_logins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
+    )
+    op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("seal_hash", sa.String(length=64), nullable=False),
+        sa.Column("status", sa.String(length=8), nullable=False),
+        sa.Column("instructor_id", sa.String(length=36), nullable=False),
+        sa.Column("sealed_at", sa.DateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.Column("erased_at", sa.DateTime(), nullable=True),
+        sa.Column("corrected_session_id", sa.String(length=36), nullable=True),
+        sa.Column("corrected_by_session_id", sa.String(length=36), nullable=True),
+        sa.Column("guard_id", sa.String(length=36), nullable=True),
+        sa.Column("guard_name", sa.String(), nullable=True),
+        sa.Column("employee_no", sa.String(), nullable=True),
+        sa.Column("instructor_name", sa.String(), nullable=True),
+        sa.Column("course_id", sa.String(length=36), nullable=True),
+        sa.Column("course_version", sa.Integer(), nullable=True),
+        sa.Column("course_name", sa.String(), nullable=True),
+        sa.Column("state", sa.String(length=2), nullable=True),
+        sa.Column("firearm_type", sa.String(length=16), nullable=True),
+        sa.Column("firearm_make", sa.String(), nullable=True),
+        sa.Column("firearm_model", sa.String(), nullable=True),
+        sa.Column("firearm_serial", sa.String(), nullable=True),
+        sa.Column("firearm_caliber", sa.String(), nullable=True),
+        sa.Column("started_at", sa.DateTime(), nullable=True),
+        sa.Column("qualified_on", sa.Date(), nullable=True),
+        sa.Column("total_score", sa.Integer(), nullable=True),
+        sa.Column("max_score", sa.Integer(), nullable=True),
+        sa.Column("percent", sa.Double(), nullable=True),
+        sa.Column("result", sa.String(length=4), nullable=True),
+        sa.Column("termination_type", sa.String(length=16), nullable=True),
+        sa.Column("thumbnail_hash", sa.String(length=64), nullable=True),
+        sa.Column("search_text", sa.String(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(), nullable=True),
+        sa.Column("voided_by_name", sa.String(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_sessions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["corrected_session_id"], ["sessions.id"], name=op.f("fk_sessions_corrected_session_id")
+        ),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_sessions_course_id")),
+        sa.ForeignKeyConstraint(["guard_id"], ["guards.id"], name=op.f("fk_sessions_guard_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint(
+            "company_id", "seal_hash", name=op.f("uq_sessions_company_id_seal_hash")
+        ),
+        sa.UniqueConstraint("corrected_session_id", name=op.f("uq_sessions_corrected_session_id")),
+    )
+    op.create_index(
+        op.f("ix_sessions_company_id_qualified_on"),
+        "sessions",
+        ["company_id", "qualified_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sessions_company_id_sealed_at_id"),
+        "sessions",
+        ["company_id", "sealed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sessions_guard_id_firearm_type_sealed_at"),
+        "sessions",
+        ["guard_id", "firearm_type", "sealed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sessions_instructor_id_sealed_at_id"),
+        "sessions",
+        ["instructor_id", "sealed_at", "id"],
+        unique=False,
+    )
+
+    op.create_table(
+        "certifications",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("guard_id", sa.String(length=36), nullable=False),
+        sa.Column("session_id", sa.String(length=36), nullable=True),
+        sa.Column("course_id", sa.String(length=36), nullable=True),
+        sa.Column("state", sa.String(length=2), nullable=False),
+        sa.Column("firearm_type", sa.String(length=16), nullable=False),
+        sa.Column("caliber", sa.String(), nullable=True),
+        sa.Column("qualified_on", sa.Date(), nullable=False),
+        sa.Column("requal_due", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_certifications_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_certifications_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["guards.id"], name=op.f("fk_certifications_guard_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_certifications_session_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certifications")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_certifications_session_id")),
+    )
+    op.create_index(
+        op.f("ix_certifications_guard_id_state_firearm_type_qualified_on"),
+        "certifications",
+        ["guard_id", "state", "firearm_type", "qualified_on"],
+        unique=False,
+    )
+
+    op.create_table(
+        "license_terms",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("license_id", sa.String(length=36), nullable=False),
+        sa.Column("license_number", sa.String(), nullable=True),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("firearm_types", sa.JSON(), nullable=False),
+        sa.Column("replaced_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["license_id"],
+            ["licenses.id"],
+            name=op.f("fk_license_terms_license_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_license_terms")),
+    )
+    op.create_index(
+        op.f("ix_license_terms_license_id"), "license_terms", ["license_id"], unique=False
+    )
+
+    op.create_table(
+        "session_contents",
+        sa.Column("session_id", sa.String(length=36), nullable=False),
+        sa.Column("canonical_json", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_session_contents_session_id")
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_session_contents")),
+    )
+    op.create_table(
+        "session_files",
+        sa.Column("session_id", sa.String(length=36), nullable=False),
+        sa.Column("sha256", sa.String(length=64), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sha256"],
+            ["files.company_id", "files.sha256"],
+            name=op.f("fk_session_files_company_id_sha256"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_session_files_session_id")
+        ),
+        sa.PrimaryKeyConstraint("session_id", "sha256", name=op.f("pk_session_files")),
+        sqlite_with_rowid=False,
+    )
+    op.create_index(
+        op.f("ix_session_files_sha256_company_id"),
+        "session_files",
+        ["sha256", "company_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("session_files")
+    op.drop_table("session_contents")
+    op.drop_table("license_terms")
+    op.drop_table("certifications")
+    op.drop_table("sessions")
+    op.drop_table("logins")
+    op.drop_table("licenses")
+    op.drop_table("course_versions")
+    op.drop_table("users")
+    op.drop_table("guards")
+    op.drop_table("files")
+    op.drop_table("erased_guards")
+    op.drop_table("courses")
+    op.drop_table("audit_entries")
+    op.drop_table("companies")

@@ -1,0 +1,34 @@
+"""Argon2 password hashes."""
+
+import secrets
+from functools import cache
+
+from argon2 import PasswordHasher
+from argon2.exceptions import VerificationError
+from marshmallow import validate
+
+MIN_PASSWORD_LENGTH = 10
+MAX_PASSWORD_LENGTH = 200
+
+validate_new_password = validate.Length(
+    MIN_PASSWORD_LENGTH, MAX_PASSWORD_LENGTH, error="Use {min} to {max} characters."
+)
+
+_hasher = PasswordHasher()
+
+
+def hash_password(password: str) -> str:
+    return _hasher.hash(password)
+
+
+def verify_password(password_hash: str | None, password: str) -> bool:
+    """Take as long without a `password_hash`, so that timing does not reveal who has an account."""
+    try:
+        return _hasher.verify(password_hash or _get_random_hash(), password)
+    except VerificationError:
+        return False
+
+
+@cache
+def _get_random_hash() -> str:
+    return hash_password(secrets.token_hex())

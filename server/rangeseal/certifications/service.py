@@ -1,0 +1,31 @@
+"""The certifications that sealed records grant."""
+
+from sqlalchemy import delete
+
+from rangeseal.certifications.models import Certification
+from rangeseal.database import db
+from rangeseal.records.format import SessionRecord
+from rangeseal.records.seal import compute_requal_due
+from rangeseal.text import replace_nul
+
+
+def add_session_certification(record: SessionRecord) -> None:
+    """Certify the guard of a passing record."""
+    db.session.add(
+        Certification(
+            company_id=record.company.id,
+            guard_id=record.guard.id,
+            session_id=record.id,
+            course_id=record.course.id,
+            state=record.course.state,
+            firearm_type=record.course.firearm_type,
+            caliber=replace_nul(record.firearm.caliber),
+            qualified_on=record.qualified_on,
+            requal_due=compute_requal_due(record),
+        )
+    )
+
+
+def remove_session_certification(session_id: str) -> None:
+    """Withdraw the certification, if any, of a record that was voided or corrected."""
+    db.session.execute(delete(Certification).where(Certification.session_id == session_id))

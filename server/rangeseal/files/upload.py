@@ -1,0 +1,65 @@
+"""Receives an upload into the file store."""
+
+import hashlib
+import os
+from pathlib import Path
+from typing import IO
+
+from sqlalchemy.exc import IntegrityError
+
+from rangeseal.api.errors import ApiError
+from rangeseal.database import db
+from rangeseal.files.models import StoredFile
+from rangeseal.files.store import get_file_path, move_into_place, reserve_staging_path
+
+MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024
+
+_CHUNK_SIZE_BYTES = 1024 * 1024
+_MEDIA_TYPES_BY_SIGNATURE = {b"\xff\xd8\xff": "image/jpeg", b"\x89PNG\r\n\x1a\n": "image/png"}
+
+
+def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
+    """Store the bytes of `stream`, and return False when the company already had them.
+
+    Known bytes are stored again, which repairs a lost or damaged file.
+    """
+    # A slow upload must not hold a pooled database connection.
+    db.session.close()
+    with reserve_staging_path() as staging_path:
+        if _write_stream(stream, staging_path) != sha256:
+            raise ApiError(422, "hash_mismatch", "The file does not match its hash.")
+        stored_file = StoredFile(
+            company_id=company_id,
+            sha256=sha256,
+            media_type=_detect_media_type(staging_path),
+            size_bytes=staging_path.stat().st_size,
+        )
+        move_into_place(staging_path, get_file_path(company_id, sha256))
+    db.session.add(stored_file)
+    try:
+        db.session.commit()
+    except IntegrityError:
+        db.session.rollback()
+        return False
+    return True
+
+
+def _write_stream(stream: IO[bytes], path: Path) -> str:
+    """Write `stream` durably to `path`, and return its SHA-256."""
+    digest = hashlib.sha256()
+    with path.open("wb") as file:
+        while chunk := stream.read(_CHUNK_SIZE_BYTES):
+            digest.update(chunk)
+            file.write(chunk)
+        file.flush()
+        os.fsync(file.fileno())
+    return digest.hexdigest()
+
+
+def _detect_media_type(path: Path) -> str:
+    with path.open("rb") as file:
+        header = file.read(8)
+    for signature, media_type in _MEDIA_TYPES_BY_SIGNATURE.items():
+        if header.startswith(signature):
+            return media_type
+    raise ApiError(422, "unsupported_file_type", "The file is not a JPEG or PNG image.")

@@ -1,0 +1,45 @@
+from datetime import date
+
+from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from rangeseal.database import CompanyId, Model, PrimaryId
+from rangeseal.records.format import FirearmType
+
+
+class LicenseTerm(Model):
+    """A term that a renewal replaced."""
+
+    __tablename__ = "license_terms"
+
+    id: Mapped[PrimaryId]
+    license_id: Mapped[str] = mapped_column(
+        ForeignKey("licenses.id", ondelete="CASCADE"), index=True
+    )
+    license_number: Mapped[str | None]
+    expires_on: Mapped[date | None]
+    firearm_types: Mapped[list[FirearmType]] = mapped_column(JSON)
+    replaced_on: Mapped[date]
+
+
+class License(Model):
+    """A guard's license in one state, with its current term. Number and expiry can be pending."""
+
+    __tablename__ = "licenses"
+    __table_args__ = (
+        UniqueConstraint("guard_id", "state"),
+        Index(None, "company_id", "expires_on"),
+    )
+
+    id: Mapped[PrimaryId]
+    company_id: Mapped[CompanyId]
+    guard_id: Mapped[str] = mapped_column(ForeignKey("guards.id", ondelete="CASCADE"))
+    state: Mapped[str] = mapped_column(String(2))
+    license_number: Mapped[str | None]
+    expires_on: Mapped[date | None]
+    firearm_types: Mapped[list[FirearmType]] = mapped_column(JSON)
+    is_primary: Mapped[bool]
+
+    earlier_terms: Mapped[list[LicenseTerm]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=LicenseTerm.replaced_on
+    )

@@ -1,0 +1,115 @@
+"""Stores a sealed record."""
+
+from collections.abc import Collection
+from datetime import datetime
+
+from sqlalchemy import insert, update
+from sqlalchemy.exc import IntegrityError
+
+from rangeseal.certifications.service import add_session_certification, remove_session_certification
+from rangeseal.changes import notify_change
+from rangeseal.database import db
+from rangeseal.records.files import index_file_labels
+from rangeseal.records.format import SealedRecord, SessionRecord
+from rangeseal.records.seal import hash_bytes, serialize_record
+from rangeseal.sessions import validation
+from rangeseal.sessions.models import SealedSession, SessionContent, SessionFile
+from rangeseal.text import normalize_search_text, replace_nul
+from rangeseal.users.last_sync import update_last_sync
+from rangeseal.users.models import User
+
+
+def store_record(sealed: SealedRecord, user: User) -> None:
+    """Validate `sealed` and commit it with its certification, or raise an `ApiError`."""
+    record = sealed.record
+    canonical_json = serialize_record(record)
+    if hash_bytes(canonical_json) != sealed.seal_hash:
+        message = "The record was modified after it was sealed."
+        raise validation.RecordRefusedError("seal_mismatch", message)
+    validation.check_author(record, user)
+    validation.check_course(record)
+    validation.check_content(record)
+    file_hashes = list(index_file_labels(record))
+
+    _check_stored_state(sealed, file_hashes)
+    try:
+        _insert_record(sealed, canonical_json, file_hashes)
+        update_last_sync(user)
+        notify_change(record.company.id, "sessions")
+        db.session.commit()
+    except IntegrityError:
+        # A concurrent request changed what was checked. Checking again names the conflict.
+        db.session.rollback()
+        _check_stored_state(sealed, file_hashes)
+        raise
+
+
+def build_summary_columns(record: SessionRecord) -> dict[str, object]:
+    """Return the `SealedSession` columns that are derived from `record`."""
+    return {
+        "id": record.id,
+        "company_id": record.company.id,
+        "instructor_id": record.instructor.id,
+        "sealed_at": datetime.fromisoformat(record.sealed_at),
+        "corrected_session_id": record.corrected_session_id,
+        "guard_id": record.guard.id,
+        "guard_name": replace_nul(record.guard.full_name),
+        "employee_no": replace_nul(record.guard.employee_no),
+        "instructor_name": replace_nul(record.instructor.display_name),
+        "course_id": record.course.id,
+        "course_version": record.course.version,
+        "course_name": record.course.name,
+        "state": record.course.state,
+        "firearm_type": record.course.firearm_type,
+        "firearm_make": replace_nul(record.firearm.make),
+        "firearm_model": replace_nul(record.firearm.model),
+        "firearm_serial": replace_nul(record.firearm.serial),
+        "firearm_caliber": replace_nul(record.firearm.caliber),
+        "started_at": datetime.fromisoformat(record.started_at),
+        "qualified_on": record.qualified_on,
+        "total_score": record.total_score,
+        "max_score": record.course.max_score,
+        "percent": record.percent,
+        "result": record.result,
+        "termination_type": record.termination.type if record.termination else None,
+        "thumbnail_hash": record.target_images[-1].annotated_hash if record.target_images else None,
+        "search_text": normalize_search_text(
+            record.guard.full_name, record.guard.employee_no, record.firearm.serial
+        ),
+    }
+
+
+def _check_stored_state(sealed: SealedRecord, file_hashes: Collection[str]) -> None:
+    validation.check_guard(sealed.record)
+    validation.check_correction(sealed.record)
+    validation.check_not_stored(sealed.record, sealed.seal_hash)
+    validation.check_files(sealed.record.company.id, file_hashes)
+
+
+def _insert_record(
+    sealed: SealedRecord, canonical_json: bytes, file_hashes: Collection[str]
+) -> None:
+    record = sealed.record
+    connection = db.session.connection()
+    connection.execute(
+        insert(SealedSession), {**build_summary_columns(record), "seal_hash": sealed.seal_hash}
+    )
+    connection.execute(
+        insert(SessionContent), {"session_id": record.id, "canonical_json": canonical_json}
+    )
+    connection.execute(
+        insert(SessionFile),
+        [
+            {"session_id": record.id, "company_id": record.company.id, "sha256": sha256}
+            for sha256 in file_hashes
+        ],
+    )
+    if record.corrected_session_id:
+        connection.execute(
+            update(SealedSession)
+            .filter_by(id=record.corrected_session_id)
+            .values(corrected_by_session_id=record.id)
+        )
+        remove_session_certification(record.corrected_session_id)
+    if record.result == "pass":
+        add_session_certification(record)

@@ -1,0 +1,107 @@
+"""Everything that the server checks before it stores a record. It trusts no derived value."""
+
+from collections.abc import Collection
+
+import msgspec
+from sqlalchemy import select
+
+from rangeseal.api.errors import ApiError
+from rangeseal.courses.models import CourseVersion
+from rangeseal.database import db
+from rangeseal.files.models import StoredFile
+from rangeseal.guards.models import ErasedGuard, Guard
+from rangeseal.records.format import CourseSnapshot, SessionRecord
+from rangeseal.records.scoring import compute_outcome, sum_hit_values
+from rangeseal.records.seal import compute_qualification_dates
+from rangeseal.records.seal_blockers import list_seal_blockers
+from rangeseal.sessions.models import SealedSession
+from rangeseal.users.models import User
+
+
+class RecordRefusedError(ApiError):
+    def __init__(self, code: str, message: str) -> None:
+        super().__init__(422, code, message)
+
+
+def check_author(record: SessionRecord, user: User) -> None:
+    if (record.company.id, record.instructor.id) != (user.company_id, user.id):
+        message = "Another instructor sealed this record. They must sign in to upload it."
+        raise RecordRefusedError("wrong_instructor", message)
+
+
+def check_guard(record: SessionRecord) -> None:
+    guard_key = {"id": record.guard.id, "company_id": record.company.id}
+    if db.session.scalar(select(Guard.id).filter_by(**guard_key)):
+        return
+    if db.session.scalar(select(ErasedGuard.id).filter_by(**guard_key)):
+        message = "This guard's data was erased on request, so the record cannot be stored."
+        raise ApiError(410, "guard_erased", message)
+    raise RecordRefusedError("unknown_guard", "This guard is not on the company's roster.")
+
+
+def check_not_stored(record: SessionRecord, seal_hash: str) -> None:
+    stored_hash = db.session.scalar(select(SealedSession.seal_hash).filter_by(id=record.id))
+    if stored_hash == seal_hash:
+        raise ApiError(
+            409, "already_stored", "The server has this record.", {"sealHash": seal_hash}
+        )
+    if stored_hash is not None:
+        message = "The server already has a different version of this record."
+        raise RecordRefusedError("record_conflict", message)
+
+
+def check_course(record: SessionRecord) -> None:
+    snapshot = db.session.scalar(
+        select(CourseVersion.snapshot).filter_by(
+            course_id=record.course.id, version=record.course.version, company_id=record.company.id
+        )
+    )
+    if snapshot is None or msgspec.convert(snapshot, CourseSnapshot) != record.course:
+        message = "The record's course differs from the version that the company published."
+        raise RecordRefusedError("course_mismatch", message)
+
+
+def check_content(record: SessionRecord) -> None:
+    if blockers := list_seal_blockers(record):
+        reasons = "; ".join(blocker.message for blocker in blockers)
+        raise RecordRefusedError("seal_blocked", f"The record is incomplete: {reasons}.")
+    sealed_outcome = (record.total_score, record.percent, record.result)
+    if compute_outcome(record) != sealed_outcome or any(
+        target.score != sum_hit_values(target) for target in record.target_images
+    ):
+        message = "The record's score or result does not match its hits."
+        raise RecordRefusedError("score_mismatch", message)
+    if record.qualified_on not in compute_qualification_dates(record):
+        message = "The record's qualification date does not match its photos."
+        raise RecordRefusedError("date_mismatch", message)
+
+
+def check_correction(record: SessionRecord) -> None:
+    """A voided original can be corrected: the admin may void it before the correction syncs."""
+    if record.corrected_session_id is None:
+        return
+    original = db.session.execute(
+        select(SealedSession.corrected_by_session_id).filter_by(
+            id=record.corrected_session_id, company_id=record.company.id
+        )
+    ).first()
+    if original is None:
+        message = "The record that this one corrects has not been uploaded yet."
+        raise RecordRefusedError("original_missing", message)
+    if original.corrected_by_session_id not in {None, record.id}:
+        message = (
+            "The original record already has a correction, so this one was not stored. "
+            "It stays on this phone. To change the result again, correct the newer record."
+        )
+        raise RecordRefusedError("already_corrected", message)
+
+
+def check_files(company_id: str, file_hashes: Collection[str]) -> None:
+    stored_hashes = db.session.scalars(
+        select(StoredFile.sha256).where(
+            StoredFile.company_id == company_id, StoredFile.sha256.in_(file_hashes)
+        )
+    )
+    if missing_hashes := sorted(set(file_hashes).difference(stored_hashes)):
+        message = "Some of the record's images have not been uploaded."
+        raise ApiError(422, "missing_files", message, {"missingHashes": missing_hashes})
