@@ -246,8 +246,10 @@ export function buildDraft(
   return {
     content: buildSessionContent(content),
     currentStageOrder: 1,
+    currentStringNumber: 1,
     pendingPhotos: [],
     lineId: null,
+    lineLanes: [],
     ...overrides,
   };
 }

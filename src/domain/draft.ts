@@ -12,10 +12,14 @@ import { listRecordFiles } from './recordFiles';
 export const draftSchema = z.strictObject({
   content: sessionContentSchema,
   currentStageOrder: z.int().positive(),
+  /** One-based within the current stage; counts repetitions. */
+  currentStringNumber: z.int().positive(),
   /** At most one for each sheet. */
   pendingPhotos: z.array(pendingPhotoSchema),
   /** Shared by the sessions of one firing line; null for a guard who shoots alone. */
   lineId: idSchema.nullable(),
+  /** Every session that started on the line, so that the sealed ones can still be listed. */
+  lineLanes: z.array(z.strictObject({ sessionId: idSchema, laneNumber: z.int().positive() })),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
@@ -35,7 +39,7 @@ export type SessionStart = Pick<
   | 'laneNumber'
 >;
 
-export function createDraft(start: SessionStart, lineId: string | null = null): Draft {
+export function createDraft(start: SessionStart): Draft {
   return {
     content: {
       ...start,
@@ -48,8 +52,10 @@ export function createDraft(start: SessionStart, lineId: string | null = null): 
       remarks: null,
     },
     currentStageOrder: 1,
+    currentStringNumber: 1,
     pendingPhotos: [],
-    lineId,
+    lineId: null,
+    lineLanes: [],
   };
 }
 

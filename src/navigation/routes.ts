@@ -2,20 +2,26 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Draft } from '@/domain/draft';
 import type { SheetReference } from '@/domain/sheets';
 
 export type RouteParams = {
   SignIn: undefined;
   ForgotPassword: { email: string };
   Home: undefined;
-  GuardPicker: undefined;
+  /** With `sessionId`, it changes that session's guard instead of starting a session. */
+  GuardPicker: { sessionId: string } | undefined;
   /** Several guards start a firing line. `repeatedRecordId` prefills that record's setup. */
   SessionSetup: { guardIds: string[]; repeatedRecordId?: string };
   /** Runs the whole firing line when the session belongs to one. */
   StageRunner: { sessionId: string };
   /** Scores the sheet's pending or saved photo, and opens the camera when it has neither. */
   TargetScoring: SheetReference & { sessionId: string };
-  InterruptionLog: { sessionId: string; stageOrder: number };
+  /** Offers a choice among several `sessionIds`. `stringNumber` makes it an alibi in that string. */
+  InterruptionLog: { sessionIds: string[]; stageOrder: number; stringNumber?: number };
+  /** Photographs each sheet of these sessions that is due by `stageOrder` and has no photo. */
+  LinePhotos: { sessionIds: string[]; stageOrder: number };
+  LineSummary: { lanes: Draft['lineLanes'] };
   Signatures: { sessionId: string };
   Review: { sessionId: string };
   RecordDetail: { recordId: string };

@@ -1,0 +1,60 @@
+import type { Stage } from './course';
+import type { Draft } from './draft';
+import type { CourseSheet, SheetReference } from './sheets';
+
+import { listSealBlockers } from './sealBlockers';
+import { findCountedTarget, findSupersedingRefire, isSameSheet, listSheets } from './sheets';
+
+export type SheetStatus = 'needs_photo' | 'needs_refire_photo' | 'needs_score' | 'scored';
+
+/** What a session needs next. */
+export type SessionStep = 'photo' | 'score' | 'details' | 'signatures' | 'seal';
+
+export function getCurrentStage({ content, currentStageOrder }: Draft): Stage {
+  const stage = content.course.stages[currentStageOrder - 1];
+  if (!stage) throw new RangeError(`The course has no stage with order ${currentStageOrder}.`);
+  return stage;
+}
+
+export function moveToStage(draft: Draft, stageOrder: number): Draft {
+  return { ...draft, currentStageOrder: stageOrder, currentStringNumber: 1 };
+}
+
+export function listStageSheets({ content }: Draft, stageOrder: number): CourseSheet[] {
+  return listSheets(content.course).filter((sheet) => sheet.stageOrder === stageOrder);
+}
+
+export function getSheetStatus(draft: Draft, sheet: SheetReference): SheetStatus {
+  if (draft.pendingPhotos.some((photo) => isSameSheet(photo, sheet))) return 'needs_score';
+  const target = findCountedTarget(draft.content, sheet);
+  if (!target) return 'needs_photo';
+  return findSupersedingRefire(draft.content, target) ? 'needs_refire_photo' : 'scored';
+}
+
+export function isPhotoNeeded(draft: Draft, sheet: SheetReference): boolean {
+  const status = getSheetStatus(draft, sheet);
+  return status === 'needs_photo' || status === 'needs_refire_photo';
+}
+
+/** Returns the sheets that still need a photo or a score. A terminated session needs none. */
+export function listUnscoredSheets(draft: Draft): CourseSheet[] {
+  if (draft.content.termination) return [];
+  return listSheets(draft.content.course).filter(
+    (sheet) => getSheetStatus(draft, sheet) !== 'scored',
+  );
+}
+
+export function getNextStep(draft: Draft): SessionStep {
+  const unscoredSheets = listUnscoredSheets(draft);
+  if (unscoredSheets.some((sheet) => isPhotoNeeded(draft, sheet))) return 'photo';
+  if (unscoredSheets.length > 0) return 'score';
+  const blockers = listSealBlockers(draft.content);
+  if (blockers.some(({ code }) => code !== 'signature_missing')) return 'details';
+  return blockers.length > 0 ? 'signatures' : 'seal';
+}
+
+/** A signature attests to the final content, so it is collected last. */
+export function isReadyToSign(draft: Draft): boolean {
+  const step = getNextStep(draft);
+  return step === 'signatures' || step === 'seal';
+}

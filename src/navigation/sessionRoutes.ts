@@ -1,0 +1,19 @@
+import type { Draft } from '@/domain/draft';
+import type { Navigation } from './routes';
+
+import { getNextStep } from '@/domain/sessionProgress';
+
+/** Opens the screen at which work continues. `drafts` is one draft, or all open drafts of a line. */
+export function resumeSession(navigation: Pick<Navigation, 'navigate'>, drafts: Draft[]): void {
+  const [draft] = drafts;
+  if (!draft) return;
+  const sessionId = draft.content.id;
+  const isCorrection = draft.content.correctedSessionId !== null;
+  if (!isCorrection && drafts.some((member) => getNextStep(member) === 'photo')) {
+    navigation.navigate('StageRunner', { sessionId });
+  } else if (draft.lineId === null) {
+    navigation.navigate('Review', { sessionId });
+  } else {
+    navigation.navigate('LineSummary', { lanes: draft.lineLanes });
+  }
+}
