@@ -1,9 +1,8 @@
 import type { FirearmType } from './course';
-import type { SessionRecord } from './record';
+import type { RecordSummary } from './recordSummary';
 import type { Catalog, Certification, Guard, License } from './roster';
 
 import { addDays } from './calendar';
-import { computeRequalDue } from './seal';
 
 export const DUE_SOON_DAY_COUNT = 30;
 
@@ -24,24 +23,16 @@ export interface Requalification {
   hasExpiredLicense: boolean;
 }
 
-type Pass = Pick<
-  Certification,
-  'sessionId' | 'state' | 'firearmType' | 'qualifiedOn' | 'requalDue'
->;
-
 export function isLicenseExpired(expiresOn: string | null, today: string): boolean {
   return expiresOn !== null && expiresOn < today;
 }
 
 /** Adds the passes that the roster does not have yet, and drops those that they correct. */
-function mergePasses(guard: Guard, localRecords: SessionRecord[]): Pass[] {
-  const localPasses = localRecords.flatMap((record) => {
-    const requalDue = record.guard.id === guard.id ? computeRequalDue(record) : null;
-    const isInRoster = guard.certifications.some(({ sessionId }) => sessionId === record.id);
-    if (requalDue === null || isInRoster) return [];
-    const { state, firearmType } = record.course;
-    return { sessionId: record.id, state, firearmType, qualifiedOn: record.qualifiedOn, requalDue };
-  });
+function mergePasses(guard: Guard, localRecords: RecordSummary[]): Certification[] {
+  const localPasses = localRecords
+    .filter(({ guardId }) => guardId === guard.id)
+    .filter(({ id }) => !guard.certifications.some(({ sessionId }) => sessionId === id))
+    .flatMap(({ details }) => details?.certification ?? []);
   return [...guard.certifications, ...localPasses].filter(
     ({ sessionId }) =>
       sessionId === null || !localRecords.some((record) => record.correctedSessionId === sessionId),
@@ -49,8 +40,12 @@ function mergePasses(guard: Guard, localRecords: SessionRecord[]): Pass[] {
 }
 
 /** Returns the due date of the latest pass. Of two passes on one day, the later due date counts. */
-function findRequalDue(passes: Pass[], state: string, firearmType: FirearmType): string | null {
-  let latest: Pass | null = null;
+function findRequalDue(
+  passes: Certification[],
+  state: string,
+  firearmType: FirearmType,
+): string | null {
+  let latest: Certification | null = null;
   for (const pass of passes) {
     if (pass.state !== state || pass.firearmType !== firearmType) continue;
     if (!latest || pass.qualifiedOn + pass.requalDue > latest.qualifiedOn + latest.requalDue) {
@@ -84,7 +79,7 @@ export function groupLicensesByGuard(licenses: License[]): Map<string, License[]
  */
 export function listRequalifications(
   { guards, licenses }: Pick<Catalog, 'guards' | 'licenses'>,
-  localRecords: SessionRecord[],
+  localRecords: RecordSummary[],
   today: string,
 ): Requalification[] {
   const licensesByGuardId = groupLicensesByGuard(licenses);

@@ -2,7 +2,7 @@ import type { SessionContent, Signer } from './record';
 import type { CourseSheet } from './sheets';
 import type { TargetImage } from './target';
 
-import { listHitValues } from './scoring';
+import { listHitValues, sumHitValues } from './scoring';
 import {
   findCountedTarget,
   findSupersedingRefire,
@@ -21,9 +21,13 @@ function isBlank(text: string | null): boolean {
   return (text ?? '').trim() === '';
 }
 
-function hasValidHits({ hits }: TargetImage, { stage, maxHitCount }: CourseSheet): boolean {
+function hasValidHits({ hits, score }: TargetImage, { stage, maxHitCount }: CourseSheet): boolean {
   const values = listHitValues(stage);
-  return hits.length <= maxHitCount && hits.every((hit) => values.includes(hit.value));
+  return (
+    score === sumHitValues(hits) &&
+    hits.length <= maxHitCount &&
+    hits.every((hit) => values.includes(hit.value))
+  );
 }
 
 /** Returns the sheets that still need a scored photo. A terminated session needs none. */

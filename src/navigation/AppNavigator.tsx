@@ -6,6 +6,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppSelector } from '@/hooks/store';
 import { useColors } from '@/hooks/theme/useColors';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
+import { RecordListScreen } from '@/screens/RecordList/RecordListScreen';
+import { RequalificationScreen } from '@/screens/Requalification/RequalificationScreen';
 import { selectIsSignedIn } from '@/store';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -24,6 +26,8 @@ export function AppNavigator() {
         {isSignedIn ? (
           <Stack.Group>
             <Stack.Screen component={HomeScreen} name="Home" />
+            <Stack.Screen component={RecordListScreen} name="RecordList" />
+            <Stack.Screen component={RequalificationScreen} name="Requalification" />
           </Stack.Group>
         ) : (
           <Stack.Group></Stack.Group>

@@ -3,6 +3,7 @@ export { getErrorMessage } from '@/data/errors';
 export { type AppStore, createAppStore } from './createAppStore';
 export type { RootState } from './rootReducer';
 export * from './selectors/account';
+export * from './selectors/attempts';
 export * from './selectors/catalog';
 export {
   selectDamagedSessionIds,

@@ -1,24 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+
 import { StyleSheet, View } from 'react-native';
 
 import { radii } from '@/assets/theme';
 import { getInitials } from '@/domain/formatting';
 import { useColors } from '@/hooks/theme/useColors';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Avatar({ name }: { name: string }) {
+/** Shows the initials of `name`, or `icon` for a group. */
+export function Avatar({ name, icon }: { name: string; icon?: LucideIcon }) {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colors.surfaceRaised }]}>
-      <Text
-        allowFontScaling={false}
-        color="primary"
-        numberOfLines={1}
-        testID="unscaled"
-        variant="bodyStrong"
-      >
-        {getInitials(name)}
-      </Text>
+      {icon ? (
+        <Icon color="primary" icon={icon} size={20} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          color="primary"
+          numberOfLines={1}
+          testID="unscaled"
+          variant="bodyStrong"
+        >
+          {getInitials(name)}
+        </Text>
+      )}
     </View>
   );
 }

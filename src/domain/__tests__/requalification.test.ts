@@ -8,6 +8,7 @@ import {
   buildSessionContent,
 } from '../../../dev/builders';
 import cases from '../../../test-cases/requalification.json';
+import { summarizeRecord } from '../recordSummary';
 import { listRequalifications } from '../requalification';
 
 const TODAY = '2027-01-10';
@@ -29,7 +30,7 @@ test.each(cases)('$name is $status', ({ today, licenses, certifications, requalD
 });
 
 test('an unsynced pass counts', async () => {
-  const { record } = await buildSealedRecord();
+  const record = summarizeRecord(await buildSealedRecord());
 
   expect(listRequalifications(buildCatalog(), [record], TODAY)).toMatchObject([
     { requirement: { requalDue: '2028-01-10' } },
@@ -38,11 +39,13 @@ test('an unsynced pass counts', async () => {
 
 test('an unsynced correction that names another guard removes the original pass', async () => {
   const certification = buildCertification();
-  const { record } = await buildSealedRecord({
-    guard: { ...buildSessionContent().guard, id: OTHER_GUARD_ID },
-    correctedSessionId: certification.sessionId,
-    correctionReason: 'Wrong guard selected',
-  });
+  const record = summarizeRecord(
+    await buildSealedRecord({
+      guard: { ...buildSessionContent().guard, id: OTHER_GUARD_ID },
+      correctedSessionId: certification.sessionId,
+      correctionReason: 'Wrong guard selected',
+    }),
+  );
 
   expect(listRequalifications(buildCatalog([certification]), [record], TODAY)).toMatchObject([
     { status: 'overdue' },
@@ -50,7 +53,7 @@ test('an unsynced correction that names another guard removes the original pass'
 });
 
 test('a due date that an admin set wins over the local copy of the record', async () => {
-  const { record } = await buildSealedRecord();
+  const record = summarizeRecord(await buildSealedRecord());
   const certification = buildCertification({
     sessionId: record.id,
     qualifiedOn: record.qualifiedOn,

@@ -1,0 +1,39 @@
+import type { Draft } from '@/domain/draft';
+import type { Navigation } from '@/navigation/routes';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { SectionLabel } from '@/components/atoms';
+
+import { isFullyScored, OpenSessionCard } from './OpenSessionCard';
+
+type DraftGroup = [Draft, ...Draft[]];
+
+function groupByLine(drafts: Draft[]): Map<string, DraftGroup> {
+  const groups = new Map<string, DraftGroup>();
+  for (const draft of drafts) {
+    const key = draft.lineId ?? draft.content.id;
+    const group = groups.get(key);
+    groups.set(key, group ? [...group, draft] : [draft]);
+  }
+  return groups;
+}
+
+export function OpenSessions({ drafts }: { drafts: Draft[] }) {
+  const navigation = useNavigation<Navigation>();
+
+  function resumeSession(group: DraftGroup): void {
+    const [{ content, lineId }] = group;
+    const isInReview = lineId === null && isFullyScored(group);
+    navigation.navigate(isInReview ? 'Review' : 'StageRunner', { sessionId: content.id });
+  }
+
+  return (
+    <>
+      <SectionLabel>Open sessions</SectionLabel>
+      {[...groupByLine(drafts)].map(([key, group]) => (
+        <OpenSessionCard drafts={group} key={key} onPress={() => resumeSession(group)} />
+      ))}
+    </>
+  );
+}
