@@ -5,7 +5,7 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { apiUrl, HOST, portOffset, previewPort } from '../ports';
+import { getLocalUrl, getPorts, HOST, portOffset } from '../ports';
 import { createDeviceRoutesPlugin } from './deviceRoutes';
 
 /** React Native libraries ship their own `.web` files; this repository has none. */
@@ -66,9 +66,11 @@ export default defineConfig(({ mode }) => ({
   },
   server: {
     host: HOST,
-    port: previewPort,
+    port: getPorts().preview,
     strictPort: true,
-    proxy: { '/api': { target: apiUrl, rewrite: (url) => url.replace('/api', '') } },
+    proxy: {
+      '/api': { target: getLocalUrl(getPorts().api), rewrite: (url) => url.replace('/api', '') },
+    },
   },
-  preview: { port: previewPort },
+  preview: { port: getPorts().preview },
 }));

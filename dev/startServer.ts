@@ -1,0 +1,3 @@
+import { runTogether, SERVER_COMMANDS } from './processes';
+
+runTogether(SERVER_COMMANDS);

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+import { test as base, expect } from '@playwright/test';
+
+import { TestCompany } from './company';
+import { Phone } from './phone';
+
+interface Fixtures {
+  company: TestCompany;
+  /** Not launched yet: add the company's data, then call `signIn`. */
+  phone: Phone;
+  /** A page of the console, signed in as the company's admin. Its paths start with `/console/`. */
+  adminPage: Page;
+}
+
+/** Paper draws a box and logs this when a component bypasses the lucide icons. */
+const MISSING_ICON_WARNING = 'Tried to use the icon';
+
+function collectPageErrors(page: Page): string[] {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.text().includes(MISSING_ICON_WARNING)) errors.push(message.text());
+  });
+  return errors;
+}
+
+export const test = base.extend<Fixtures>({
+  // Playwright reads a fixture's dependencies from this pattern, even when there are none.
+  company: async ({}, use) => use(await TestCompany.create()),
+
+  async phone({ page }, use) {
+    const errors = collectPageErrors(page);
+    await use(new Phone(page));
+    expect(errors).toEqual([]);
+  },
+
+  async adminPage({ context, company }, use) {
+    const page = await context.newPage();
+    const errors = collectPageErrors(page);
+    await page.goto('/console/');
+    await page.getByLabel('Email').fill(company.admin.email);
+    await page.getByLabel('Password', { exact: true }).fill(company.admin.password);
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await expect(page.getByRole('link', { name: 'Guards', exact: true })).toBeVisible();
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
