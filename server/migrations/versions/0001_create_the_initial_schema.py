@@ -87,6 +87,8 @@ def upgrade() -> None:
         sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("hired_on", sa.Date(), nullable=True),
         sa.Column("deactivated_on", sa.Date(), nullable=True),
+        sa.Column("requal_due", sa.Date(), nullable=True),
+        sa.Column("earliest_license_expiry", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_guards_company_id")
@@ -103,6 +105,18 @@ def upgrade() -> None:
         unique=False,
     )
 
+    op.create_table(
+        "integrity_checks",
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("checked_at", sa.DateTime(), nullable=False),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.Column("file_count", sa.Integer(), nullable=False),
+        sa.Column("modified_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_integrity_checks_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_integrity_checks")),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.String(length=36), nullable=False),
@@ -137,6 +151,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("course_id", "version", name=op.f("pk_course_versions")),
     )
     op.create_table(
+        "employment_gaps",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("guard_id", sa.String(length=36), nullable=False),
+        sa.Column("deactivated_on", sa.Date(), nullable=False),
+        sa.Column("reactivated_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guard_id"],
+            ["guards.id"],
+            name=op.f("fk_employment_gaps_guard_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_employment_gaps")),
+    )
+    op.create_index(
+        op.f("ix_employment_gaps_guard_id"), "employment_gaps", ["guard_id"], unique=False
+    )
+
+    op.create_table(
         "licenses",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("company_id", sa.String(length=36), nullable=False),
@@ -146,6 +178,7 @@ def upgrade() -> None:
         sa.Column("expires_on", sa.Date(), nullable=True),
         sa.Column("firearm_types", sa.JSON(), nullable=False),
         sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.Column("held_since", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_licenses_company_id")
         ),
@@ -183,6 +216,7 @@ def upgrade() -> None:
         sa.Column("instructor_id", sa.String(length=36), nullable=False),
         sa.Column("sealed_at", sa.DateTime(), nullable=False),
         sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.Column("is_modified", sa.Boolean(), nullable=False),
         sa.Column("erased_at", sa.DateTime(), nullable=True),
         sa.Column("corrected_session_id", sa.String(length=36), nullable=True),
         sa.Column("corrected_by_session_id", sa.String(length=36), nullable=True),
@@ -232,21 +266,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_sessions_company_id_sealed_at_id"),
-        "sessions",
-        ["company_id", "sealed_at", "id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_sessions_guard_id_firearm_type_sealed_at"),
         "sessions",
         ["guard_id", "firearm_type", "sealed_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_sessions_instructor_id_sealed_at_id"),
+        "ix_sessions_list",
         "sessions",
-        ["instructor_id", "sealed_at", "id"],
+        [
+            "company_id",
+            "sealed_at",
+            "id",
+            "status",
+            "result",
+            "is_modified",
+            "qualified_on",
+            "corrected_by_session_id",
+            "instructor_id",
+            "course_id",
+            "search_text",
+        ],
         unique=False,
     )
 
@@ -262,6 +302,8 @@ def upgrade() -> None:
         sa.Column("caliber", sa.String(), nullable=True),
         sa.Column("qualified_on", sa.Date(), nullable=False),
         sa.Column("requal_due", sa.Date(), nullable=False),
+        sa.Column("original_requal_due", sa.Date(), nullable=True),
+        sa.Column("adjustment_reason", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_certifications_company_id")
@@ -279,15 +321,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("session_id", name=op.f("uq_certifications_session_id")),
     )
     op.create_index(
-        op.f("ix_certifications_guard_id_state_firearm_type_qualified_on"),
+        "ix_certifications_latest_pass",
         "certifications",
-        ["guard_id", "state", "firearm_type", "qualified_on"],
+        ["guard_id", "state", "firearm_type", "qualified_on", "requal_due", "company_id"],
         unique=False,
     )
 
     op.create_table(
         "license_terms",
-        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("license_id", sa.String(length=36), nullable=False),
         sa.Column("license_number", sa.String(), nullable=True),
         sa.Column("expires_on", sa.Date(), nullable=True),
@@ -346,8 +388,10 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_table("logins")
     op.drop_table("licenses")
+    op.drop_table("employment_gaps")
     op.drop_table("course_versions")
     op.drop_table("users")
+    op.drop_table("integrity_checks")
     op.drop_table("guards")
     op.drop_table("files")
     op.drop_table("erased_guards")
