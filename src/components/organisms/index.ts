@@ -1,3 +1,4 @@
+export * from './CaptureFailureView';
 export * from './ErrorBoundary';
 export * from './FeedbackProvider';
 export * from './ThemeProvider';
