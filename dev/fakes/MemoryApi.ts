@@ -56,7 +56,7 @@ export class MemoryApi {
     const { method, url, token = '', body } = request;
     const route = `${method} ${url.pathname}`;
     if (route === 'GET /health') return { status: 200, data: { status: 'ok' } };
-    if (route === 'POST /auth/password-reset') return { status: 204 };
+    if (route === 'POST /auth/password-reset') return { status: 202, data: body };
     if (route === 'POST /auth/login') return this.logIn(body as ApiSchemas['Credentials']);
 
     const profile = (route.includes('/auth/') ? this.refreshTokens : this.accessTokens).get(token);
@@ -75,7 +75,7 @@ export class MemoryApi {
         return { status: 200, data: profile };
       case 'POST /me/deletion-request':
         this.deletionRequestUserIds.add(profile.user.id);
-        return { status: 201, data: { id: profile.user.id } };
+        return { status: 200, data: { userId: profile.user.id } };
       case 'GET /roster':
         return this.getList(this.catalog.guards, request);
       case 'GET /licenses':

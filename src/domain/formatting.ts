@@ -62,6 +62,11 @@ export function formatMegabytes(byteCount: number): string {
   return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
 }
 
+export function formatStorageSize(byteCount: number): string {
+  const gigabytes = byteCount / BYTES_PER_MEGABYTE / 1000;
+  return gigabytes < 1 ? formatMegabytes(byteCount) : `${gigabytes.toFixed(1)} GB`;
+}
+
 /** Splits a hash into groups of eight characters. */
 export function splitHash(hash: string): string[] {
   return hash.match(/.{1,8}/g) ?? [];

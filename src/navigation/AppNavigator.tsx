@@ -5,9 +5,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAppSelector } from '@/hooks/store';
 import { useColors } from '@/hooks/theme/useColors';
+import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { RecordListScreen } from '@/screens/RecordList/RecordListScreen';
 import { RequalificationScreen } from '@/screens/Requalification/RequalificationScreen';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { SignInScreen } from '@/screens/SignIn/SignInScreen';
+import { SyncStatusScreen } from '@/screens/SyncStatus/SyncStatusScreen';
 import { selectIsSignedIn } from '@/store';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -26,11 +30,16 @@ export function AppNavigator() {
         {isSignedIn ? (
           <Stack.Group>
             <Stack.Screen component={HomeScreen} name="Home" />
+            <Stack.Screen component={SyncStatusScreen} name="SyncStatus" />
+            <Stack.Screen component={SettingsScreen} name="Settings" />
             <Stack.Screen component={RecordListScreen} name="RecordList" />
             <Stack.Screen component={RequalificationScreen} name="Requalification" />
           </Stack.Group>
         ) : (
-          <Stack.Group></Stack.Group>
+          <Stack.Group>
+            <Stack.Screen component={SignInScreen} name="SignIn" />
+            <Stack.Screen component={ForgotPasswordScreen} name="ForgotPassword" />
+          </Stack.Group>
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,7 +3,7 @@ export { getErrorMessage } from '@/data/errors';
 export { type AppStore, createAppStore } from './createAppStore';
 export type { RootState } from './rootReducer';
 export * from './selectors/account';
-export * from './selectors/attempts';
+export * from './selectors/recordStatus';
 export * from './selectors/catalog';
 export {
   selectDamagedSessionIds,
@@ -13,6 +13,7 @@ export {
   selectRecordSummaries,
   selectRecordSummary,
   selectRemovableRecordCount,
+  selectSyncedRecords,
   selectUnreflectedRecords,
 } from './selectors/sessions';
 export * from './selectors/sync';
@@ -24,7 +25,7 @@ export {
   getEvidencePath,
   importEvidence,
   loadEvidenceUri,
-  measureEvidenceBytes,
+  measureStorage,
   releaseEvidence,
 } from './thunks/evidence';
 export {
@@ -34,6 +35,7 @@ export {
   removeSyncedRecords,
   verifyStoredRecord,
 } from './thunks/records';
+export * from './thunks/recordActions';
 export { refreshCatalog } from './thunks/refresh';
 export { startApp } from './thunks/startup';
 export {

@@ -11,10 +11,10 @@ export async function fetchProfile(sendRequest: SendRequest): Promise<Profile> {
 }
 
 /** Repeating it returns the open request, so a lost reply makes no second one. */
-export async function postDeletionRequest(sendRequest: SendRequest): Promise<void> {
-  const response = await sendRequest<{ id?: string }>({
+export async function postDeletionRequest(sendRequest: SendRequest, userId: string): Promise<void> {
+  const response = await sendRequest<ApiSchemas['DeletionReceipt']>({
     method: 'POST',
     url: '/me/deletion-request',
   });
-  checkBody(response, response.data.id !== undefined);
+  checkBody(response, response.data.userId === userId);
 }

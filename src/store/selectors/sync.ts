@@ -45,6 +45,10 @@ export const selectSyncEntries = createSelector(
   },
 );
 
+export function selectIsDeletionQueued(state: RootState): boolean {
+  return DELETION_REQUEST_ID in state.queue;
+}
+
 export function selectRecordSyncState(state: RootState, id: string): RecordSyncState {
   if (state.sessions.records.entities[id]?.syncedAt) return 'synced';
   if (selectUpload(state)?.id === id) return 'uploading';

@@ -15,6 +15,8 @@ import { refreshAccount } from './refresh';
 import { openAccount } from './startup';
 import { resumeSync } from './sync';
 
+export const FIRST_SIGN_IN_MESSAGE = 'Connect to sign in for the first time.';
+
 /** Wipes what the server has. Unsynced records and open sessions stay for this instructor. */
 export function signOut(): AppThunk {
   return async (dispatch, getState, context) => {
@@ -61,7 +63,7 @@ export function signIn(credentials: LoginCredentials): AppThunk {
       if (!isConnectionError(error)) throw error;
       const cachedEmail = selectCachedProfile(getState())?.user.email;
       if (cachedEmail?.toLowerCase() !== credentials.email.toLowerCase()) {
-        throw new UserFacingError('Connect to sign in for the first time.');
+        throw new UserFacingError(FIRST_SIGN_IN_MESSAGE);
       }
       dispatch(signInDeferred());
     } finally {

@@ -54,9 +54,12 @@ export function loadEvidenceUri(hash: string): AppThunk<Promise<string>> {
   });
 }
 
-export function measureEvidenceBytes(): AppThunk<Promise<number>> {
-  return withAccount(async ({ evidence }) => {
+export function measureStorage(): AppThunk<Promise<{ usedBytes: number; freeBytes: number }>> {
+  return withAccount(async ({ evidence, services }) => {
     const files = await evidence.listFiles();
-    return files.reduce((sum, file) => sum + file.sizeBytes, 0);
+    return {
+      usedBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
+      freeBytes: await services.files.getFreeBytes(),
+    };
   });
 }

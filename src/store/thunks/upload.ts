@@ -14,7 +14,7 @@ import { queueItemChanged } from '../slices/queue';
 import { getSummary, saveSummaries } from './records';
 
 async function sendDeletionRequest(account: Account): Promise<void> {
-  await postDeletionRequest(account.sendRequest);
+  await postDeletionRequest(account.sendRequest, account.userId);
   await account.runExclusive(async () => {
     await account.sessions.removeDeletionRequest();
     account.dispatch(deletionRequestSent(new Date().toISOString()));

@@ -1,0 +1,49 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { Notice } from '@/components/molecules';
+import { formatCount } from '@/domain/formatting';
+import { useAppSelector } from '@/hooks/store';
+import { useThunkResult } from '@/hooks/useThunkResult';
+import {
+  countWaitingRecords,
+  FIRST_SIGN_IN_MESSAGE,
+  selectIsOnline,
+  selectRefusalCode,
+} from '@/store';
+
+/** Shows the one most relevant reason why the instructor is not signed in. */
+export function SignInStatusNotice({ submitError }: { submitError?: string }) {
+  const isOnline = useAppSelector(selectIsOnline);
+  const refusalCode = useAppSelector(selectRefusalCode);
+
+  if (!isOnline) return <Notice icon={WifiOff} title={FIRST_SIGN_IN_MESSAGE} tone="neutral" />;
+  if (submitError) return <Notice title={submitError} tone="error" />;
+  if (refusalCode === 'account_deactivated') {
+    return (
+      <Notice
+        message="Ask your admin for access, so that your records can upload."
+        title="Your account was deactivated"
+      />
+    );
+  }
+  return refusalCode === null ? null : (
+    <Notice
+      message="Your sessions and records are still on this phone."
+      title="Sign in again to continue"
+      tone="neutral"
+    />
+  );
+}
+
+export function WaitingRecordsNotice() {
+  const result = useThunkResult(countWaitingRecords, null);
+  if (result.status !== 'ready' || result.value === 0) return null;
+  return (
+    <Notice
+      icon={CloudUpload}
+      message="A record uploads when the instructor who sealed it signs in."
+      title={`${formatCount(result.value, 'unsynced record is', 'unsynced records are')} waiting on this phone`}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { ScreenProps } from '@/navigation/routes';
+
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { Button, Column, IconButton, Logo, Text } from '@/components/atoms';
+import { FormField } from '@/components/molecules';
+import { ScreenFrame } from '@/components/templates';
+import { useSignInForm } from '@/hooks/auth/useSignInForm';
+
+import { EMAIL_FIELD_PROPS } from './emailFieldProps';
+import { SignInStatusNotice, WaitingRecordsNotice } from './SignInNotices';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { form, isSubmitting, submitError, submitForm } = useSignInForm();
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+
+  return (
+    <ScreenFrame footer={<Button isLoading={isSubmitting} label="Sign in" onPress={submitForm} />}>
+      <Column align="center" gap={spacing.small} justify="center" style={styles.brand}>
+        <Logo size={88} />
+        <Text role="heading" variant="headline">
+          RangeSeal
+        </Text>
+        <Text align="center" color="textSecondary">
+          Firearms qualifications,{'\n'}sealed at the range.
+        </Text>
+      </Column>
+      <WaitingRecordsNotice />
+      <FormField
+        {...EMAIL_FIELD_PROPS}
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+        returnKeyType="next"
+        submitBehavior="submit"
+      />
+      <FormField
+        autoCapitalize="none"
+        autoComplete="current-password"
+        autoCorrect={false}
+        control={form.control}
+        label="Password"
+        name="password"
+        onSubmitEditing={isSubmitting ? undefined : () => void submitForm()}
+        returnKeyType="go"
+        secureTextEntry={!isPasswordVisible}
+        trailing={
+          <IconButton
+            color="textSecondary"
+            icon={isPasswordVisible ? EyeOff : Eye}
+            label={isPasswordVisible ? 'Hide password' : 'Show password'}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+      <SignInStatusNotice submitError={submitError} />
+      <Column align="center" gap={0} style={styles.help}>
+        <Button
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          variant="link"
+        />
+        <Text align="center" color="textSecondary" variant="caption">
+          No account? Ask your company’s admin to invite you.
+        </Text>
+      </Column>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, paddingVertical: spacing.card },
+  help: { flexGrow: 1 },
+});

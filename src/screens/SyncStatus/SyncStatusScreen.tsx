@@ -1,0 +1,119 @@
+import type { ListGroup } from '@/components/molecules';
+import type { RecordSummary } from '@/domain/recordSummary';
+import type { ScreenProps } from '@/navigation/routes';
+import type { SyncEntry } from '@/store';
+
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+
+import { Button } from '@/components/atoms';
+import { EmptyState, GroupedList, ListCard } from '@/components/molecules';
+import { OfflinePill } from '@/components/organisms';
+import { Screen } from '@/components/templates';
+import { formatDateTime } from '@/domain/formatting';
+import { useAppSelector } from '@/hooks/store';
+import { useSyncActions } from '@/hooks/sync/useSyncActions';
+import {
+  selectDamagedSessionIds,
+  selectSyncedRecords,
+  selectSyncEntries,
+  selectSyncSummary,
+} from '@/store';
+
+import { DamagedSessionRow, QueueRow, SyncedRow } from './SyncRows';
+
+const SYNCED_ROW_COUNT = 3;
+
+type Item =
+  | { type: 'queued'; id: string; entry: SyncEntry }
+  | { type: 'damaged'; id: string }
+  | { type: 'synced'; id: string; summary: RecordSummary };
+
+function groupItems(
+  entries: SyncEntry[],
+  damagedIds: string[],
+  synced: RecordSummary[],
+): ListGroup<Item>[] {
+  const queued = entries.map((entry) => ({ type: 'queued' as const, id: entry.id, entry }));
+  const waiting = queued.filter(({ entry }) => entry.state === 'pending');
+  const stopped = [
+    ...queued.filter(({ entry }) => entry.state !== 'pending'),
+    ...damagedIds.map((id): Item => ({ type: 'damaged', id })),
+  ];
+  return [
+    { title: `Needs attention · ${stopped.length}`, titleColor: 'error', items: stopped },
+    { title: `Waiting to sync · ${waiting.length}`, items: waiting },
+    {
+      title: 'Recently synced',
+      items: synced.map((summary) => ({ type: 'synced', id: summary.id, summary })),
+    },
+  ];
+}
+
+export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
+  const entries = useAppSelector(selectSyncEntries);
+  const damagedIds = useAppSelector(selectDamagedSessionIds);
+  const synced = useAppSelector(selectSyncedRecords).slice(0, SYNCED_ROW_COUNT);
+  const { lastSyncedAt } = useAppSelector(selectSyncSummary);
+  const { retryEntries, refreshData } = useSyncActions();
+  const retryableIds = entries.filter(({ state }) => state !== 'erased').map(({ id }) => id);
+  const isSynced = entries.length === 0 && damagedIds.length === 0;
+
+  function renderSyncedRow(summary: RecordSummary) {
+    return (
+      <SyncedRow
+        key={summary.id}
+        onPress={() => navigation.navigate('RecordDetail', { recordId: summary.id })}
+        summary={summary}
+      />
+    );
+  }
+
+  function renderItem(item: Item) {
+    if (item.type === 'queued') return <QueueRow entry={item.entry} />;
+    return item.type === 'damaged' ? (
+      <DamagedSessionRow id={item.id} />
+    ) : (
+      renderSyncedRow(item.summary)
+    );
+  }
+
+  return (
+    <Screen
+      footer={
+        retryableIds.length > 0 ? (
+          <Button icon={RotateCw} label="Retry all" onPress={() => retryEntries(retryableIds)} />
+        ) : (
+          <Button icon={RefreshCw} label="Sync now" onPress={refreshData} />
+        )
+      }
+      layout={isSynced ? 'scroll' : 'fixed'}
+      onRefresh={refreshData}
+      status={<OfflinePill />}
+      subtitle={lastSyncedAt ? `Last sync ${formatDateTime(lastSyncedAt)}` : 'Not synced yet'}
+      title="Sync status"
+    >
+      {isSynced ? (
+        <>
+          <EmptyState
+            icon={CloudCheck}
+            message="Sealed records upload by themselves whenever the phone has a connection."
+            title="Everything is synced"
+            tone="success"
+          />
+          {synced.length > 0 && (
+            <ListCard>{synced.map((summary) => renderSyncedRow(summary))}</ListCard>
+          )}
+        </>
+      ) : (
+        <GroupedList
+          getKey={(item) => item.id}
+          groups={groupItems(entries, damagedIds, synced)}
+          onRefresh={refreshData}
+          renderItem={renderItem}
+        />
+      )}
+    </Screen>
+  );
+}
