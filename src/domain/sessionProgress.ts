@@ -24,7 +24,10 @@ export function listStageSheets({ content }: Draft, stageOrder: number): CourseS
   return listSheets(content.course).filter((sheet) => sheet.stageOrder === stageOrder);
 }
 
-export function getSheetStatus(draft: Draft, sheet: SheetReference): SheetStatus {
+export function getSheetStatus(
+  draft: Pick<Draft, 'content' | 'pendingPhotos'>,
+  sheet: SheetReference,
+): SheetStatus {
   if (draft.pendingPhotos.some((photo) => isSameSheet(photo, sheet))) return 'needs_score';
   const target = findCountedTarget(draft.content, sheet);
   if (!target) return 'needs_photo';

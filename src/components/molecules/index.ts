@@ -6,6 +6,8 @@ export * from './ErrorState';
 export * from './FormField';
 export * from './GroupedList';
 export * from './HashText';
+export * from './LaneBadge';
+export * from './LaneHeading';
 export * from './ListCard';
 export * from './ListRow';
 export * from './ListSkeleton';
