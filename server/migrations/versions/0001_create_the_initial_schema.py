@@ -14,8 +14,19 @@ def upgrade() -> None:
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("time_zone", sa.String(), nullable=False),
         sa.Column("retention_months", sa.Integer(), nullable=False),
+        sa.Column("digest_queued_at", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("kind", sa.String(length=24), nullable=False),
+        sa.Column("reference_id", sa.String(length=36), nullable=False),
+        sa.Column("recipient", sa.String(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mails")),
     )
     op.create_table(
         "audit_entries",
@@ -26,6 +37,7 @@ def upgrade() -> None:
         sa.Column("action", sa.String(), nullable=False),
         sa.Column("subject_id", sa.String(length=36), nullable=True),
         sa.Column("subject_name", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("details", sa.JSON(), nullable=False),
         sa.Column("guard_id", sa.String(length=36), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -124,9 +136,11 @@ def upgrade() -> None:
         sa.Column("email", sa.String(), nullable=False),
         sa.Column("password_hash", sa.String(), nullable=True),
         sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("instructor_cert_no", sa.String(), nullable=False),
         sa.Column("role", sa.String(length=16), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("receives_digest", sa.Boolean(), nullable=False),
         sa.Column("last_synced_at", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
@@ -150,6 +164,73 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("course_id", "version", name=op.f("pk_course_versions")),
     )
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("company_id", sa.String(length=36), nullable=False),
+        sa.Column("subject_type", sa.String(length=8), nullable=False),
+        sa.Column("guard_id", sa.String(length=36), nullable=True),
+        sa.Column("user_id", sa.String(length=36), nullable=True),
+        sa.Column("status", sa.String(length=16), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("requester_id", sa.String(length=36), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("decider_id", sa.String(length=36), nullable=True),
+        sa.Column("decided_at", sa.DateTime(), nullable=True),
+        sa.Column("decline_reason", sa.String(), nullable=False),
+        sa.Column("erased_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_deletion_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decider_id"],
+            ["users.id"],
+            name=op.f("fk_deletion_requests_decider_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"],
+            ["guards.id"],
+            name=op.f("fk_deletion_requests_guard_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_deletion_requests_requester_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_deletion_requests_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_company_id_created_at"),
+        "deletion_requests",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_guard_id"),
+        "deletion_requests",
+        ["guard_id"],
+        unique=True,
+        sqlite_where=sa.text("status IN ('pending', 'scheduled')"),
+        postgresql_where=sa.text("status IN ('pending', 'scheduled')"),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_user_id"),
+        "deletion_requests",
+        ["user_id"],
+        unique=True,
+        sqlite_where=sa.text("status IN ('pending', 'scheduled')"),
+        postgresql_where=sa.text("status IN ('pending', 'scheduled')"),
+    )
+
     op.create_table(
         "employment_gaps",
         sa.Column("id", sa.String(length=36), nullable=False),
@@ -206,6 +287,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+
+    op.create_table(
+        "password_links",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_links")),
+    )
+    op.create_index(op.f("ix_password_links_user_id"), "password_links", ["user_id"], unique=False)
 
     op.create_table(
         "sessions",
@@ -386,9 +479,11 @@ def downgrade() -> None:
     op.drop_table("license_terms")
     op.drop_table("certifications")
     op.drop_table("sessions")
+    op.drop_table("password_links")
     op.drop_table("logins")
     op.drop_table("licenses")
     op.drop_table("employment_gaps")
+    op.drop_table("deletion_requests")
     op.drop_table("course_versions")
     op.drop_table("users")
     op.drop_table("integrity_checks")
@@ -397,4 +492,5 @@ def downgrade() -> None:
     op.drop_table("erased_guards")
     op.drop_table("courses")
     op.drop_table("audit_entries")
+    op.drop_table("queued_mails")
     op.drop_table("companies")
