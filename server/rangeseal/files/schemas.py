@@ -1,7 +1,9 @@
 from marshmallow import fields
 
 from rangeseal.api.errors import ApiErrorSchema
-from rangeseal.api.schemas import ResponseSchema
+from rangeseal.api.fields import Choice
+from rangeseal.api.schemas import RequestSchema, ResponseSchema
+from rangeseal.files.thumbnails import ThumbnailSize
 
 
 class FileReceiptSchema(ResponseSchema):
@@ -10,3 +12,7 @@ class FileReceiptSchema(ResponseSchema):
 
 class FileDuplicateErrorSchema(ApiErrorSchema):
     sha256 = fields.String(required=True)
+
+
+class ThumbnailQuerySchema(RequestSchema):
+    size = Choice(ThumbnailSize, load_default="small")

@@ -24,10 +24,6 @@ def get_file_path(company_id: str, sha256: str) -> Path:
     return get_store_directory() / company_id / sha256[:2] / secure_filename(sha256)
 
 
-def get_thumbnail_path(company_id: str, sha256: str) -> Path:
-    return get_data_directory() / "thumbnails" / company_id / secure_filename(sha256)
-
-
 def hash_file(path: Path) -> str | None:
     """Return the SHA-256 of the file's bytes, or None when it does not exist."""
     try:

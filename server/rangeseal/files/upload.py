@@ -5,9 +5,11 @@ import os
 from pathlib import Path
 from typing import IO
 
+from sqlalchemy import insert, update
 from sqlalchemy.exc import IntegrityError
 
 from rangeseal.api.errors import ApiError
+from rangeseal.clock import get_now
 from rangeseal.database import db
 from rangeseal.files.models import StoredFile
 from rangeseal.files.store import get_file_path, move_into_place, reserve_staging_path
@@ -28,19 +30,28 @@ def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
     with reserve_staging_path() as staging_path:
         if _write_stream(stream, staging_path) != sha256:
             raise ApiError(422, "hash_mismatch", "The file does not match its hash.")
-        stored_file = StoredFile(
-            company_id=company_id,
-            sha256=sha256,
-            media_type=_detect_media_type(staging_path),
-            size_bytes=staging_path.stat().st_size,
-        )
+        try:
+            is_new = _register_file(company_id, sha256, staging_path)
+        except IntegrityError:
+            # A concurrent upload of the same bytes has committed.
+            db.session.rollback()
+            return False
+        # The row is locked now, so the removal of unclaimed files cannot delete these bytes.
         move_into_place(staging_path, get_file_path(company_id, sha256))
-    db.session.add(stored_file)
-    try:
-        db.session.commit()
-    except IntegrityError:
-        db.session.rollback()
+    db.session.commit()
+    return is_new
+
+
+def _register_file(company_id: str, sha256: str, path: Path) -> bool:
+    """Insert the file's row, or renew it and return False."""
+    media_type = _detect_media_type(path)
+    key = {"company_id": company_id, "sha256": sha256}
+    connection = db.session.connection()
+    if connection.execute(update(StoredFile).filter_by(**key), {"uploaded_at": get_now()}).rowcount:
         return False
+    connection.execute(
+        insert(StoredFile), {**key, "media_type": media_type, "size_bytes": path.stat().st_size}
+    )
     return True
 
 

@@ -1,13 +1,23 @@
-from datetime import date, datetime
-from typing import Literal
+from datetime import date, datetime, timedelta
+from typing import TYPE_CHECKING, Literal
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import (
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    String,
+    UniqueConstraint,
+    func,
+    select,
+)
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from rangeseal.database import CompanyId, CreatedAt, Model, PrimaryId
 from rangeseal.records.format import FirearmType, SessionResult, TerminationType
 
 SessionStatus = Literal["sealed", "voided", "erased"]
+
+CLOCK_TOLERANCE = timedelta(minutes=1)
 
 
 class SealedSession(Model):
@@ -19,9 +29,13 @@ class SealedSession(Model):
     __tablename__ = "sessions"
     __table_args__ = (
         UniqueConstraint("company_id", "seal_hash"),
-        Index(None, "company_id", "sealed_at", "id"),
+        # Covers every filter of the record list, so that no combination reads the table.
+        Index(
+            "ix_sessions_list",
+            *("company_id", "sealed_at", "id", "status", "result", "is_modified", "qualified_on"),
+            *("corrected_by_session_id", "instructor_id", "course_id", "search_text"),
+        ),
         Index(None, "guard_id", "firearm_type", "sealed_at"),
-        Index(None, "instructor_id", "sealed_at", "id"),
         Index(None, "company_id", "qualified_on"),
     )
 
@@ -34,6 +48,7 @@ class SealedSession(Model):
     )
     sealed_at: Mapped[datetime]
     received_at: Mapped[CreatedAt]
+    is_modified: Mapped[bool] = mapped_column(default=False, doc="As of the last verification.")
     erased_at: Mapped[datetime | None]
     corrected_session_id: Mapped[str | None] = mapped_column(ForeignKey("sessions.id"), unique=True)
     corrected_by_session_id: Mapped[str | None] = mapped_column(String(36))
@@ -64,6 +79,33 @@ class SealedSession(Model):
     voided_by_name: Mapped[str | None]
     void_reason: Mapped[str | None]
 
+    if TYPE_CHECKING:
+        attempt_number: Mapped[int]
+
+    @property
+    def is_clock_ahead(self) -> bool:
+        """Whether the phone dated the seal after the server received the record."""
+        return self.sealed_at > self.received_at + CLOCK_TOLERANCE
+
+
+_earlier = SealedSession.__table__.alias()
+
+# One more than the guard's earlier runs of the course that day, unless voided or corrected.
+SealedSession.attempt_number = column_property(
+    select(func.count() + 1)
+    .where(
+        _earlier.c.guard_id == SealedSession.guard_id,
+        _earlier.c.course_id == SealedSession.course_id,
+        _earlier.c.qualified_on == SealedSession.qualified_on,
+        _earlier.c.started_at < SealedSession.started_at,
+        _earlier.c.status == "sealed",
+        _earlier.c.corrected_by_session_id.is_(None),
+    )
+    .correlate_except(_earlier)
+    .scalar_subquery(),
+    deferred=True,
+)
+
 
 class SessionContent(Model):
     """A record's canonical JSON, kept apart so that lists never read it."""
@@ -87,3 +129,15 @@ class SessionFile(Model):
     session_id: Mapped[str] = mapped_column(ForeignKey("sessions.id"), primary_key=True)
     sha256: Mapped[str] = mapped_column(String(64), primary_key=True)
     company_id: Mapped[str] = mapped_column(String(36))
+
+
+class IntegrityCheck(Model):
+    """The totals of a company's last nightly verification."""
+
+    __tablename__ = "integrity_checks"
+
+    company_id: Mapped[CompanyId] = mapped_column(primary_key=True)
+    checked_at: Mapped[datetime]
+    record_count: Mapped[int]
+    file_count: Mapped[int]
+    modified_count: Mapped[int]

@@ -1,11 +1,20 @@
 from marshmallow import fields, validate
 
 from rangeseal.api.errors import ApiErrorSchema
-from rangeseal.api.fields import Choice, ComponentReference, Id, Timestamp
+from rangeseal.api.fields import (
+    CalendarDate,
+    Choice,
+    ComponentReference,
+    Id,
+    Line,
+    Paragraph,
+    Timestamp,
+)
 from rangeseal.api.paging import MAX_PAGE_SIZE, PageQuerySchema, build_list_schema
-from rangeseal.api.schemas import ResponseSchema
+from rangeseal.api.schemas import RequestSchema, ResponseSchema
 from rangeseal.records.format import FirearmType, SessionResult, TerminationType
 from rangeseal.sessions.models import SessionStatus
+from rangeseal.sessions.verification import VerificationStatus
 
 
 class SessionReceiptSchema(ResponseSchema):
@@ -25,9 +34,27 @@ class SessionRefusedErrorSchema(ApiErrorSchema):
     )
 
 
-class SessionQuerySchema(PageQuerySchema):
+class SessionFiltersSchema(RequestSchema):
     ids = fields.List(Id(), data_key="id", validate=validate.Length(max=MAX_PAGE_SIZE))
+    guard_id = Id()
     instructor_id = Id()
+    course_id = Id()
+    result = Choice(SessionResult)
+    status = Choice(SessionStatus)
+    is_corrected = fields.Boolean()
+    is_modified = fields.Boolean()
+    from_date = CalendarDate(metadata={"description": "The first `qualifiedOn` to include."})
+    to_date = CalendarDate(metadata={"description": "The last `qualifiedOn` to include."})
+    search = Line(
+        metadata={
+            "description": "Words of the guard's name, employee number or firearm serial; or the "
+            "first six or more characters of the seal hash, with or without spaces."
+        }
+    )
+
+
+class SessionQuerySchema(SessionFiltersSchema, PageQuerySchema):
+    pass
 
 
 class SessionSummarySchema(ResponseSchema):
@@ -39,6 +66,9 @@ class SessionSummarySchema(ResponseSchema):
     instructor_id = fields.String()
     sealed_at = Timestamp()
     received_at = Timestamp()
+    is_clock_ahead = fields.Boolean()
+    is_modified = fields.Boolean()
+    attempt_number = fields.Integer()
     erased_at = Timestamp(allow_none=True)
     corrected_session_id = fields.String(allow_none=True)
     corrected_by_session_id = fields.String(allow_none=True)
@@ -68,3 +98,33 @@ SessionSummaryListSchema = build_list_schema(SessionSummarySchema)
 
 class SessionDetailSchema(SessionSummarySchema):
     record = ComponentReference("SessionRecord")
+    requal_due = fields.Date(
+        allow_none=True, metadata={"description": "Null unless the record certifies its guard."}
+    )
+
+
+class VoidRequestSchema(RequestSchema):
+    reason = Paragraph(required=True)
+
+
+class ModifiedFileSchema(ResponseSchema):
+    hash = fields.String()
+    label = fields.String()
+
+
+class VerificationSchema(ResponseSchema):
+    status = Choice(VerificationStatus)
+    is_record_modified = fields.Boolean()
+    modified_files = fields.List(fields.Nested(ModifiedFileSchema))
+    file_count = fields.Integer()
+
+
+class IntegrityCheckSchema(ResponseSchema):
+    checked_at = Timestamp()
+    record_count = fields.Integer()
+    file_count = fields.Integer()
+    modified_count = fields.Integer()
+
+
+class IntegrityStatusSchema(ResponseSchema):
+    last_check = fields.Nested(IntegrityCheckSchema, allow_none=True)

@@ -1,7 +1,6 @@
 """Stores a sealed record."""
 
 from collections.abc import Collection
-from datetime import datetime
 
 from sqlalchemy import insert, update
 from sqlalchemy.exc import IntegrityError
@@ -10,11 +9,11 @@ from rangeseal.certifications.service import add_session_certification, remove_s
 from rangeseal.changes import notify_change
 from rangeseal.database import db
 from rangeseal.records.files import index_file_labels
-from rangeseal.records.format import SealedRecord, SessionRecord
+from rangeseal.records.format import SealedRecord
 from rangeseal.records.seal import hash_bytes, serialize_record
 from rangeseal.sessions import validation
 from rangeseal.sessions.models import SealedSession, SessionContent, SessionFile
-from rangeseal.text import normalize_search_text, replace_nul
+from rangeseal.sessions.summary import build_search_text, build_summary_columns
 from rangeseal.users.last_sync import update_last_sync
 from rangeseal.users.models import User
 
@@ -44,41 +43,6 @@ def store_record(sealed: SealedRecord, user: User) -> None:
         raise
 
 
-def build_summary_columns(record: SessionRecord) -> dict[str, object]:
-    """Return the `SealedSession` columns that are derived from `record`."""
-    return {
-        "id": record.id,
-        "company_id": record.company.id,
-        "instructor_id": record.instructor.id,
-        "sealed_at": datetime.fromisoformat(record.sealed_at),
-        "corrected_session_id": record.corrected_session_id,
-        "guard_id": record.guard.id,
-        "guard_name": replace_nul(record.guard.full_name),
-        "employee_no": replace_nul(record.guard.employee_no),
-        "instructor_name": replace_nul(record.instructor.display_name),
-        "course_id": record.course.id,
-        "course_version": record.course.version,
-        "course_name": record.course.name,
-        "state": record.course.state,
-        "firearm_type": record.course.firearm_type,
-        "firearm_make": replace_nul(record.firearm.make),
-        "firearm_model": replace_nul(record.firearm.model),
-        "firearm_serial": replace_nul(record.firearm.serial),
-        "firearm_caliber": replace_nul(record.firearm.caliber),
-        "started_at": datetime.fromisoformat(record.started_at),
-        "qualified_on": record.qualified_on,
-        "total_score": record.total_score,
-        "max_score": record.course.max_score,
-        "percent": record.percent,
-        "result": record.result,
-        "termination_type": record.termination.type if record.termination else None,
-        "thumbnail_hash": record.target_images[-1].annotated_hash if record.target_images else None,
-        "search_text": normalize_search_text(
-            record.guard.full_name, record.guard.employee_no, record.firearm.serial
-        ),
-    }
-
-
 def _check_stored_state(sealed: SealedRecord, file_hashes: Collection[str]) -> None:
     validation.check_guard(sealed.record)
     validation.check_correction(sealed.record)
@@ -92,7 +56,12 @@ def _insert_record(
     record = sealed.record
     connection = db.session.connection()
     connection.execute(
-        insert(SealedSession), {**build_summary_columns(record), "seal_hash": sealed.seal_hash}
+        insert(SealedSession),
+        {
+            **build_summary_columns(record),
+            "seal_hash": sealed.seal_hash,
+            "search_text": build_search_text(record),
+        },
     )
     connection.execute(
         insert(SessionContent), {"session_id": record.id, "canonical_json": canonical_json}

@@ -9,6 +9,7 @@ from rangeseal.api.errors import ApiError
 from rangeseal.courses.models import CourseVersion
 from rangeseal.database import db
 from rangeseal.files.models import StoredFile
+from rangeseal.files.store import get_file_path
 from rangeseal.guards.models import ErasedGuard, Guard
 from rangeseal.records.format import CourseSnapshot, SessionRecord
 from rangeseal.records.scoring import compute_outcome, sum_hit_values
@@ -102,6 +103,9 @@ def check_files(company_id: str, file_hashes: Collection[str]) -> None:
             StoredFile.company_id == company_id, StoredFile.sha256.in_(file_hashes)
         )
     )
-    if missing_hashes := sorted(set(file_hashes).difference(stored_hashes)):
+    present_hashes = (
+        sha256 for sha256 in stored_hashes if get_file_path(company_id, sha256).exists()
+    )
+    if missing_hashes := sorted(set(file_hashes).difference(present_hashes)):
         message = "Some of the record's images have not been uploaded."
         raise ApiError(422, "missing_files", message, {"missingHashes": missing_hashes})

@@ -1,0 +1,20 @@
+"""CSV that spreadsheets open correctly."""
+
+import csv
+import io
+from collections.abc import Iterable, Sequence
+
+_FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+
+
+def build_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:
+    """Return UTF-8 with the byte order mark that Excel needs. None becomes an empty cell."""
+    output = io.StringIO()
+    writer = csv.writer(output)
+    writer.writerow(header)
+    writer.writerows([_escape_formula(cell) for cell in row] for row in rows)
+    return output.getvalue().encode("utf-8-sig")
+
+
+def _escape_formula(cell: object) -> object:
+    return f"'{cell}" if isinstance(cell, str) and cell.startswith(_FORMULA_PREFIXES) else cell
