@@ -1,6 +1,7 @@
 import type { Draft } from './draft';
 import type { SessionContent, SessionRecord } from './record';
 
+import { createDraft, updateContent } from './draft';
 import { sessionContentSchema } from './record';
 
 interface Correction extends Pick<SessionContent, 'id' | 'instructor'> {
@@ -13,17 +14,12 @@ export function createCorrectionDraft(
   { id, instructor, reason }: Correction,
 ): Draft {
   const content = sessionContentSchema.strip().parse(original);
-  return {
-    content: {
-      ...content,
-      id,
-      instructor,
-      signatures: [],
-      correctedSessionId: original.id,
-      correctionReason: reason,
-    },
-    currentStageOrder: original.course.stages.length,
-    pendingPhotos: [],
-    lineId: null,
-  };
+  return updateContent(createDraft(content), {
+    ...content,
+    id,
+    instructor,
+    signatures: [],
+    correctedSessionId: original.id,
+    correctionReason: reason,
+  });
 }

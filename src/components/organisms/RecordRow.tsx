@@ -7,13 +7,14 @@ import { Avatar, Pill } from '@/components/atoms';
 import { ListRow, ResultPill } from '@/components/molecules';
 import { formatPercent, formatShortDate } from '@/domain/formatting';
 import { useAppSelector } from '@/hooks/store';
-import { selectAttemptNumbers, selectRecordSyncState } from '@/store';
+import { selectAttemptNumbers, selectCorrectionId, selectRecordSyncState } from '@/store';
 
 import { SYNC_STATES } from './SyncStatePill';
 
 function StatusPill({ summary }: { summary: RecordSummary }) {
+  const correctionId = useAppSelector((state) => selectCorrectionId(state, summary.id));
   if (summary.voiding) return <Pill icon={Ban} label="Voided" />;
-  if (summary.correctedBySessionId) return <Pill icon={FilePen} label="Corrected" />;
+  if (correctionId) return <Pill icon={FilePen} label="Corrected" />;
   return <ResultPill result={summary.result} />;
 }
 

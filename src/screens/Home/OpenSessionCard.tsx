@@ -5,11 +5,15 @@ import Users from 'lucide-react-native/icons/users';
 
 import { Avatar, Card, Column, Icon, ProgressSegments, Row, Text } from '@/components/atoms';
 import { FIREARM_TYPE_LABELS, formatCount } from '@/domain/formatting';
-import { listSealBlockers, listSheetBlockers } from '@/domain/sealBlockers';
+import { getNextStep } from '@/domain/sessionProgress';
 
-export function isFullyScored(drafts: Draft[]): boolean {
-  return drafts.every(({ content }) => listSheetBlockers(content).length === 0);
-}
+/** The steps after the last photo, in order. */
+const FINAL_STEPS = [
+  { step: 'score', label: 'ready to score' },
+  { step: 'details', label: 'ready to review' },
+  { step: 'signatures', label: 'ready to sign' },
+  { step: 'seal', label: 'ready to seal' },
+] as const;
 
 interface Props {
   /** One session, or the open sessions of one firing line. */
@@ -20,9 +24,10 @@ interface Props {
 export function OpenSessionCard({ drafts, onPress }: Props) {
   const [{ content, currentStageOrder, lineId }] = drafts;
   const stageCount = content.course.stages.length;
-  const isScored = isFullyScored(drafts);
-  const isSigned = drafts.every((draft) => listSealBlockers(draft.content).length === 0);
-  const finalStep = isSigned ? 'ready to seal' : 'ready to sign';
+  const steps = drafts.map((draft) => getNextStep(draft));
+  const finalStep = steps.includes('photo')
+    ? undefined
+    : FINAL_STEPS.find(({ step }) => steps.includes(step));
   const subject = content.correctedSessionId
     ? 'Correction'
     : FIREARM_TYPE_LABELS[content.course.firearmType];
@@ -38,13 +43,13 @@ export function OpenSessionCard({ drafts, onPress }: Props) {
               : content.guard.fullName}
           </Text>
           <Text color="textSecondary" variant="caption">
-            {subject} · {isScored ? finalStep : `stage ${currentStageOrder} of ${stageCount}`}
+            {subject} · {finalStep?.label ?? `stage ${currentStageOrder} of ${stageCount}`}
           </Text>
         </Column>
         <Icon color="textSecondary" icon={ChevronRight} size={20} />
       </Row>
       <ProgressSegments
-        filledCount={isScored ? stageCount : currentStageOrder - 1}
+        filledCount={finalStep ? stageCount : currentStageOrder - 1}
         totalCount={stageCount}
       />
     </Card>

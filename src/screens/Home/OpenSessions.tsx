@@ -4,8 +4,9 @@ import type { Navigation } from '@/navigation/routes';
 import { useNavigation } from '@react-navigation/native';
 
 import { SectionLabel } from '@/components/atoms';
+import { resumeSession } from '@/navigation/sessionRoutes';
 
-import { isFullyScored, OpenSessionCard } from './OpenSessionCard';
+import { OpenSessionCard } from './OpenSessionCard';
 
 type DraftGroup = [Draft, ...Draft[]];
 
@@ -22,17 +23,15 @@ function groupByLine(drafts: Draft[]): Map<string, DraftGroup> {
 export function OpenSessions({ drafts }: { drafts: Draft[] }) {
   const navigation = useNavigation<Navigation>();
 
-  function resumeSession(group: DraftGroup): void {
-    const [{ content, lineId }] = group;
-    const isInReview = lineId === null && isFullyScored(group);
-    navigation.navigate(isInReview ? 'Review' : 'StageRunner', { sessionId: content.id });
-  }
-
   return (
     <>
       <SectionLabel>Open sessions</SectionLabel>
       {[...groupByLine(drafts)].map(([key, group]) => (
-        <OpenSessionCard drafts={group} key={key} onPress={() => resumeSession(group)} />
+        <OpenSessionCard
+          drafts={group}
+          key={key}
+          onPress={() => resumeSession(navigation, group)}
+        />
       ))}
     </>
   );

@@ -1,20 +1,20 @@
 import type { SealedRecord } from '@/domain/record';
 import type { Verification } from '@/domain/verification';
-import type { Account, AppThunk } from '../thunkContext';
+import type { AppDispatch, AppThunk } from '../thunkContext';
 
 import { UserFacingError } from '@/data/errors';
 import { createCorrectionDraft } from '@/domain/correction';
-import { sanitizeText } from '@/domain/text';
 import { buildRecordPdf, getRecordPdfFileName } from '@/pdf';
 
 import { selectProfile } from '../selectors/account';
-import { selectRecordRequalDue } from '../selectors/recordStatus';
-import { withAccount } from '../thunkContext';
+import { selectCorrectionId, selectRecordRequalDue } from '../selectors/recordStatus';
+import { selectRecordSummary } from '../selectors/sessions';
 import { createDrafts } from './drafts';
-import { getSummary, loadRecord, verifyStoredRecord } from './records';
+import { getEvidencePath } from './evidence';
+import { loadRecord, verifyStoredRecord } from './records';
 
 async function loadVerifiedRecord(
-  { dispatch }: Account,
+  dispatch: AppDispatch,
   id: string,
 ): Promise<SealedRecord & { verification: Verification }> {
   const verification = await dispatch(verifyStoredRecord(id));
@@ -26,54 +26,45 @@ async function loadVerifiedRecord(
 
 /** Verifies the record, builds its PDF with that result, and opens the share sheet. */
 export function exportRecordPdf(id: string): AppThunk<Promise<Verification>> {
-  return withAccount(async (account) => {
-    const { documents, imaging } = account.services;
-    const verified = await loadVerifiedRecord(account, id);
-    const { voiding, correctedBySessionId } = getSummary(account, id);
+  return async (dispatch, getState, { services: { documents, imaging } }) => {
+    const verified = await loadVerifiedRecord(dispatch, id);
+    const voiding = selectRecordSummary(getState(), id)?.voiding ?? null;
     const status = {
       voided: voiding && {
         at: voiding.voidedAt,
         byName: voiding.voidedByName,
         reason: voiding.reason,
       },
-      correctedBySessionId,
-      adjustedRequalDue: selectRecordRequalDue(account.getState(), id),
+      correctedBySessionId: selectCorrectionId(getState(), id),
+      adjustedRequalDue: selectRecordRequalDue(getState(), id),
     };
     const pdf = await buildRecordPdf(
       { ...verified, status, exportedAt: new Date().toISOString() },
       {
         readFont: (fontFamily) => documents.readFont(fontFamily),
         resizeImage: (hash, maxSidePx) =>
-          imaging.resizeImage(account.evidence.getPath(hash), maxSidePx),
+          imaging.resizeImage(dispatch(getEvidencePath(hash)), maxSidePx),
       },
     );
     await documents.sharePdf(getRecordPdfFileName(verified.record), pdf);
     return verified.verification;
-  });
+  };
 }
 
 /** Opens a session that corrects the record, and returns its id. */
 export function startCorrection(recordId: string, reason: string): AppThunk<Promise<string>> {
-  return withAccount(async (account) => {
-    const { record, verification } = await loadVerifiedRecord(account, recordId);
+  return async (dispatch, getState, { services }) => {
+    const { record, verification } = await loadVerifiedRecord(dispatch, recordId);
     // A new seal over altered evidence would make it look intact.
     if (verification.status !== 'intact') {
       throw new UserFacingError(
         'This record was modified after sealing, so a correction can’t start from it.',
       );
     }
-    const {
-      id: instructorId,
-      displayName,
-      instructorCertNo,
-    } = selectProfile(account.getState()).user;
-    const id = account.services.crypto.createUuid();
+    const { id: instructorId, displayName, instructorCertNo } = selectProfile(getState()).user;
+    const id = services.crypto.createUuid();
     const instructor = { id: instructorId, displayName, instructorCertNo };
-    await account.dispatch(
-      createDrafts([
-        createCorrectionDraft(record, { id, instructor, reason: sanitizeText(reason) }),
-      ]),
-    );
+    await dispatch(createDrafts([createCorrectionDraft(record, { id, instructor, reason })]));
     return id;
-  });
+  };
 }

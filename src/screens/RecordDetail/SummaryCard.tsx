@@ -1,0 +1,47 @@
+import type { SessionRecord } from '@/domain/record';
+
+import { spacing } from '@/assets/theme';
+import { Avatar, Card, Column, Row, Text } from '@/components/atoms';
+import { ResultPill } from '@/components/molecules';
+import { FIREARM_TYPE_LABELS, formatDate, formatPercent } from '@/domain/formatting';
+
+interface Props {
+  record: SessionRecord;
+  /** Null when the record certifies nothing. */
+  requalDue: string | null;
+}
+
+export function SummaryCard({ record, requalDue }: Props) {
+  const { guard, course, firearm } = record;
+  const firearmSummary = [FIREARM_TYPE_LABELS[course.firearmType], firearm.caliber]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Card>
+      <Row wrap>
+        <Avatar name={guard.fullName} />
+        <Column gap={0} style={{ flexBasis: 120, flexGrow: 1 }}>
+          <Text variant="bodyStrong">{guard.fullName}</Text>
+          <Text color="textSecondary" variant="caption">
+            No. {guard.employeeNo} · {firearmSummary}
+          </Text>
+        </Column>
+        <ResultPill result={record.result} />
+      </Row>
+      <Row align="flex-end" gap={spacing.small} justify="space-between" wrap>
+        <Column gap={0}>
+          <Text variant="figure">{formatPercent(record.percent)}</Text>
+          <Text color="textSecondary" variant="caption">
+            {record.totalScore} of {course.maxScore} points
+          </Text>
+        </Column>
+        <Column align="flex-end" gap={0}>
+          <Text variant="bodyStrong">{requalDue ? formatDate(requalDue) : 'No certification'}</Text>
+          <Text color="textSecondary" variant="caption">
+            {requalDue ? 'Requalification due' : `${course.passPercent}% to pass`}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

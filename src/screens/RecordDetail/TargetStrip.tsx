@@ -1,0 +1,55 @@
+import type { SessionRecord } from '@/domain/record';
+import type { TargetImage } from '@/domain/target';
+
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { SectionLabel, Text, Touchable } from '@/components/atoms';
+import { EvidenceImage } from '@/components/organisms';
+import { formatSheetName, getSheet } from '@/domain/sheets';
+
+interface Props {
+  title: string;
+  record: SessionRecord;
+  targets: TargetImage[];
+  onOpenImage(fileHash: string): void;
+}
+
+export function TargetStrip({ title, record, targets, onOpenImage }: Props) {
+  if (targets.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+      >
+        {targets.map((target) => {
+          const sheetName = formatSheetName(getSheet(record.course, target));
+          return (
+            <Touchable
+              aria-label={`${title}: ${sheetName}, ${target.score} points`}
+              key={target.id}
+              onPress={() => onOpenImage(target.annotatedHash)}
+              style={styles.target}
+            >
+              <EvidenceImage hash={target.annotatedHash} style={styles.image} />
+              <Text color="textSecondary" variant="caption">
+                {sheetName} · {target.score}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  content: { gap: 10, paddingHorizontal: spacing.gutter },
+  target: { gap: spacing.tight, width: 110 },
+  image: { height: 132 },
+});
