@@ -18,10 +18,11 @@ function scaleElement(element: HTMLElement): void {
  * Imitates the system's 200% text size, which react-native-web ignores. Returns a function that
  * stops watching `frame` for new text.
  */
-export function watchLargeText(frame: HTMLElement): () => void {
-  function scaleAll(): void {
+export function watchLargeText(frame: HTMLElement | null): (() => void) | undefined {
+  if (!frame) return undefined;
+  const scaleAll = (): void => {
     for (const element of frame.querySelectorAll<HTMLElement>(SCALABLE_TEXT)) scaleElement(element);
-  }
+  };
   const observer = new MutationObserver(scaleAll);
   observer.observe(frame, { childList: true, subtree: true });
   scaleAll();
