@@ -101,3 +101,8 @@ def create_company(app, name):
 def get_created(response):
     assert response.status_code == 201, response.json
     return response.json
+
+
+def list_certifications(client):
+    guards = client.get("/roster").json["items"]
+    return [certification for guard in guards for certification in guard["certifications"]]

@@ -133,6 +133,17 @@ def build_record(instructor, guard, course, *, is_pass=True, on="2026-01-15", **
     return {**_compute_outcome(record), **record}
 
 
+def build_correction(original, **overrides):
+    """Return a record that corrects `original`. Overrides must not change the outcome."""
+    return {
+        **original,
+        "id": str(uuid4()),
+        "correctedSessionId": original["id"],
+        "correctionReason": "Wrong serial number",
+        **overrides,
+    }
+
+
 def seal_record(record):
     return {"record": record, "sealHash": hashlib.sha256(rfc8785.dumps(record)).hexdigest()}
 
