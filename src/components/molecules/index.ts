@@ -18,3 +18,4 @@ export * from './SearchField';
 export * from './Sheet';
 export * from './SwitchRow';
 export * from './TextField';
+export * from './TransformedImage';

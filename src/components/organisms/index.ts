@@ -15,3 +15,4 @@ export * from './SheetScoreList';
 export * from './SignatureCards';
 export * from './SyncStatePill';
 export * from './ThemeProvider';
+export * from './ZoomableView';
