@@ -1,0 +1,4 @@
+/** react-native-quick-base64 without its native module. */
+
+export const toByteArray = (base64: string) => new Uint8Array(Buffer.from(base64, 'base64'));
+export const fromByteArray = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64');

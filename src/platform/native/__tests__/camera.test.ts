@@ -1,0 +1,76 @@
+import type { ImagePickerResponse } from 'react-native-image-picker';
+
+import { Platform } from 'react-native';
+import { launchCamera } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
+
+import { camera } from '../camera';
+
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+
+function takePhoto(response: ImagePickerResponse) {
+  jest.mocked(launchCamera).mockResolvedValue(response);
+  return camera.takePhoto();
+}
+
+describe('requestPermission', () => {
+  it.each([
+    ['android', 'android.permission.CAMERA'],
+    ['ios', 'ios.permission.CAMERA'],
+  ] as const)('requests the camera permission of %s', async (os, expectedPermission) => {
+    jest.replaceProperty(Platform, 'OS', os);
+
+    await camera.requestPermission();
+
+    expect(request).toHaveBeenLastCalledWith(expectedPermission);
+  });
+
+  it.each([
+    ['granted', true],
+    ['denied', false],
+    ['blocked', false],
+    ['unavailable', false],
+  ] as const)('maps %s to %s', async (status, expectedResult) => {
+    jest.mocked(request).mockResolvedValue(status);
+
+    expect(await camera.requestPermission()).toBe(expectedResult);
+  });
+});
+
+describe('takePhoto', () => {
+  it('returns the photo', async () => {
+    const result = await takePhoto({ assets: [{ uri: 'file:///a.jpg', width: 3, height: 4 }] });
+
+    expect(result).toEqual({
+      status: 'captured',
+      temporaryUri: 'file:///a.jpg',
+      width: 3,
+      height: 4,
+    });
+  });
+
+  it('reports a cancellation', async () => {
+    expect(await takePhoto({ didCancel: true })).toEqual({ status: 'cancelled' });
+  });
+
+  it('reports a device without a camera', async () => {
+    expect(await takePhoto({ errorCode: 'camera_unavailable' })).toEqual({ status: 'unavailable' });
+  });
+
+  it('rejects with the message of any other error', async () => {
+    const result = takePhoto({ errorCode: 'others', errorMessage: 'Activity error' });
+
+    await expect(result).rejects.toThrow('Activity error');
+  });
+
+  it('rejects a file that Android could not decode', async () => {
+    const result = takePhoto({ assets: [{ uri: 'file:///a.jpg', width: -1, height: -1 }] });
+
+    await expect(result).rejects.toThrow('no readable photo');
+  });
+
+  it('rejects a response without a photo', async () => {
+    await expect(takePhoto({ assets: [] })).rejects.toThrow('no readable photo');
+  });
+});
