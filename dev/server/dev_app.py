@@ -18,9 +18,9 @@ REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
 DEV_ENVIRONMENT = {
     "SECRET_KEY": "development-secret-key-for-loopback-only",
     "RANGESEAL_DATA_DIR": str(REPOSITORY_DIRECTORY / ".dev-data" / str(PORT_OFFSET)),
-    "PUBLIC_URL": f"http://localhost:{5174 + PORT_OFFSET}",
+    "PUBLIC_URL": f"http://127.0.0.1:{5174 + PORT_OFFSET}",
     "MAIL_SERVER": "127.0.0.1",
-    "MAIL_PORT": str(2525 + PORT_OFFSET),
+    "MAIL_PORT": str(1025 + PORT_OFFSET),
 }
 
 

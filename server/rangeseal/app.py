@@ -12,6 +12,7 @@ from rangeseal.api.openapi import create_api
 from rangeseal.blueprints import BLUEPRINTS
 from rangeseal.companies.commands import create_company_command
 from rangeseal.config import SERVER_DIRECTORY, load_config
+from rangeseal.console.routes import blueprint as console_blueprint
 from rangeseal.database import configure_sqlite_connection, db
 from rangeseal.extensions import jwt, limiter, mail, socketio
 from rangeseal.jobs import create_celery_app
@@ -34,6 +35,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     api = create_api(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    app.register_blueprint(console_blueprint)
     app.cli.add_command(create_company_command)
 
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]

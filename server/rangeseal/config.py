@@ -37,6 +37,12 @@ def load_config(environment: Mapping[str, str]) -> dict[str, object]:
         # Bound parameters hold personal data, which must stay out of the logs.
         "SQLALCHEMY_ENGINE_OPTIONS": {"hide_parameters": True, "pool_size": 20},
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=30),
+        "JWT_COOKIE_SAMESITE": "Strict",
+        "JWT_COOKIE_SECURE": not environment.get("PUBLIC_URL", "").startswith("http://"),
+        "JWT_REFRESH_COOKIE_PATH": "/auth/console",
+        "CONSOLE_DIRECTORY": Path(
+            environment.get("CONSOLE_DIRECTORY", SERVER_DIRECTORY.parent / "console" / "dist")
+        ).resolve(),
         "CELERY_BROKER_URL": environment.get(
             "CELERY_BROKER_URL", f"sqla+sqlite:///{data_directory / 'broker.sqlite3'}"
         ),

@@ -10,9 +10,10 @@ import pytest
 
 from rangeseal.app import create_app
 from rangeseal.database import Model, db
-from rangeseal.extensions import limiter
+from rangeseal.extensions import limiter, mail
 from tests.support.companies import create_company
 from tests.support.environment import create_environment
+from tests.support.jobs import InlineExecutor
 
 
 @pytest.fixture(scope="session")
@@ -27,6 +28,7 @@ def shared_app(environment):
     app.testing = True
     app.extensions["mail"].suppress = True
     app.extensions["celery"].conf.task_always_eager = True
+    app.extensions["task_publisher"] = InlineExecutor()
     with app.app_context():
         flask_migrate.upgrade()
     return app
@@ -43,6 +45,12 @@ def app(shared_app):
     for path in shared_app.config["DATA_DIRECTORY"].iterdir():
         if path.is_dir():
             shutil.rmtree(path)
+
+
+@pytest.fixture
+def june_1_2027(time_machine):
+    """Sets the clock. Apply it with `usefixtures`, so that it runs before anyone signs in."""
+    time_machine.move_to("2027-06-01T16:00:00+00:00")
 
 
 @pytest.fixture
@@ -69,3 +77,9 @@ def admin(company):
 @pytest.fixture
 def instructor(company):
     return company.instructor
+
+
+@pytest.fixture
+def sent_mails(app):
+    with mail.record_messages() as messages:
+        yield messages

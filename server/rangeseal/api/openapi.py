@@ -27,6 +27,15 @@ def create_api(app: Flask) -> flask_smorest.Api:
     api.spec.components.security_scheme(
         "bearerAuth", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
     )
+    api.spec.components.security_scheme(
+        "refreshCookie",
+        {
+            "type": "apiKey",
+            "in": "cookie",
+            "name": "refresh_token_cookie",
+            "description": "Also send the cookie `csrf_refresh_token` as the header X-CSRF-TOKEN.",
+        },
+    )
 
     app.url_map.converters.update(id=IdConverter, sha256=Sha256Converter)
     for converter in (IdConverter, Sha256Converter):

@@ -17,6 +17,7 @@ class AuditEntry(Model):
     action: Mapped[str] = mapped_column(doc="`<subject type>.<past participle>`")
     subject_id: Mapped[str | None] = mapped_column(String(36))
     subject_name: Mapped[str]
+    search_text: Mapped[str] = mapped_column(default="", doc="Normalized `subject_name`.")
     details: Mapped[dict[str, str]] = mapped_column(JSON, doc="Display text by display label.")
     guard_id: Mapped[str | None] = mapped_column(
         String(36), index=True, doc="The guard whose personal data the entry holds, for erasure."

@@ -1,4 +1,4 @@
-"""Limits on failed sign-ins. Successes are free, because a whole range shares one address."""
+"""Limits on failed sign-ins and reset mails. A whole range can share one IP address."""
 
 from flask import request
 from werkzeug.wrappers import Response
@@ -23,3 +23,6 @@ limit_failed_logins_by_email = limiter.shared_limit(
 limit_failed_logins_by_address = limiter.shared_limit(
     "100 per 15 minutes", "login-address", deduct_when=_is_refused
 )
+
+limit_resets_by_email = limiter.limit("5 per hour", key_func=_get_submitted_email)
+limit_resets_by_address = limiter.limit("100 per hour")

@@ -34,5 +34,9 @@ class AccessTokenSchema(ResponseSchema):
     token = fields.String()
 
 
+class ConsoleLoginResultSchema(ProfileSchema, AccessTokenSchema):
+    pass
+
+
 class LoginResultSchema(ProfileSchema, AccessTokenSchema):
     refresh_token = fields.String()

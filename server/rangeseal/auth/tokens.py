@@ -68,6 +68,10 @@ def revoke_login(login_id: str) -> None:
     db.session.execute(delete(Login).where(Login.id == login_id))
 
 
+def revoke_user_logins(user_id: str) -> None:
+    db.session.execute(delete(Login).where(Login.user_id == user_id))
+
+
 def load_token_user(claims: Mapping[str, str]) -> User:
     """Return the user of a decoded token; raise 401 if it is revoked or the user deactivated."""
     parameters = {"user_id": claims["sub"], "login_id": claims.get(LOGIN_ID_CLAIM)}

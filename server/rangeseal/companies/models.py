@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rangeseal.database import CreatedAt, Model, PrimaryId
@@ -13,4 +15,5 @@ class Company(Model):
     name: Mapped[str]
     time_zone: Mapped[str] = mapped_column(default=DEFAULT_TIME_ZONE)
     retention_months: Mapped[int] = mapped_column(default=DEFAULT_RETENTION_MONTHS)
+    digest_queued_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
