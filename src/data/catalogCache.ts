@@ -20,12 +20,10 @@ export class CatalogCache {
     this.path = `${getUserDirectory(userId)}/catalog.json`;
   }
 
-  /** Returns null when the file is missing or truncated; the next refresh downloads it again. */
+  /** Returns null when the file is missing or unreadable; the next refresh downloads it again. */
   async readCatalog(): Promise<CachedCatalog | null> {
-    if ((await this.files.getFileSize(this.path)) === null) return null;
-    const text = await this.files.readText(this.path);
     try {
-      return JSON.parse(text) as CachedCatalog;
+      return JSON.parse(await this.files.readText(this.path)) as CachedCatalog;
     } catch {
       return null;
     }

@@ -37,14 +37,14 @@ export function checkBody({ status }: AxiosResponse<unknown>, isExpected: boolea
 function checkResponse(response: AxiosResponse<unknown>, request: ApiRequest): void {
   const { status, data } = response;
   if (status === 204 || status === 304) return;
-  checkBody(response, typeof data === 'object' && data !== null);
-  if (status < 300 || status === request.acceptedStatus) return;
-  const errorBody = errorBodySchema.safeParse(data).data;
-  if (errorBody) throw new ApiError({ type: 'rejected', status, ...errorBody });
   // A binary response type leaves the error body unparsed, but a 401 must still cause a refresh.
   if (request.responseType === 'arraybuffer' && status === 401) {
     throw new ApiError({ type: 'rejected', status, code: '', message: '', missingHashes: [] });
   }
+  checkBody(response, typeof data === 'object' && data !== null);
+  if (status < 300 || status === request.acceptedStatus) return;
+  const errorBody = errorBodySchema.safeParse(data).data;
+  if (errorBody) throw new ApiError({ type: 'rejected', status, ...errorBody });
   throw new ApiError({ type: 'unexpected_response', status });
 }
 

@@ -47,7 +47,14 @@ export async function readAllSummaries(
   sessions: SessionStorage,
   index: StorageIndex,
 ): Promise<StoredSummaries> {
-  const summaries = await readNewestSummaries(sessions, index, Infinity);
+  const recordIds = new Set(index.recordIds);
+  const storedSummaries = await readNewestSummaries(sessions, index, Infinity);
+  // An interrupted removal leaves the summary of a synced record, which can be downloaded again.
+  const summaries = storedSummaries.map((summary): RecordSummary =>
+    summary.syncedAt && !recordIds.has(summary.id)
+      ? { ...summary, origin: 'server', details: null }
+      : summary,
+  );
   const summarizedIds = new Set(summaries.map((summary) => summary.id));
   const unsummarizedIds = index.recordIds.filter((id) => !summarizedIds.has(id));
   const records = await Promise.all(unsummarizedIds.map((id) => sessions.readRecord(id)));

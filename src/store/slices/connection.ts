@@ -12,6 +12,8 @@ export interface UploadProgress {
 
 interface ConnectionState {
   isOnline: boolean;
+  /** Counts the changes to offline, so that an upload can tell that one interrupted it. */
+  disconnectCount: number;
   /** The result of the last `GET /health`. */
   isServerReachable: boolean;
   /** The API's error code for a refused refresh. While it is set, the app shows Sign-in. */
@@ -22,6 +24,7 @@ interface ConnectionState {
 
 const initialState: ConnectionState = {
   isOnline: true,
+  disconnectCount: 0,
   isServerReachable: true,
   refusalCode: null,
   isSigningIn: false,
@@ -39,8 +42,10 @@ export const connectionSlice = createSlice({
   reducers: {
     connectivityChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
+      if (isOnline) return;
+      state.disconnectCount += 1;
       // The app never demands a sign-in while offline.
-      if (!isOnline) state.refusalCode = null;
+      state.refusalCode = null;
     },
     serverProbed(state, { payload }: PayloadAction<boolean>) {
       state.isServerReachable = payload;

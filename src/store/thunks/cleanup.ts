@@ -43,12 +43,10 @@ export async function removeOrphanedFiles(account: Account): Promise<void> {
 export async function removeRecords(account: Account, summaries: RecordSummary[]): Promise<void> {
   if (summaries.length === 0) return;
   const { sessions } = account;
-  for (const summary of summaries) {
-    // In this order, an interruption neither revives the draft nor leaves a record that looks unsynced.
-    await sessions.removeDraft(summary.id);
-    await sessions.removeRecord(summary.id);
-    await sessions.removeSummary(summary);
-  }
+  // In this order, an interruption neither revives a draft nor leaves a record that looks unsynced.
+  await Promise.all(summaries.map(({ id }) => sessions.removeDraft(id)));
+  await Promise.all(summaries.map(({ id }) => sessions.removeRecord(id)));
+  await Promise.all(summaries.map((summary) => sessions.removeSummary(summary)));
   account.dispatch(sessionsRemoved(summaries.map((summary) => summary.id)));
   await removeUnreferencedFiles(
     account,

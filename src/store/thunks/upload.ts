@@ -42,25 +42,27 @@ async function sendRecord(account: Account, id: string): Promise<void> {
   );
 }
 
-/** A refused refresh or a lost connection is not the item's failure, and spends no attempt. */
-async function recordFailure(account: Account, id: string, error: unknown): Promise<void> {
-  if (getApiFailure(error)?.type === 'sign_in_required') return;
-  if (isConnectionError(error) && !(await account.services.network.isConnected())) {
-    account.dispatch(connectivityChanged(false));
-    return;
-  }
-  const item = account.getState().queue[id];
-  if (item) account.dispatch(queueItemChanged({ id, ...applyFailure(item, error, Date.now()) }));
+/** Returns whether the device went offline after its `disconnectCount` was read. */
+async function detectDisconnect(account: Account, disconnectCount: number): Promise<boolean> {
+  if (!(await account.services.network.isConnected())) account.dispatch(connectivityChanged(false));
+  return account.getState().connection.disconnectCount > disconnectCount;
 }
 
-/** Makes one attempt at the queue item `id`. */
+/** Makes one attempt at the queue item `id`. A refused refresh or a disconnect spends no attempt. */
 export async function attemptUpload(account: Account, id: string): Promise<void> {
+  const { disconnectCount } = account.getState().connection;
   account.dispatch(uploadProgressed({ id, fraction: 0 }));
   try {
     await (id === DELETION_REQUEST_ID ? sendDeletionRequest(account) : sendRecord(account, id));
     account.dispatch(syncCompleted(new Date().toISOString()));
   } catch (error) {
-    await recordFailure(account, id, error);
+    const isInterrupted =
+      getApiFailure(error)?.type === 'sign_in_required' ||
+      (isConnectionError(error) && (await detectDisconnect(account, disconnectCount)));
+    const item = account.getState().queue[id];
+    if (item && !isInterrupted) {
+      account.dispatch(queueItemChanged({ id, ...applyFailure(item, error, Date.now()) }));
+    }
   }
   account.dispatch(uploadProgressed(null));
 }
