@@ -14,8 +14,7 @@ const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-b
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
 /** The only project files that belong in the app. */
-const SHIPPED_PATH =
-  /^(?:index\.js$|app\.json$|package\.json$|node_modules\/|src\/(?!.*__tests__))/;
+const SHIPPED_PATH = /^(?:index\.js$|app\.json$|node_modules\/|src\/(?!.*__tests__))/;
 
 function listUnexpectedSources(sourceMapPath: string): string[] {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { fontFamilies } from '@/assets/theme';
 
-import { version } from '../../../../package.json';
+import { version } from '../../../../app.json';
 
 const fontFileNames = Object.values(fontFamilies)
   .map((fontFamily) => `${fontFamily}.ttf`)
@@ -18,7 +18,7 @@ it('registers each font on iOS', () => {
   expect(infoPlist.match(/(?<=fonts\/)[^<]+/g)).toEqual(fontFileNames);
 });
 
-it('gives the iOS app the version of package.json', () => {
+it('gives the iOS app the version of app.json', () => {
   const project = readFileSync('ios/RangeSeal.xcodeproj/project.pbxproj', 'utf8');
 
   expect(project.match(/(?<=MARKETING_VERSION = )[^;]+/g)).toEqual([version, version]);
