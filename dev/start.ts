@@ -25,7 +25,7 @@ async function startStack(): Promise<void> {
 
   const { commands } = runTogether([
     ...SERVER_COMMANDS,
-    { name: 'preview', command: 'npm run -s vite:preview -- dev --logLevel warn' },
+    { name: 'preview', command: 'tsx dev/preview/serve.ts' },
     { name: 'console', command: 'npm run -s dev -w console -- --logLevel warn' },
   ]);
 

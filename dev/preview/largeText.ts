@@ -1,16 +1,33 @@
-import { getMaxFontScale } from '@/assets/theme';
+import type { TextProps } from 'react-native';
 
-/** Text with the test id `unscaled` has `allowFontScaling={false}`, which leaves no trace in the DOM. */
-const SCALABLE_TEXT = ':is([dir], input, textarea):not([data-is-scaled], [data-testid="unscaled"])';
+const SYSTEM_FONT_SCALE = 2;
+const UNSCALED_TEXT = ':is([dir], input, textarea):not([data-is-scaled])';
+
+interface Fiber {
+  memoizedProps: TextProps | null;
+  return: Fiber | null;
+}
+
+/** react-native-web drops the scaling props, so they are read from React's tree, as its DevTools do. */
+function findFontScale(element: HTMLElement): number {
+  const [, elementFiber] =
+    Object.entries(element).find(([key]) => key.startsWith('__reactFiber$')) ?? [];
+  for (let fiber: Fiber | null = elementFiber; fiber; fiber = fiber.return) {
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier) return Math.min(SYSTEM_FONT_SCALE, maxFontSizeMultiplier);
+  }
+  return SYSTEM_FONT_SCALE;
+}
 
 function scaleElement(element: HTMLElement): void {
   const { fontSize, lineHeight } = getComputedStyle(element);
-  const scale = getMaxFontScale(Number.parseFloat(fontSize));
+  const scale = findFontScale(element);
   element.dataset.isScaled = 'true';
-  element.style.setProperty('--font-size', `${Number.parseFloat(fontSize) * scale}px`);
+  element.style.setProperty('--font-size', `calc(${fontSize} * ${scale})`);
   element.style.setProperty(
     '--line-height',
-    lineHeight === 'normal' ? lineHeight : `${Number.parseFloat(lineHeight) * scale}px`,
+    lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
   );
 }
 
@@ -20,9 +37,8 @@ function scaleElement(element: HTMLElement): void {
  */
 export function watchLargeText(frame: HTMLElement | null): (() => void) | undefined {
   if (!frame) return undefined;
-  const scaleAll = (): void => {
-    for (const element of frame.querySelectorAll<HTMLElement>(SCALABLE_TEXT)) scaleElement(element);
-  };
+  const scaleAll = (): void =>
+    frame.querySelectorAll<HTMLElement>(UNSCALED_TEXT).forEach(scaleElement);
   const observer = new MutationObserver(scaleAll);
   observer.observe(frame, { childList: true, subtree: true });
   scaleAll();

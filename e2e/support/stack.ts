@@ -34,7 +34,7 @@ export const webServers: PlaywrightTestConfig['webServer'] = [
   },
   {
     ...serverOptions,
-    command: 'npm run -s preview:built',
+    command: 'npx tsx dev/preview/serve.ts --built',
     url: previewUrl,
   },
 ];

@@ -11,6 +11,7 @@ export const typography = {
   result: { fontFamily: fontFamilies.bold, fontSize: 40, lineHeight: 48 },
   figure: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34 },
   headline: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32 },
+  command: { fontFamily: fontFamilies.semiBold, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 24 },
   instruction: { fontFamily: fontFamilies.medium, fontSize: 18, lineHeight: 26 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },
@@ -28,3 +29,6 @@ const MAX_SCALED_FONT_SIZE = 36;
 export function getMaxFontScale(fontSize: number): number {
   return Math.min(2, Math.max(1.1, MAX_SCALED_FONT_SIZE / fontSize));
 }
+
+/** For headers and pills, which must leave room for the content. */
+export const COMPACT_MAX_FONT_SCALE = 1.35;

@@ -21,7 +21,7 @@ export function Avatar({ name, icon }: { name: string; icon?: LucideIcon }) {
           allowFontScaling={false}
           color="primary"
           numberOfLines={1}
-          testID="unscaled"
+
           variant="bodyStrong"
         >
           {getInitials(name)}

@@ -3,7 +3,14 @@ import type { Tone } from '@/assets/theme';
 
 import { StyleSheet } from 'react-native';
 
-import { getToneColors, getToneToken, radii, sizes, spacing } from '@/assets/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  getToneColors,
+  getToneToken,
+  radii,
+  sizes,
+  spacing,
+} from '@/assets/theme';
 import { useColors } from '@/hooks/theme/useColors';
 
 import { Icon } from './Icon';
@@ -22,7 +29,7 @@ export function Pill({ label, icon, tone = 'neutral' }: Props) {
   return (
     <Row gap={spacing.tight} style={[styles.pill, { backgroundColor: container }]}>
       {icon && <Icon color={color} icon={icon} size={sizes.smallIcon} />}
-      <Text color={color} variant="label">
+      <Text color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="label">
         {label}
       </Text>
     </Row>

@@ -7,9 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { Column, Icon, Row, Text, Touchable } from '@/components/atoms';
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH = 108;
 
-interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'onLongPress'> {
+interface Props extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'onLongPress'
+> {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -19,6 +22,7 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'onLongPr
 }
 
 export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressableProps }: Props) {
+  const isChoice = pressableProps['aria-checked'] !== undefined;
   const content = (
     <>
       {leading}
@@ -33,7 +37,9 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressa
         </Column>
         {trailing}
       </Row>
-      {onPress && !trailing && <Icon color="textSecondary" icon={ChevronRight} size={20} />}
+      {onPress && !trailing && !isChoice && (
+        <Icon color="textSecondary" icon={ChevronRight} size={20} />
+      )}
     </>
   );
   return onPress ? (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
 import { Column, IconButton, Row, Text } from '@/components/atoms';
 
 /** An icon button's padding, by which the header outdents it to line its glyph up with the gutter. */
@@ -38,11 +38,21 @@ export function ScreenHeader({
       {leading}
       <Row fill gap={spacing.tight} wrap>
         <Column gap={0} style={styles.titles}>
-          <Text numberOfLines={2} role="heading" variant="title">
+          <Text
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            numberOfLines={2}
+            role="heading"
+            variant="title"
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text color="textSecondary" numberOfLines={2} variant="caption">
+            <Text
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              numberOfLines={2}
+              variant="caption"
+            >
               {subtitle}
             </Text>
           ) : null}

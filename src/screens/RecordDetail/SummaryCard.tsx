@@ -35,7 +35,7 @@ export function SummaryCard({ record, requalDue }: Props) {
             {record.totalScore} of {course.maxScore} points
           </Text>
         </Column>
-        <Column align="flex-end" gap={0}>
+        <Column gap={0}>
           <Text variant="bodyStrong">{requalDue ? formatDate(requalDue) : 'No certification'}</Text>
           <Text color="textSecondary" variant="caption">
             {requalDue ? 'Requalification due' : `${course.passPercent}% to pass`}

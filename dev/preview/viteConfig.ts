@@ -1,9 +1,8 @@
-import type { Plugin } from 'vite';
+import type { InlineConfig, Plugin } from 'vite';
 
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
 
 import { getLocalUrl, getPorts, HOST, portOffset } from '../ports';
 import { createDeviceRoutesPlugin } from './deviceRoutes';
@@ -45,32 +44,36 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
-export default defineConfig(({ mode }) => ({
-  root: 'dev/preview',
-  cacheDir: path.resolve(`node_modules/.vite/preview-${portOffset}`),
-  plugins: [createWorkletsPlugin(), react(), createDeviceRoutesPlugin()],
-  define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
-  resolve: {
-    alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
-      { find: /^@\//, replacement: `${path.resolve('src')}/` },
-    ],
-    extensions,
-  },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: {
-    chunkSizeWarningLimit: 6000,
-    emptyOutDir: true,
-    outDir: path.resolve(`build/preview-${portOffset}`),
-    reportCompressedSize: false,
-  },
-  server: {
-    host: HOST,
-    port: getPorts().preview,
-    strictPort: true,
-    proxy: {
-      '/api': { target: getLocalUrl(getPorts().api), rewrite: (url) => url.replace('/api', '') },
+export function createViteConfig(isProduction: boolean): InlineConfig {
+  return {
+    configFile: false,
+    logLevel: 'warn',
+    root: 'dev/preview',
+    cacheDir: path.resolve(`node_modules/.vite/preview-${portOffset}`),
+    plugins: [createWorkletsPlugin(), react(), createDeviceRoutesPlugin()],
+    define: { __DEV__: JSON.stringify(!isProduction), global: 'globalThis' },
+    resolve: {
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        { find: /^@\//, replacement: `${path.resolve('src')}/` },
+      ],
+      extensions,
     },
-  },
-  preview: { port: getPorts().preview },
-}));
+    optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+    build: {
+      chunkSizeWarningLimit: 6000,
+      emptyOutDir: true,
+      outDir: path.resolve(`build/preview-${portOffset}`),
+      reportCompressedSize: false,
+    },
+    server: {
+      host: HOST,
+      port: getPorts().preview,
+      strictPort: true,
+      proxy: {
+        '/api': { target: getLocalUrl(getPorts().api), rewrite: (url) => url.replace('/api', '') },
+      },
+    },
+    preview: { port: getPorts().preview },
+  };
+}

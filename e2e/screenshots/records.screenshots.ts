@@ -1,0 +1,76 @@
+import type { TestCompany } from '../support/company';
+
+import { DateTime } from 'luxon';
+
+import { expect, test } from '../support/fixtures';
+import { capturePhone } from './capture';
+
+const LONG_NAME = 'María de los Ángeles Fernández-Villavicencio y Sotomayor III';
+
+async function addRecords(company: TestCompany): Promise<void> {
+  const course = await company.addCourse();
+  const guards = [
+    { fullName: 'Priya Nair', daysAgo: 0 },
+    { fullName: 'Tom Okafor', daysAgo: 0, spread: 1.1 },
+    { fullName: 'Elena Ruiz', daysAgo: 2 },
+    { fullName: LONG_NAME, daysAgo: 40 },
+    { fullName: 'Luis Ortega', daysAgo: 360 },
+    { fullName: 'Nina Petrov', daysAgo: 347 },
+    { fullName: 'Grace Hale', daysAgo: 369, licenseExpiry: '2025-11-30' },
+  ];
+  for (const [index, { daysAgo, spread, ...details }] of guards.entries()) {
+    const guard = await company.addGuard(details);
+    const sealedAt = DateTime.now()
+      .minus({ days: daysAgo, minutes: 5 + index })
+      .toISO();
+    await company.addRecord({ guard, course, sealedAt, spread, seed: 1 + (index % 2) });
+  }
+}
+
+test('Home and the requalification list of a new company', async ({ company, phone }) => {
+  await phone.signIn(company.instructor);
+  await capturePhone(phone, 'home-empty');
+  await phone.pressButton(/^Due to requalify/);
+  await capturePhone(phone, 'requalification-empty');
+});
+
+test('Home and its lists', async ({ company, phone }) => {
+  await addRecords(company);
+  await phone.signIn(company.instructor);
+  await expect(phone.getButton(/Priya Nair/)).toBeVisible();
+  await capturePhone(phone, 'home');
+
+  await phone.pressButton(/^Due to requalify/);
+  await capturePhone(phone, 'requalification');
+  await phone.getField('Search').fill('zzz');
+  await capturePhone(phone, 'requalification-no-match');
+  await phone.pressButton('Back');
+
+  await phone.setDeviceSwitch('Network', false);
+  await phone.pressButton('All records on this phone');
+  await capturePhone(phone, 'record-list-offline');
+  await phone.pressButton(/Elena Ruiz/);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await capturePhone(phone, 'record-not-downloaded');
+});
+
+test('Record detail', async ({ company, phone }) => {
+  await addRecords(company);
+  await phone.signIn(company.instructor);
+  await phone.pressButton(/Priya Nair/);
+  await expect(phone.getButton('Verify')).toBeVisible();
+  await capturePhone(phone, 'record');
+  await phone.pressButton('Verify');
+  await expect(phone.getText('Intact')).toBeVisible();
+  await capturePhone(phone, 'record-intact');
+
+  await phone.pressButton('Correct this record');
+  await capturePhone(phone, 'record-correction-reason');
+  await phone.pressButton('Cancel');
+  await capturePhone(phone, 'record-details');
+
+  await phone.pressButton('Back');
+  await phone.pressButton(/Tom Okafor/);
+  await expect(phone.getButton('Shoot again')).toBeVisible();
+  await capturePhone(phone, 'record-fail');
+});
