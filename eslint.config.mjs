@@ -5,6 +5,7 @@ import unicorn from 'eslint-plugin-unicorn';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+import { hermesRules } from './eslint.hermes.mjs';
 import { importRules } from './eslint.imports.mjs';
 
 export default defineConfig(
@@ -54,5 +55,6 @@ export default defineConfig(
   { files: ['*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/__tests__/**/*.test.{ts,tsx}'], extends: [jest.configs['flat/recommended']] },
   { files: ['**/__tests__/**/*.test.tsx'], extends: [testingLibrary.configs['flat/react']] },
+  hermesRules,
   importRules,
 );
