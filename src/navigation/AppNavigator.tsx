@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useColors } from '@/hooks/theme/useColors';
 import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
+import { ImageViewerScreen } from '@/screens/ImageViewer/ImageViewerScreen';
 import { RecordDetailScreen } from '@/screens/RecordDetail/RecordDetailScreen';
 import { RecordListScreen } from '@/screens/RecordList/RecordListScreen';
 import { RequalificationScreen } from '@/screens/Requalification/RequalificationScreen';
@@ -32,6 +33,7 @@ export function AppNavigator() {
           <Stack.Group>
             <Stack.Screen component={HomeScreen} name="Home" />
             <Stack.Screen component={RecordDetailScreen} name="RecordDetail" />
+            <Stack.Screen component={ImageViewerScreen} name="ImageViewer" />
             <Stack.Screen component={SyncStatusScreen} name="SyncStatus" />
             <Stack.Screen component={SettingsScreen} name="Settings" />
             <Stack.Screen component={RecordListScreen} name="RecordList" />
