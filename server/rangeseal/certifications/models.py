@@ -14,7 +14,17 @@ class Certification(Model):
     """
 
     __tablename__ = "certifications"
-    __table_args__ = (Index(None, "guard_id", "state", "firearm_type", "qualified_on"),)
+    __table_args__ = (
+        Index(
+            "ix_certifications_latest_pass",
+            "guard_id",
+            "state",
+            "firearm_type",
+            "qualified_on",
+            "requal_due",
+            "company_id",
+        ),
+    )
 
     id: Mapped[PrimaryId]
     company_id: Mapped[CompanyId]
@@ -26,4 +36,12 @@ class Certification(Model):
     caliber: Mapped[str | None]
     qualified_on: Mapped[date]
     requal_due: Mapped[date]
+    original_requal_due: Mapped[date | None] = mapped_column(
+        doc="The due date before an admin adjusted it; otherwise null."
+    )
+    adjustment_reason: Mapped[str | None]
     created_at: Mapped[CreatedAt]
+
+
+# Of two passes on one day, the one with the later due date counts.
+LATEST_PASS_FIRST = (Certification.qualified_on.desc(), Certification.requal_due.desc())

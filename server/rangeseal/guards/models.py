@@ -1,10 +1,22 @@
 from datetime import date
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rangeseal.database import CompanyId, CreatedAt, Model, PrimaryId
 from rangeseal.licenses.models import License
+from rangeseal.text import normalize_search_text
+
+
+class EmploymentGap(Model):
+    """The period between a guard's deactivation and reactivation."""
+
+    __tablename__ = "employment_gaps"
+
+    id: Mapped[PrimaryId]
+    guard_id: Mapped[str] = mapped_column(ForeignKey("guards.id", ondelete="CASCADE"), index=True)
+    deactivated_on: Mapped[date]
+    reactivated_on: Mapped[date]
 
 
 class Guard(Model):
@@ -21,11 +33,23 @@ class Guard(Model):
     search_text: Mapped[str] = mapped_column(doc="Normalized name and number; also the sort key.")
     hired_on: Mapped[date | None]
     deactivated_on: Mapped[date | None]
+    requal_due: Mapped[date | None] = mapped_column(
+        doc="Derived: the earliest due date of all requirements, or null if one has no pass."
+    )
+    earliest_license_expiry: Mapped[date | None] = mapped_column(doc="Derived.")
     created_at: Mapped[CreatedAt]
 
     licenses: Mapped[list[License]] = relationship(
-        cascade="all, delete-orphan", passive_deletes=True, order_by=License.state
+        back_populates="guard",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        order_by=(License.is_primary.desc(), License.state),
     )
+
+    def set_identity(self, full_name: str, employee_no: str) -> None:
+        self.full_name = full_name
+        self.employee_no = employee_no
+        self.search_text = normalize_search_text(full_name, employee_no)
 
 
 class ErasedGuard(Model):

@@ -1,49 +1,70 @@
 """The roster that phones download, built in its JSON shape."""
 
 from collections import defaultdict
+from typing import Any
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, func, select
 
-from rangeseal.certifications.models import Certification
-from rangeseal.certifications.schemas import CertificationSchema
+from rangeseal.certifications.models import LATEST_PASS_FIRST, Certification
 from rangeseal.database import db
 from rangeseal.guards.models import Guard
 from rangeseal.licenses.models import License
 from rangeseal.sessions.last_firearms import index_last_firearms
+
+# The latest pass counts, and the one before it does once a phone corrects the latest offline.
+PASS_COUNT_PER_REQUIREMENT = 2
+
+_GUARD_COLUMNS = {
+    "id": Guard.id,
+    "fullName": Guard.full_name,
+    "employeeNo": Guard.employee_no,
+    "licenseState": License.state,
+    "licenseNo": License.license_number,
+    "licenseExpiry": License.expires_on,
+    "active": Guard.deactivated_on.is_(None),
+}
+_CERTIFICATION_COLUMNS = {
+    "id": Certification.id,
+    "guardId": Certification.guard_id,
+    "sessionId": Certification.session_id,
+    "courseId": Certification.course_id,
+    "caliber": Certification.caliber,
+    "state": Certification.state,
+    "firearmType": Certification.firearm_type,
+    "qualifiedOn": Certification.qualified_on,
+    "requalDue": Certification.requal_due,
+}
 
 
 def build_roster(company_id: str) -> list[dict[str, object]]:
     certifications = _index_certifications(company_id)
     last_firearms = index_last_firearms(company_id)
     rows = db.session.execute(
-        select(Guard, License)
+        select(*_GUARD_COLUMNS.values())
         .join(License, and_(License.guard_id == Guard.id, License.is_primary))
         .where(Guard.company_id == company_id)
         .order_by(Guard.search_text, Guard.id)
     )
-    return [
-        {
-            "id": guard.id,
-            "fullName": guard.full_name,
-            "employeeNo": guard.employee_no,
-            "licenseState": primary_license.state,
-            "licenseNo": primary_license.license_number,
-            "licenseExpiry": primary_license.expires_on,
-            "active": guard.deactivated_on is None,
-            "certifications": certifications[guard.id],
-            "lastFirearms": last_firearms.get(guard.id, []),
-        }
-        for guard, primary_license in rows
-    ]
+    guards: list[dict[str, Any]] = [dict(zip(_GUARD_COLUMNS, row, strict=True)) for row in rows]
+    for guard in guards:
+        guard["certifications"] = certifications[guard["id"]]
+        guard["lastFirearms"] = last_firearms.get(guard["id"], [])
+    return guards
 
 
 def _index_certifications(company_id: str) -> defaultdict[str, list[object]]:
-    schema = CertificationSchema()
-    certifications = defaultdict(list)
-    for certification in db.session.scalars(
-        select(Certification)
-        .filter_by(company_id=company_id)
+    rank = func.row_number().over(
+        partition_by=(Certification.guard_id, Certification.state, Certification.firearm_type),
+        order_by=LATEST_PASS_FIRST,
+    )
+    ranks = select(Certification.id, rank.label("rank")).filter_by(company_id=company_id).subquery()
+    rows = db.session.execute(
+        select(*_CERTIFICATION_COLUMNS.values())
+        .join(ranks, ranks.c.id == Certification.id)
+        .where(ranks.c.rank <= PASS_COUNT_PER_REQUIREMENT)
         .order_by(Certification.qualified_on, Certification.id)
-    ):
-        certifications[certification.guard_id].append(schema.dump(certification))
+    )
+    certifications: defaultdict[str, list[object]] = defaultdict(list)
+    for row in rows:
+        certifications[row.guard_id].append(dict(zip(_CERTIFICATION_COLUMNS, row, strict=True)))
     return certifications

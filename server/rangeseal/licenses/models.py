@@ -1,4 +1,5 @@
 from datetime import date
+from typing import TYPE_CHECKING
 
 from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -6,13 +7,16 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from rangeseal.database import CompanyId, Model, PrimaryId
 from rangeseal.records.format import FirearmType
 
+if TYPE_CHECKING:
+    from rangeseal.guards.models import Guard
+
 
 class LicenseTerm(Model):
     """A term that a renewal replaced."""
 
     __tablename__ = "license_terms"
 
-    id: Mapped[PrimaryId]
+    id: Mapped[int] = mapped_column(primary_key=True)
     license_id: Mapped[str] = mapped_column(
         ForeignKey("licenses.id", ondelete="CASCADE"), index=True
     )
@@ -39,7 +43,11 @@ class License(Model):
     expires_on: Mapped[date | None]
     firearm_types: Mapped[list[FirearmType]] = mapped_column(JSON)
     is_primary: Mapped[bool]
+    held_since: Mapped[date | None] = mapped_column(
+        doc="Reports for earlier dates leave the license out. Null means always."
+    )
 
+    guard: Mapped["Guard"] = relationship(back_populates="licenses")
     earlier_terms: Mapped[list[LicenseTerm]] = relationship(
-        cascade="all, delete-orphan", passive_deletes=True, order_by=LicenseTerm.replaced_on
+        cascade="all, delete-orphan", passive_deletes=True, order_by=LicenseTerm.id.desc()
     )
