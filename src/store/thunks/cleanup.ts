@@ -31,9 +31,13 @@ export async function removeUnreferencedFiles(account: Account, hashes: string[]
   await Promise.allSettled(unreferenced.map((hash) => account.evidence.removeFile(hash)));
 }
 
-export async function removeOrphanedFiles(account: Account): Promise<void> {
+/** Lists the evidence directory, unless the caller passes its `listedFiles`. */
+export async function removeOrphanedFiles(
+  account: Account,
+  listedFiles?: { hash: string }[],
+): Promise<void> {
   await account.evidence.clearStaging();
-  const files = await account.evidence.listFiles();
+  const files = listedFiles ?? (await account.evidence.listFiles());
   await removeUnreferencedFiles(
     account,
     files.map((file) => file.hash),

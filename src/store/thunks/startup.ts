@@ -54,8 +54,16 @@ async function loadAllRecords(account: Account, index: StorageIndex): Promise<vo
     ...draftIds
       .filter((id) => recordIds.includes(id) && !damagedIds.includes(id))
       .map((id) => sessions.removeDraft(id)),
-    removeExpiredRecords(account).then(() => removeOrphanedFiles(account)),
   ]);
+}
+
+async function cleanUpStorage(account: Account): Promise<void> {
+  // Listing thousands of files is slow, so it happens before the lock is taken.
+  const files = await account.evidence.listFiles();
+  await account.runExclusive(async () => {
+    await removeExpiredRecords(account);
+    await removeOrphanedFiles(account, files);
+  });
 }
 
 /**
@@ -81,6 +89,7 @@ export function openAccount(
         throw error;
       }
     });
+    void Promise.allSettled([cleanUpStorage(account)]);
     return account;
   };
 }
