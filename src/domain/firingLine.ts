@@ -4,9 +4,14 @@ import type { SessionContent } from './record';
 import type { CourseSheet, SheetReference } from './sheets';
 
 import { updateContent } from './draft';
-import { pendingPhotoSchema } from './pendingPhoto';
-import { getSheetStatus, isPhotoNeeded, listUnscoredSheets } from './sessionProgress';
-import { findCountedTarget, isSameSheet, listSheets } from './sheets';
+import {
+  findCurrentTarget,
+  findPendingPhoto,
+  removePendingPhoto,
+  setPendingPhoto,
+} from './pendingPhoto';
+import { isPhotoNeeded, listUnscoredSheets } from './sessionProgress';
+import { listSheets } from './sheets';
 
 export const MAX_LINE_SIZE = 20;
 
@@ -59,23 +64,19 @@ export function isSignedFor({ content }: Draft): boolean {
 }
 
 function detachPhoto(draft: Draft, sheet: SheetReference): [Draft, PendingPhoto | undefined] {
-  if (isPhotoNeeded(draft, sheet)) return [draft, undefined];
-  if (getSheetStatus(draft, sheet) === 'needs_score') {
-    const photo = draft.pendingPhotos.find((pending) => isSameSheet(pending, sheet));
-    const pendingPhotos = draft.pendingPhotos.filter((pending) => pending !== photo);
-    return [{ ...draft, pendingPhotos }, photo];
-  }
-  const target = findCountedTarget(draft.content, sheet);
+  const pendingPhoto = findPendingPhoto(draft, sheet);
+  if (pendingPhoto) return [removePendingPhoto(draft, sheet), pendingPhoto];
+  const target = findCurrentTarget(draft.content, sheet);
   const targetImages = draft.content.targetImages.filter((saved) => saved !== target);
-  return [updateContent(draft, { targetImages }), pendingPhotoSchema.strip().parse(target)];
+  return [updateContent(draft, { targetImages }), target];
 }
 
 function attachPhoto(draft: Draft, photo: PendingPhoto | undefined, origin: Draft): Draft {
   if (!photo) return draft;
-  const replacementReason = findCountedTarget(draft.content, photo)
+  const replacementReason = findCurrentTarget(draft.content, photo)
     ? `Photo moved from lane ${origin.content.laneNumber}`
-    : null;
-  return { ...draft, pendingPhotos: [...draft.pendingPhotos, { ...photo, replacementReason }] };
+    : undefined;
+  return setPendingPhoto(draft, photo, photo, replacementReason);
 }
 
 /**

@@ -3,13 +3,8 @@ import type { Interruption, SessionContent } from './record';
 
 import { updateContent } from './draft';
 import { formatCount } from './formatting';
-import {
-  findCountedTarget,
-  findSupersedingRefire,
-  isSameSheet,
-  listCountedTargets,
-  listExclusiveSheets,
-} from './sheets';
+import { findCurrentTarget, findPendingPhoto } from './pendingPhoto';
+import { isSameSheet, listCountedTargets, listExclusiveSheets } from './sheets';
 
 export type InterruptionEntry = Omit<Interruption, 'supersededTargetIds'>;
 
@@ -20,10 +15,9 @@ export type InterruptionEntry = Omit<Interruption, 'supersededTargetIds'>;
 export function addInterruption(draft: Draft, entry: InterruptionEntry): Draft {
   const { content } = draft;
   const refiredSheets = entry.refire ? listExclusiveSheets(content.course, entry.stageOrder) : [];
-  const supersededTargetIds = refiredSheets.flatMap((sheet) => {
-    const target = findCountedTarget(content, sheet);
-    return target && !findSupersedingRefire(content, target) ? target.id : [];
-  });
+  const supersededTargetIds = refiredSheets.flatMap(
+    (sheet) => findCurrentTarget(content, sheet)?.id ?? [],
+  );
   return {
     ...updateContent(draft, {
       interruptions: [...content.interruptions, { ...entry, supersededTargetIds }],
@@ -37,7 +31,7 @@ export function addInterruption(draft: Draft, entry: InterruptionEntry): Draft {
 /** A re-fire must stay once its new photo is taken, because it explains that replacement. */
 export function isInterruptionRemovable(draft: Draft, interruption: Interruption): boolean {
   const untouchedTargets = listCountedTargets(draft.content).filter(
-    (target) => !draft.pendingPhotos.some((photo) => isSameSheet(photo, target)),
+    (target) => !findPendingPhoto(draft, target),
   );
   return interruption.supersededTargetIds.every((targetId) =>
     untouchedTargets.some((target) => target.id === targetId),
@@ -60,14 +54,19 @@ export function findStageRefire(
     .at(-1);
 }
 
-/** Returns the latest alibi in the draft's current string. */
-export function findCurrentAlibi(draft: Draft): Interruption | undefined {
-  return draft.content.interruptions
-    .filter(
-      ({ stageOrder, alibi }) =>
-        stageOrder === draft.currentStageOrder && alibi?.stringNumber === draft.currentStringNumber,
-    )
-    .at(-1);
+/** Returns each draft's latest alibi in its current string. */
+export function listCurrentAlibis(
+  drafts: Draft[],
+): { id: string; laneNumber: number | null; roundCount: number }[] {
+  return drafts.flatMap(({ content, currentStageOrder, currentStringNumber }) =>
+    content.interruptions
+      .flatMap(({ id, stageOrder, alibi }) =>
+        stageOrder === currentStageOrder && alibi?.stringNumber === currentStringNumber
+          ? { id, laneNumber: content.laneNumber, roundCount: alibi.roundCount }
+          : [],
+      )
+      .slice(-1),
+  );
 }
 
 /** Returns what was fired again, or null when nothing was. */

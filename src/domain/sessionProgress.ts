@@ -1,7 +1,9 @@
 import type { Stage } from './course';
 import type { Draft } from './draft';
+import type { SealBlocker } from './sealBlockers';
 import type { CourseSheet, SheetReference } from './sheets';
 
+import { findCurrentTarget } from './pendingPhoto';
 import { listSealBlockers } from './sealBlockers';
 import { findCountedTarget, findSupersedingRefire, isSameSheet, listSheets } from './sheets';
 
@@ -45,6 +47,14 @@ export function listUnscoredSheets(draft: Draft): CourseSheet[] {
   return listSheets(draft.content.course).filter(
     (sheet) => getSheetStatus(draft, sheet) !== 'scored',
   );
+}
+
+/** Adds to the record's seal blockers each scored sheet whose replacement photo is not scored yet. */
+export function listDraftBlockers(draft: Draft): SealBlocker[] {
+  const replacementBlockers = listUnscoredSheets(draft)
+    .filter((sheet) => findCurrentTarget(draft.content, sheet))
+    .map((sheet): SealBlocker => ({ code: 'target_missing', sheet }));
+  return [...replacementBlockers, ...listSealBlockers(draft.content)];
 }
 
 export function getNextStep(draft: Draft): SessionStep {

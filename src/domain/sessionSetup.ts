@@ -70,19 +70,21 @@ export function listOfferedCourses(courses: Course[], states: string[]): Course[
   return courses.filter((course) => !course.isArchived && states.includes(course.state));
 }
 
-/** Returns the only course, or the one that the guard shot last. `records` are newest first. */
+/** Returns the only course, or the one that any of `guards` shot last. `records` are newest first. */
 export function findDefaultCourse(
   courses: Course[],
-  guard: Guard,
+  guards: Guard[],
   records: RecordSummary[],
 ): Course | undefined {
   if (courses.length === 1) return courses[0];
-  const passes = [...guard.certifications].sort(
-    (first, second) =>
-      Number(first.qualifiedOn < second.qualifiedOn) -
-      Number(first.qualifiedOn > second.qualifiedOn),
-  );
-  return [...records.filter((record) => record.guardId === guard.id), ...passes]
+  const passes = guards
+    .flatMap((guard) => guard.certifications)
+    .sort(
+      (first, second) =>
+        Number(first.qualifiedOn < second.qualifiedOn) -
+        Number(first.qualifiedOn > second.qualifiedOn),
+    );
+  return [...records.filter(({ guardId }) => guards.some(({ id }) => id === guardId)), ...passes]
     .map(({ courseId }) => courses.find((course) => course.id === courseId))
     .find((course) => course !== undefined);
 }

@@ -9,8 +9,8 @@ export type RouteParams = {
   SignIn: undefined;
   ForgotPassword: { email: string };
   Home: undefined;
-  /** With `sessionId`, it changes that session's guard instead of starting a session. */
-  GuardPicker: { sessionId: string } | undefined;
+  GuardPicker: undefined;
+  GuardChange: { sessionId: string };
   /** Several guards start a firing line. `repeatedRecordId` prefills that record's setup. */
   SessionSetup: { guardIds: string[]; repeatedRecordId?: string };
   /** Runs the whole firing line when the session belongs to one. */
@@ -19,7 +19,7 @@ export type RouteParams = {
   TargetScoring: SheetReference & { sessionId: string };
   /** Offers a choice among several `sessionIds`. `stringNumber` makes it an alibi in that string. */
   InterruptionLog: { sessionIds: string[]; stageOrder: number; stringNumber?: number };
-  /** Photographs each sheet of these sessions that is due by `stageOrder` and has no photo. */
+  /** Photographs each of the stage's sheets that these sessions still lack. */
   LinePhotos: { sessionIds: string[]; stageOrder: number };
   LineSummary: { lanes: Draft['lineLanes'] };
   Signatures: { sessionId: string };

@@ -1,4 +1,5 @@
 import type { Draft } from '@/domain/draft';
+import type { SheetReference } from '@/domain/sheets';
 import type { Navigation } from './routes';
 
 import { getNextStep } from '@/domain/sessionProgress';
@@ -16,4 +17,13 @@ export function resumeSession(navigation: Pick<Navigation, 'navigate'>, drafts: 
   } else {
     navigation.navigate('LineSummary', { lanes: draft.lineLanes });
   }
+}
+
+/** Opens scoring for `sheet`, which starts with the camera when the sheet has no usable photo. */
+export function openSheet(
+  navigation: Pick<Navigation, 'navigate'>,
+  sessionId: string,
+  { stageOrder, sheetIndex }: SheetReference,
+): void {
+  navigation.navigate('TargetScoring', { sessionId, stageOrder, sheetIndex });
 }

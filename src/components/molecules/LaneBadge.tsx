@@ -13,7 +13,7 @@ export function LaneBadge({ laneNumber }: { laneNumber: number | string | null }
       role="img"
       style={[styles.badge, { backgroundColor: colors.primary }]}
     >
-      <Text allowFontScaling={false} color="onPrimary" testID="unscaled" variant="title">
+      <Text allowFontScaling={false} color="onPrimary" variant="title">
         {laneNumber}
       </Text>
     </View>

@@ -1,3 +1,4 @@
+export * from './ActionRow';
 export * from './ButtonRow';
 export * from './ChoiceGroup';
 export * from './DetailRow';

@@ -50,7 +50,7 @@ export function MovePhotoSheet({ draft, onClose }: { draft: Draft; onClose(): vo
       <ChoiceGroup
         choices={sheets.map((choice, index) => ({ value: index, label: formatSheetName(choice) }))}
         label="Photo"
-        onChange={setSelectedIndex}
+        onChange={(index) => setSelectedIndex(index)}
         value={selectedIndex}
       />
       <Text color="textSecondary">Whose target does it show?</Text>

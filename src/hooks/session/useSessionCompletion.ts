@@ -21,21 +21,22 @@ function describeSeal({ content, pendingPhotos }: Draft): string {
   return sentences.join(' ');
 }
 
-function describeDiscard({ content, pendingPhotos }: Draft): string {
-  if (content.correctedSessionId) {
-    return 'The changes in this correction will be lost. The original record stays as it is.';
-  }
-  const photos = formatCount(content.targetImages.length + pendingPhotos.length, 'target photo');
-  const signatures = formatCount(content.signatures.length, 'signature');
-  return `The session for ${content.guard.fullName} will be deleted, with ${photos} and ${signatures}. This cannot be undone.`;
+function describeDiscard(drafts: Draft[], subject: string): string {
+  const photos = drafts.flatMap(({ content, pendingPhotos }) => [
+    ...content.targetImages,
+    ...pendingPhotos,
+  ]);
+  const signatures = drafts.flatMap(({ content }) => content.signatures);
+  return `${subject} will be deleted, with ${formatCount(photos.length, 'target photo')} and ${formatCount(signatures.length, 'signature')}. This cannot be undone.`;
 }
 
 interface SessionCompletion {
   sealSession(draft: Draft): Promise<void>;
   discardSession(draft: Draft): Promise<void>;
+  discardLine(drafts: Draft[]): Promise<void>;
 }
 
-/** The two ways in which a draft stops being open. Each confirms first, then leaves its screens. */
+/** Sealing and discarding. Each confirms first, then leaves its screens. */
 export function useSessionCompletion(): SessionCompletion {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
@@ -67,24 +68,45 @@ export function useSessionCompletion(): SessionCompletion {
     });
   }
 
-  async function discardSession(draft: Draft): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: draft.content.correctedSessionId
-        ? 'Discard this correction?'
-        : 'Discard this session?',
-      message: describeDiscard(draft),
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  /** Resolves to whether all of `drafts` were discarded. */
+  async function confirmAndDiscard(
+    drafts: Draft[],
+    title: string,
+    message: string,
+  ): Promise<boolean> {
+    const confirmation = { title, message, confirmLabel: 'Discard', isDestructive: true };
+    if (!(await requestConfirmation(confirmation))) return false;
     try {
-      await dispatch(discardDraft(draft.content.id));
+      for (const { content } of drafts) await dispatch(discardDraft(content.id));
+      return true;
     } catch (error) {
-      return showToast(getErrorMessage(error, 'It could not be discarded. Try again.'), 'error');
+      showToast(getErrorMessage(error, 'It could not be discarded. Try again.'), 'error');
+      return false;
     }
-    if (draft.lineId) showLineSummary(draft);
-    else navigation.popToTop();
   }
 
-  return { sealSession, discardSession };
+  async function discardSession(draft: Draft): Promise<void> {
+    const { correctedSessionId, guard } = draft.content;
+    const isDiscarded = await (correctedSessionId
+      ? confirmAndDiscard(
+          [draft],
+          'Discard this correction?',
+          'Its changes will be lost. The original record stays as it is.',
+        )
+      : confirmAndDiscard(
+          [draft],
+          'Discard this session?',
+          describeDiscard([draft], `The session for ${guard.fullName}`),
+        ));
+    if (!isDiscarded) return;
+    if (draft.lineId) showLineSummary(draft);
+    else navigation.popTo('Home');
+  }
+
+  async function discardLine(drafts: Draft[]): Promise<void> {
+    const message = describeDiscard(drafts, formatCount(drafts.length, 'open session'));
+    if (await confirmAndDiscard(drafts, 'Discard the line?', message)) navigation.popTo('Home');
+  }
+
+  return { sealSession, discardSession, discardLine };
 }

@@ -1,0 +1,30 @@
+import type { Control } from 'react-hook-form';
+import type { Choice } from '@/components/molecules';
+import type { InterruptionInput } from '@/hooks/session/useInterruptionForm';
+
+import { useController } from 'react-hook-form';
+
+import { SectionLabel, Text } from '@/components/atoms';
+import { ChoiceGroup } from '@/components/molecules';
+
+interface Props {
+  control: Control<InterruptionInput, unknown, InterruptionInput>;
+  name: 'lane' | 'type' | 'roundCount';
+  label: string;
+  choices: Choice<string | number>[];
+}
+
+export function ChoiceField({ control, name, label, choices }: Props) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <>
+      <SectionLabel>{label}</SectionLabel>
+      <ChoiceGroup choices={choices} label={label} onChange={field.onChange} value={field.value} />
+      {fieldState.error && (
+        <Text color="error" role="alert" variant="caption">
+          {fieldState.error.message}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Draft } from '@/domain/draft';
+import type { RecordSummary } from '@/domain/recordSummary';
+
+import Lock from 'lucide-react-native/icons/lock';
+
+import { Pill } from '@/components/atoms';
+import { LaneBadge, ListRow } from '@/components/molecules';
+import { formatPercent, RESULT_LABELS, TERMINATION_LABELS } from '@/domain/formatting';
+import { computeOutcome } from '@/domain/scoring';
+import { listUnscoredSheets } from '@/domain/sessionProgress';
+import { listSheets } from '@/domain/sheets';
+
+import { SessionStepPill } from './SessionStepPill';
+
+function describeProgress(draft: Draft): string {
+  const { content } = draft;
+  if (content.termination) return `Fail · ${TERMINATION_LABELS[content.termination.type]}`;
+  const sheetCount = listSheets(content.course).length;
+  const scoredCount = sheetCount - listUnscoredSheets(draft).length;
+  if (scoredCount < sheetCount) return `${scoredCount} of ${sheetCount} scored`;
+  const { percent, result } = computeOutcome(content);
+  return `${RESULT_LABELS[result]} · ${formatPercent(percent)}`;
+}
+
+export function OpenLaneRow({ draft, onPress }: { draft: Draft; onPress(): void }) {
+  const { guard, laneNumber } = draft.content;
+  return (
+    <ListRow
+      leading={<LaneBadge laneNumber={laneNumber} />}
+      onPress={onPress}
+      subtitle={describeProgress(draft)}
+      title={guard.fullName}
+      trailing={draft.lineId ? <SessionStepPill draft={draft} /> : <Pill label="Left the line" />}
+    />
+  );
+}
+
+interface SealedLaneRowProps {
+  record: RecordSummary;
+  laneNumber: number;
+  onPress(): void;
+}
+
+export function SealedLaneRow({ record, laneNumber, onPress }: SealedLaneRowProps) {
+  return (
+    <ListRow
+      leading={<LaneBadge laneNumber={laneNumber} />}
+      onPress={onPress}
+      subtitle={`${RESULT_LABELS[record.result]} · ${formatPercent(record.percent)}`}
+      title={record.guardName}
+      trailing={<Pill icon={Lock} label="Sealed" tone="success" />}
+    />
+  );
+}

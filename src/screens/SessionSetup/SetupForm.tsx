@@ -1,0 +1,94 @@
+import type { Course, Guard } from '@/domain/roster';
+
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Play from 'lucide-react-native/icons/play';
+import { useWatch } from 'react-hook-form';
+
+import { Button, SectionLabel } from '@/components/atoms';
+import { ChoiceGroup, FormField } from '@/components/molecules';
+import { FirearmFields, OfflinePill } from '@/components/organisms';
+import { Screen } from '@/components/templates';
+import { formatCount } from '@/domain/formatting';
+import { useSetupForm } from '@/hooks/session/useSetupForm';
+
+import { CourseChoice } from './CourseChoice';
+import { GuardNotices } from './GuardNotices';
+import { LaneSetupCard } from './LaneSetupCard';
+import { LowStorageNotice } from './LowStorageNotice';
+
+interface Props {
+  guards: Guard[];
+  courses: Course[];
+  repeatedRecordId?: string;
+}
+
+export function SetupForm({ guards, courses, repeatedRecordId }: Props) {
+  const { form, course, suggestedLocations, selectCourse, submitSetup } = useSetupForm(
+    guards,
+    courses,
+    repeatedRecordId,
+  );
+  const location = useWatch({ control: form.control, name: 'location' });
+  const soleGuard = guards.length === 1 ? guards[0] : undefined;
+
+  return (
+    <Screen
+      footer={
+        <Button
+          icon={Play}
+          label={soleGuard ? 'Start session' : 'Start the line'}
+          onPress={submitSetup}
+        />
+      }
+      status={<OfflinePill />}
+      subtitle={
+        soleGuard
+          ? `${soleGuard.fullName} · No. ${soleGuard.employeeNo}`
+          : `Firing line · ${formatCount(guards.length, 'guard')}`
+      }
+      title="Session setup"
+    >
+      <LowStorageNotice />
+      {guards.map((guard) => (
+        <GuardNotices guard={guard} key={guard.id} state={course?.state} />
+      ))}
+
+      <SectionLabel>Course</SectionLabel>
+      <CourseChoice
+        courses={courses}
+        error={form.formState.errors.courseId?.message}
+        onSelect={selectCourse}
+        selectedId={course?.id}
+      />
+
+      <FormField
+        autoCapitalize="words"
+        control={form.control}
+        label="Range location"
+        name="location"
+        returnKeyType="done"
+      />
+      {location === '' && suggestedLocations.length > 0 && (
+        <ChoiceGroup
+          choices={suggestedLocations.map((value) => ({ value, label: value, icon: MapPin }))}
+          label="Recent locations"
+          onChange={(value) => form.setValue('location', value, { shouldValidate: true })}
+          value={null}
+        />
+      )}
+
+      <SectionLabel>{soleGuard ? 'Firearm' : 'Lanes and firearms'}</SectionLabel>
+      {soleGuard ? (
+        <FirearmFields
+          control={form.control}
+          getFieldName={(key) => `lanes.0.firearm.${key}` as const}
+          setFocus={form.setFocus}
+        />
+      ) : (
+        guards.map((guard, index) => (
+          <LaneSetupCard form={form} guard={guard} index={index} key={guard.id} />
+        ))
+      )}
+    </Screen>
+  );
+}

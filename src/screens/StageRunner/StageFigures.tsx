@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { Card, Column, Text } from '@/components/atoms';
+import { getDisplayDistance } from '@/domain/formatting';
+
+interface Props {
+  distanceYards: number;
+  roundCount: number;
+  timeLimitSec: number | null;
+}
+
+export function StageFigures({ distanceYards, roundCount, timeLimitSec }: Props) {
+  const distance = getDisplayDistance(distanceYards);
+  const figures = [
+    { value: distance.value, unit: distance.unit === 'yard' ? 'Yards' : 'Feet' },
+    { value: roundCount, unit: roundCount === 1 ? 'Round' : 'Rounds' },
+    timeLimitSec === null
+      ? { value: 'No', unit: 'Time limit' }
+      : { value: timeLimitSec, unit: 'Seconds' },
+  ];
+  return (
+    <Card style={styles.card}>
+      {figures.map(({ value, unit }) => (
+        <Column accessible align="center" gap={0} key={unit} style={styles.figure}>
+          <Text variant="figure">{value}</Text>
+          <Text color="textSecondary" style={styles.unit} variant="label">
+            {unit}
+          </Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.gap,
+  },
+  figure: { flexGrow: 1, minWidth: '30%' },
+  unit: { letterSpacing: 0.4, textTransform: 'uppercase' },
+});
