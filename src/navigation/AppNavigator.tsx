@@ -23,6 +23,7 @@ import { SignaturesScreen } from '@/screens/Signatures/SignaturesScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StageRunnerScreen } from '@/screens/StageRunner/StageRunnerScreen';
 import { SyncStatusScreen } from '@/screens/SyncStatus/SyncStatusScreen';
+import { TargetScoringScreen } from '@/screens/TargetScoring/TargetScoringScreen';
 import { selectIsSignedIn } from '@/store';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -45,6 +46,11 @@ export function AppNavigator() {
             <Stack.Screen component={GuardChangeScreen} name="GuardChange" />
             <Stack.Screen component={SessionSetupScreen} name="SessionSetup" />
             <Stack.Screen component={StageRunnerScreen} name="StageRunner" />
+            <Stack.Screen
+              component={TargetScoringScreen}
+              name="TargetScoring"
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen component={InterruptionLogScreen} name="InterruptionLog" />
             <Stack.Screen component={LinePhotosScreen} name="LinePhotos" />
             <Stack.Screen component={LineSummaryScreen} name="LineSummary" />

@@ -1,6 +1,7 @@
 /** Colors drawn on photos and paper, which do not follow the theme. */
 export const evidenceColors = {
   hitMarker: '#FF8A4C',
+  flaggedMarker: '#FFE14D',
   ringOverlay: '#7FD6FF',
   selectedMarker: '#FFFFFF',
   excludedMarker: '#C3CBDC',

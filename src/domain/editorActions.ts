@@ -1,0 +1,84 @@
+import type { EditorState, Hole } from './editorState';
+import type { Point } from './geometry';
+
+import { createHole, filterHoles, getNextHoleId } from './editorState';
+import { getMedian } from './geometry';
+import { projectCircleToPhoto, projectCircleToPlane, projectToPlane } from './ringGeometry';
+import { estimateHoleRadius } from './ringTemplates';
+
+function updateHole(state: EditorState, holeId: number, changes: Partial<Hole>): EditorState {
+  return {
+    ...state,
+    holes: state.holes.map((hole) => (hole.id === holeId ? { ...hole, ...changes } : hole)),
+  };
+}
+
+/** Returns the typical size of the detected holes, or else the standard size, at `position`. */
+function getHoleRadius({ holes, rings }: EditorState, position: Point): number {
+  const detectedRadii = holes
+    .filter((hole) => hole.origin === 'detected')
+    .map((hole) => projectCircleToPlane(rings, hole).radius);
+  const radius = getMedian(detectedRadii) ?? estimateHoleRadius(rings);
+  return projectCircleToPhoto(rings, { ...projectToPlane(rings, position), radius }).radius;
+}
+
+/** Adds a hit whose id is `getNextHoleId(state.holes)`. */
+export function addHit(state: EditorState, { x, y }: Point): EditorState {
+  const radius = getHoleRadius(state, { x, y });
+  const hit = createHole({ id: getNextHoleId(state.holes), x, y, radius });
+  return { ...state, holes: [...state.holes, hit] };
+}
+
+/** Counts one more shot through `hole`: a ragged hole, or a hole of another stage that was hit again. */
+export function addHitThroughHole(state: EditorState, hole: Hole): EditorState {
+  const { x, y, radius, isOnFigure } = hole;
+  const overriddenValue = hole.status === 'counted' ? hole.overriddenValue : null;
+  const id = getNextHoleId(state.holes);
+  const hit = createHole({ id, x, y, radius, isOnFigure, overriddenValue, isConfirmed: true });
+  return { ...state, holes: [...state.holes, hit] };
+}
+
+export function moveHit(state: EditorState, holeId: number, { x, y }: Point): EditorState {
+  const changes = { x, y, isOnFigure: null, isConfirmed: true, isValueReviewed: false };
+  return updateHole(state, holeId, changes);
+}
+
+/** Choosing `computedValue` accepts it and removes an override. */
+export function setHitValue(
+  state: EditorState,
+  hole: { id: number; computedValue: number },
+  value: number,
+): EditorState {
+  const overriddenValue = value === hole.computedValue ? null : value;
+  return updateHole(state, hole.id, { overriddenValue, isConfirmed: true, isValueReviewed: true });
+}
+
+export function removeHole(state: EditorState, holeId: number): EditorState {
+  return { ...state, holes: state.holes.filter((hole) => hole.id !== holeId) };
+}
+
+export function excludeHit(state: EditorState, holeId: number): EditorState {
+  return updateHole(state, holeId, { status: 'excluded' });
+}
+
+export function includeHole(state: EditorState, holeId: number): EditorState {
+  return updateHole(state, holeId, { status: 'counted', isConfirmed: true });
+}
+
+/** Excludes the least certain hits until `maxHitCount` remain. They stay visible. */
+export function excludeSurplusHits(state: EditorState, maxHitCount: number): EditorState {
+  const getCertainty = (hole: Hole): number => (hole.isConfirmed ? 2 : hole.confidence);
+  return filterHoles(state.holes, 'counted')
+    .sort((first, second) => getCertainty(second) - getCertainty(first))
+    .slice(maxHitCount)
+    .reduce((next, hole) => excludeHit(next, hole.id), state);
+}
+
+/** New lines can change any value, so earlier reviews lapse. Overrides stay. */
+export function setRings(state: EditorState, rings: EditorState['rings']): EditorState {
+  return {
+    ...state,
+    rings,
+    holes: state.holes.map((hole) => ({ ...hole, isValueReviewed: false })),
+  };
+}

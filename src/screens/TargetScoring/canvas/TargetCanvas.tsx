@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import type { Stage } from '@/domain/course';
+import type { Point } from '@/domain/geometry';
+import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
+import type { ViewportController } from '@/hooks/ui/useViewport';
+
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ZoomableView } from '@/components/organisms';
+import { getDistance, isInside } from '@/domain/geometry';
+import { findTouchedMarkers } from '@/domain/overlayLayout';
+import { listRingHandles } from '@/domain/ringHandles';
+import { createMarkers, listSceneExtent } from '@/domain/scene';
+import { fitViewport, mapToImage } from '@/domain/viewport';
+import { useSceneDrag } from '@/hooks/scoring/useSceneDrag';
+
+import { Magnifier } from './Magnifier';
+import { RingHandles } from './RingHandles';
+import { SceneLines } from './SceneLines';
+import { ValueBadges } from './ValueBadges';
+
+/** In dp. It is smaller than a drag's reach, so that a hit can be added close to another. */
+const TAP_RADIUS = 18;
+/** In dp, around the rings and the holes when the view is framed on them. */
+const SCENE_PADDING = 44;
+
+interface Props {
+  uri: string;
+  stage: Stage;
+  editor: ScoringEditor;
+  controller: ViewportController;
+  /** The ring that is being resized alone. */
+  selectedRingIndex: number | null;
+  /** Controls over the photo. */
+  children: ReactNode;
+}
+
+export function TargetCanvas({
+  uri,
+  stage,
+  editor,
+  controller,
+  selectedRingIndex,
+  children,
+}: Props) {
+  const { holes, isAdjustingRings } = editor;
+  const { rings } = editor.state;
+  const { transform, bounds, isMeasured } = controller;
+  const selectedMarkerId = editor.selectedHole?.id ?? null;
+
+  const scene = useMemo(
+    () => ({ rings, markers: createMarkers(holes, stage), selectedMarkerId, selectedRingIndex }),
+    [holes, rings, selectedMarkerId, selectedRingIndex, stage],
+  );
+  const handles = useMemo(
+    () => (isAdjustingRings ? listRingHandles(rings.shape, selectedRingIndex) : []),
+    [isAdjustingRings, rings.shape, selectedRingIndex],
+  );
+  const { liveScene, focus, drag } = useSceneDrag({
+    scene,
+    handles,
+    controller,
+    onMoveHit: editor.moveHit,
+    onChangeRings: editor.setRings,
+  });
+
+  const frameScene = useEffectEvent(() =>
+    controller.animateTo(fitViewport(listSceneExtent(scene), bounds, SCENE_PADDING)),
+  );
+  useEffect(() => {
+    if (isMeasured) frameScene();
+  }, [isAdjustingRings, isMeasured]);
+
+  function handleTap(finger: Point): void {
+    if (isAdjustingRings) return;
+    const touched = findTouchedMarkers(scene.markers, transform.get(), finger, TAP_RADIUS);
+    const [nearest] = touched;
+    const position = mapToImage(transform.get(), finger);
+    if (nearest) {
+      // Repeated taps step through the marks in one hole, then clear the selection.
+      const stacked = touched.filter((marker) => getDistance(marker, nearest) < nearest.radius / 2);
+      const selectedIndex = stacked.findIndex(({ id }) => id === selectedMarkerId);
+      editor.selectHole(stacked[selectedIndex + 1]?.id ?? null);
+    } else if (isInside(position, bounds.imageSize)) {
+      editor.addHit(position);
+    } else {
+      editor.selectHole(null);
+    }
+  }
+
+  return (
+    <View style={styles.canvas}>
+      <ZoomableView
+        controller={controller}
+        drag={drag}
+        label="Target photo"
+        onTap={handleTap}
+        uri={uri}
+      >
+        <SceneLines scene={liveScene} transform={transform} />
+        {isAdjustingRings ? (
+          <RingHandles
+            handles={handles}
+            ringValues={stage.ringValues}
+            scene={liveScene}
+            transform={transform}
+          />
+        ) : (
+          <ValueBadges markers={scene.markers} scene={liveScene} transform={transform} />
+        )}
+      </ZoomableView>
+      {children}
+      <Magnifier bounds={bounds} focus={focus} scene={liveScene} uri={uri} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});

@@ -1,0 +1,117 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { Stage } from '@/domain/course';
+import type { ScoredHole } from '@/domain/hitScoring';
+import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
+
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { Button, Column, Icon, Row, Text, Touchable } from '@/components/atoms';
+import { formatHoleName, formatHoleNote } from '@/domain/holeDescription';
+import { listHitValues } from '@/domain/scoring';
+
+import { ChoiceStrip } from './ChoiceStrip';
+
+const MIN_HEADING_WIDTH = 72;
+
+interface ActionProps {
+  icon: LucideIcon;
+  label: string;
+  accessibilityLabel: string;
+  onPress(): void;
+}
+
+function HoleAction({ icon, label, accessibilityLabel, onPress }: ActionProps) {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.action}>
+      <Icon icon={icon} size={20} />
+      <Text color="textSecondary" variant="label">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  hole: ScoredHole;
+  stage: Stage;
+  editor: ScoringEditor;
+}
+
+function HitControls({ hole, stage, editor }: Props) {
+  const name = formatHoleName(hole, editor.holes);
+  const note = formatHoleNote(hole);
+  return (
+    <Column gap={spacing.tight}>
+      <Row gap={0} wrap>
+        <Column gap={0} style={styles.heading}>
+          <Text variant="bodyStrong">{name}</Text>
+          {note && (
+            <Text color={hole.reviewReason ? 'warning' : 'textSecondary'} variant="label">
+              {note}
+            </Text>
+          )}
+        </Column>
+        <Row gap={0} style={styles.actions} wrap>
+          <HoleAction
+            accessibilityLabel="Add shot through this hole"
+            icon={CirclePlus}
+            label="Add shot"
+            onPress={() => editor.addHitThroughHole(hole)}
+          />
+          <HoleAction
+            accessibilityLabel="Leave out this hit"
+            icon={CircleSlash}
+            label="Leave out"
+            onPress={() => editor.excludeHit(hole)}
+          />
+          <HoleAction
+            accessibilityLabel="Delete this hit"
+            icon={Trash}
+            label="Delete"
+            onPress={() => editor.removeHole(hole)}
+          />
+        </Row>
+      </Row>
+      <ChoiceStrip
+        choices={listHitValues(stage).map((value) => ({ value, label: String(value) }))}
+        label={`Points for ${name.toLowerCase()}`}
+        onChange={(value) => editor.setHitValue(hole, value)}
+        value={hole.value}
+      />
+    </Column>
+  );
+}
+
+/** What can be done with the selected hole. */
+export function HoleControls(props: Props) {
+  const { hole, editor } = props;
+  if (hole.status === 'counted') return <HitControls {...props} />;
+  const isMatched = hole.status === 'matched';
+  return (
+    <Column gap={spacing.small}>
+      <Column gap={0}>
+        <Text variant="bodyStrong">{formatHoleName(hole, editor.holes)}</Text>
+        <Text color="textSecondary" variant="caption">
+          {isMatched ? 'Another photo of this paper has it.' : 'It is shown, and not scored.'}
+        </Text>
+      </Column>
+      <Button
+        icon={CirclePlus}
+        isCompact
+        label={isMatched ? 'Count a new shot here' : 'Count this hole'}
+        onPress={() => (isMatched ? editor.addHitThroughHole(hole) : editor.includeHole(hole))}
+        variant="secondary"
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexBasis: MIN_HEADING_WIDTH, flexGrow: 1, flexShrink: 1 },
+  actions: { flexShrink: 1 },
+  action: { alignItems: 'center', gap: 2, justifyContent: 'center', paddingHorizontal: 6 },
+});

@@ -1,0 +1,93 @@
+import type { EditorState } from '@/domain/editorState';
+import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
+
+import Expand from 'lucide-react-native/icons/expand';
+import Shrink from 'lucide-react-native/icons/shrink';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { Button, Column, Text } from '@/components/atoms';
+import { ButtonRow } from '@/components/molecules';
+import { formatRingName } from '@/domain/holeDescription';
+import { areRingsUsable } from '@/domain/ringHandles';
+import { shiftRings } from '@/domain/ringTemplates';
+
+import { ChoiceStrip } from './ChoiceStrip';
+
+const ALL_RINGS = -1;
+
+const INSTRUCTIONS: Record<EditorState['ringStatus'], { title: string; message: string }> = {
+  unplaced: {
+    title: 'Place the rings by hand',
+    message: 'Drag the middle handle to the center, then each edge handle onto the outer ring.',
+  },
+  uncertain: {
+    title: 'Is each value on the right ring?',
+    message: 'A ring may be shot away or cropped. If the values are one ring off, shift them.',
+  },
+  confirmed: {
+    title: 'Line up the rings',
+    message: 'Drag the handles to move, scale, rotate and tilt them, or pick one ring to resize.',
+  },
+};
+
+const SHIFTS = [
+  { direction: 'inward', label: 'Shift in', icon: Shrink },
+  { direction: 'outward', label: 'Shift out', icon: Expand },
+] as const;
+
+interface Props {
+  editor: ScoringEditor;
+  selectedRingIndex: number | null;
+  onSelectRing(ringIndex: number | null): void;
+}
+
+export function RingPanel({ editor, selectedRingIndex, onSelectRing }: Props) {
+  const { rings, ringStatus } = editor.state;
+  const { title, message } = INSTRUCTIONS[ringStatus];
+  const choices = [
+    { value: ALL_RINGS, label: 'All rings' },
+    ...rings.radii.map((_, ringIndex) => ({ value: ringIndex, label: formatRingName(ringIndex) })),
+  ];
+
+  return (
+    <Column gap={spacing.small} style={styles.panel}>
+      <Column gap={0}>
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+        <Text color="textSecondary" variant="caption">
+          {message}
+        </Text>
+      </Column>
+      <ChoiceStrip
+        choices={choices}
+        label="Rings to adjust"
+        onChange={(value) => onSelectRing(value === ALL_RINGS ? null : value)}
+        value={selectedRingIndex ?? ALL_RINGS}
+      />
+      {ringStatus !== 'unplaced' && (
+        <ButtonRow>
+          {SHIFTS.map(({ direction, label, icon }) => {
+            const shiftedRings = shiftRings(rings, direction);
+            return (
+              <Button
+                icon={icon}
+                isCompact
+                isDisabled={!areRingsUsable(shiftedRings)}
+                key={direction}
+                label={label}
+                onPress={() => editor.setRings(shiftedRings)}
+                variant="secondary"
+              />
+            );
+          })}
+        </ButtonRow>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: spacing.small },
+});
