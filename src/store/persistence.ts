@@ -49,8 +49,6 @@ export function createPersistConfig<State>(storage: KeyValueStorage): PersistCon
     whitelist: Object.keys(persistedStateSchema.shape),
     getStoredState: () => Promise.resolve(undefined),
     timeout: 0,
-    // This state can be rebuilt, and its next change writes all of it again.
-    writeFailHandler: () => undefined,
   };
 }
 

@@ -47,7 +47,7 @@ export function PrivacySection({ onOpenSyncStatus }: { onOpenSyncStatus(): void 
           <ListRow
             leading={<Icon color="error" icon={UserX} />}
             onPress={() => void confirmDeletion()}
-            subtitle="Ask your admin to delete your account"
+            subtitle="Have your account deleted"
             title="Request data deletion"
           />
         )}

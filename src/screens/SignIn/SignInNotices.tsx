@@ -12,13 +12,16 @@ import {
   selectRefusalCode,
 } from '@/store';
 
-/** Shows the one most relevant reason why the instructor is not signed in. */
-export function SignInStatusNotice({ submitError }: { submitError?: string }) {
+/** Belongs beside the button, where the keyboard does not hide it. */
+export function SubmitNotice({ submitError }: { submitError?: string }) {
   const isOnline = useAppSelector(selectIsOnline);
-  const refusalCode = useAppSelector(selectRefusalCode);
-
   if (!isOnline) return <Notice icon={WifiOff} title={FIRST_SIGN_IN_MESSAGE} tone="neutral" />;
-  if (submitError) return <Notice title={submitError} tone="error" />;
+  return submitError ? <Notice title={submitError} tone="error" /> : null;
+}
+
+/** Says why the app returned to Sign-in. */
+export function RefusalNotice() {
+  const refusalCode = useAppSelector(selectRefusalCode);
   if (refusalCode === 'account_deactivated') {
     return (
       <Notice
@@ -43,7 +46,8 @@ export function WaitingRecordsNotice() {
     <Notice
       icon={CloudUpload}
       message="A record uploads when the instructor who sealed it signs in."
-      title={`${formatCount(result.value, 'unsynced record is', 'unsynced records are')} waiting on this phone`}
+      title={`${formatCount(result.value, 'unsynced record')} on this phone`}
+      tone="neutral"
     />
   );
 }

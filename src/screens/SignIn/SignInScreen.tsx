@@ -12,14 +12,21 @@ import { ScreenFrame } from '@/components/templates';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
 
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
-import { SignInStatusNotice, WaitingRecordsNotice } from './SignInNotices';
+import { RefusalNotice, SubmitNotice, WaitingRecordsNotice } from './SignInNotices';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { form, isSubmitting, submitError, submitForm } = useSignInForm();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   return (
-    <ScreenFrame footer={<Button isLoading={isSubmitting} label="Sign in" onPress={submitForm} />}>
+    <ScreenFrame
+      footer={
+        <>
+          <SubmitNotice submitError={submitError} />
+          <Button isLoading={isSubmitting} label="Sign in" onPress={submitForm} />
+        </>
+      }
+    >
       <Column align="center" gap={spacing.small} justify="center" style={styles.brand}>
         <Logo size={88} />
         <Text role="heading" variant="headline">
@@ -29,6 +36,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           Firearms qualifications,{'\n'}sealed at the range.
         </Text>
       </Column>
+      <RefusalNotice />
       <WaitingRecordsNotice />
       <FormField
         {...EMAIL_FIELD_PROPS}
@@ -57,7 +65,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           />
         }
       />
-      <SignInStatusNotice submitError={submitError} />
       <Column align="center" gap={0} style={styles.help}>
         <Button
           label="Forgot password?"
@@ -65,7 +72,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           variant="link"
         />
         <Text align="center" color="textSecondary" variant="caption">
-          No account? Ask your company’s admin to invite you.
+          No account? Ask your company’s admin.
         </Text>
       </Column>
     </ScreenFrame>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { RecordSummary } from '@/domain/recordSummary';
 import type { SyncEntry } from '@/store';
 
@@ -9,20 +10,30 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { Avatar, Button, Column, Pill, Text } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { formatDateTime } from '@/domain/formatting';
 import { useAppSelector } from '@/hooks/store';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
+import { useTimestampFormat } from '@/hooks/sync/useTimestampFormat';
 import { selectIsOnline, selectUpload } from '@/store';
 
 import { describeEntry } from './describeEntry';
 import { UploadProgressBar } from './UploadProgressBar';
 
-function getRecordRowProps({ guardName, sealedAt }: RecordSummary) {
-  return {
-    leading: <Avatar name={guardName} />,
-    subtitle: formatDateTime(sealedAt),
-    title: guardName,
-  };
+interface RecordHeadingProps {
+  summary: RecordSummary;
+  trailing: ReactNode;
+  onPress?(): void;
+}
+
+function RecordHeading({ summary, ...rowProps }: RecordHeadingProps) {
+  const formatTimestamp = useTimestampFormat();
+  return (
+    <ListRow
+      leading={<Avatar name={summary.guardName} />}
+      subtitle={`Sealed ${formatTimestamp(summary.sealedAt)}`}
+      title={summary.guardName}
+      {...rowProps}
+    />
+  );
 }
 
 export function QueueRow({ entry }: { entry: SyncEntry }) {
@@ -31,13 +42,15 @@ export function QueueRow({ entry }: { entry: SyncEntry }) {
   const isOnline = useAppSelector(selectIsOnline);
   const isUploading = useAppSelector((state) => selectUpload(state)?.id === id);
   const { pill, error, note, action } = describeEntry(entry, { isOnline, isUploading });
-  const rowProps = summary
-    ? getRecordRowProps(summary)
-    : { title: 'Data deletion request', subtitle: 'Your account' };
+  const title = summary?.guardName ?? 'Data deletion request';
 
   return (
     <>
-      <ListRow {...rowProps} trailing={<Pill {...pill} />} />
+      {summary ? (
+        <RecordHeading summary={summary} trailing={<Pill {...pill} />} />
+      ) : (
+        <ListRow title={title} trailing={<Pill {...pill} />} />
+      )}
       <Column gap={spacing.small} style={styles.details}>
         {isUploading && <UploadProgressBar />}
         {error !== null && <Text>{error}</Text>}
@@ -46,7 +59,7 @@ export function QueueRow({ entry }: { entry: SyncEntry }) {
         </Text>
         {action === 'retry' && (
           <Button
-            accessibilityLabel={`Retry ${rowProps.title}`}
+            accessibilityLabel={`Retry ${title}`}
             icon={RotateCw}
             isCompact
             label="Retry"
@@ -54,7 +67,7 @@ export function QueueRow({ entry }: { entry: SyncEntry }) {
             variant="secondary"
           />
         )}
-        {action === 'remove' && <RemoveButton onPress={() => removeErased(id, rowProps.title)} />}
+        {action === 'remove' && <RemoveButton onPress={() => removeErased(id, title)} />}
       </Column>
     </>
   );
@@ -78,9 +91,9 @@ export function DamagedSessionRow({ id }: { id: string }) {
 
 export function SyncedRow({ summary, onPress }: { summary: RecordSummary; onPress(): void }) {
   return (
-    <ListRow
-      {...getRecordRowProps(summary)}
+    <RecordHeading
       onPress={onPress}
+      summary={summary}
       trailing={<Pill icon={CloudCheck} label="Synced" tone="success" />}
     />
   );

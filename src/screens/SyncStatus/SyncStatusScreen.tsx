@@ -7,13 +7,13 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
-import { Button } from '@/components/atoms';
+import { Button, SectionLabel } from '@/components/atoms';
 import { EmptyState, GroupedList, ListCard } from '@/components/molecules';
 import { OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
-import { formatDateTime } from '@/domain/formatting';
 import { useAppSelector } from '@/hooks/store';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
+import { useTimestampFormat } from '@/hooks/sync/useTimestampFormat';
 import {
   selectDamagedSessionIds,
   selectSyncedRecords,
@@ -24,6 +24,7 @@ import {
 import { DamagedSessionRow, QueueRow, SyncedRow } from './SyncRows';
 
 const SYNCED_ROW_COUNT = 3;
+const SYNCED_TITLE = 'Recently synced';
 
 type Item =
   | { type: 'queued'; id: string; entry: SyncEntry }
@@ -45,7 +46,7 @@ function groupItems(
     { title: `Needs attention · ${stopped.length}`, titleColor: 'error', items: stopped },
     { title: `Waiting to sync · ${waiting.length}`, items: waiting },
     {
-      title: 'Recently synced',
+      title: SYNCED_TITLE,
       items: synced.map((summary) => ({ type: 'synced', id: summary.id, summary })),
     },
   ];
@@ -57,6 +58,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
   const synced = useAppSelector(selectSyncedRecords).slice(0, SYNCED_ROW_COUNT);
   const { lastSyncedAt } = useAppSelector(selectSyncSummary);
   const { retryEntries, refreshData } = useSyncActions();
+  const formatTimestamp = useTimestampFormat();
   const retryableIds = entries.filter(({ state }) => state !== 'erased').map(({ id }) => id);
   const isSynced = entries.length === 0 && damagedIds.length === 0;
 
@@ -91,7 +93,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
       layout={isSynced ? 'scroll' : 'fixed'}
       onRefresh={refreshData}
       status={<OfflinePill />}
-      subtitle={lastSyncedAt ? `Last sync ${formatDateTime(lastSyncedAt)}` : 'Not synced yet'}
+      subtitle={lastSyncedAt ? `Last sync ${formatTimestamp(lastSyncedAt)}` : 'Not synced yet'}
       title="Sync status"
     >
       {isSynced ? (
@@ -103,7 +105,10 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
             tone="success"
           />
           {synced.length > 0 && (
-            <ListCard>{synced.map((summary) => renderSyncedRow(summary))}</ListCard>
+            <>
+              <SectionLabel>{SYNCED_TITLE}</SectionLabel>
+              <ListCard>{synced.map((summary) => renderSyncedRow(summary))}</ListCard>
+            </>
           )}
         </>
       ) : (

@@ -63,7 +63,7 @@ export function describeEntry(
     };
   }
   if (isBlocked) return describeWait('Uploads after the record that it corrects.');
-  if (!isOnline) return describeWait('Uploads by itself when the phone is back online.');
+  if (!isOnline) return describeWait('Uploads when you’re back online.');
   if (nextAttemptAtMs === null) return describeWait('Uploads in a moment.');
   const nextAttemptTime = formatTime(new Date(nextAttemptAtMs).toISOString());
   return {

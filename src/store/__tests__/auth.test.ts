@@ -21,6 +21,7 @@ import {
   createOfflinePhone,
   installFakeClock,
   MINUTE_MS,
+  muteErrorLog,
   restartAndSync,
   sealAndSync,
   SECOND_MS,
@@ -233,6 +234,7 @@ describe('a second instructor', () => {
   test('never has their token used for the first, whose profile stayed in storage', async () => {
     const { phone, server } = await createRefusedPhone();
     server.profiles.push(SECOND_PROFILE);
+    muteErrorLog();
     phone.services.storage.injectFault({ operation: 'setItem', target: 'persist:' });
     await phone.signIn(SECOND_PROFILE.user.email);
     await restartAndSync(phone);

@@ -9,7 +9,15 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export function installFakeClock() {
   beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-10T16:00:00.000Z') }));
-  afterEach(() => jest.clearAllTimers());
+  afterEach(() => {
+    jest.clearAllTimers();
+    jest.restoreAllMocks();
+  });
+}
+
+/** For a test that makes writes fail, each of which redux-persist logs. */
+export function muteErrorLog() {
+  jest.spyOn(console, 'error').mockImplementation();
 }
 
 /** With the default of 0 ms, runs everything that is ready. */

@@ -15,7 +15,7 @@ import {
 } from '..';
 import { buildCourseSnapshot, buildStage } from '../../../dev/builders';
 import { createSignedInPhone } from '../../../dev/fakes/FakePhone';
-import { advanceTime, installFakeClock, MINUTE_MS, SECOND_MS } from './phoneFixtures';
+import { advanceTime, installFakeClock, MINUTE_MS, muteErrorLog, SECOND_MS } from './phoneFixtures';
 
 installFakeClock();
 
@@ -132,6 +132,7 @@ class Schedule {
 test(
   'under 1,000 schedules of faults, every sealed record arrives once, after its files',
   async () => {
+    muteErrorLog();
     const property = fc.asyncProperty(
       fc.array(steps, { minLength: 4, maxLength: 16, size: 'max' }),
       async (scheduleSteps) => {

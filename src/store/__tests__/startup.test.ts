@@ -23,6 +23,7 @@ import {
   hasEvidenceFile,
   installFakeClock,
   MINUTE_MS,
+  muteErrorLog,
   restartAndSync,
 } from './phoneFixtures';
 
@@ -133,6 +134,7 @@ test('a corrupt persisted state costs a sign-in and no record', async () => {
 
 test('a record that the persisted queue lacks is queued again', async () => {
   const phone = await createOfflinePhone();
+  muteErrorLog();
   phone.services.storage.injectFault({ operation: 'setItem', target: 'persist:' });
   const recordId = await phone.sealSession();
   await restartAndSync(phone);
