@@ -37,6 +37,7 @@ export function FirearmFields<Values extends FieldValues>({
               control={control}
               label={label}
               name={getFieldName(key)}
+              placeholder={key === 'serial' ? 'Needed to seal' : undefined}
               onSubmitEditing={nextField && (() => setFocus(getFieldName(nextField.key)))}
               returnKeyType={nextField ? 'next' : 'done'}
               submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}

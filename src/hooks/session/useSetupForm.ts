@@ -125,8 +125,9 @@ export function useSetupForm(guards: Guard[], courses: Course[], repeatedRecordI
       .slice(0, SUGGESTED_LOCATION_COUNT)
       .map(({ location }) => location),
     selectCourse,
-    submitSetup: form.handleSubmit(startSessions, ({ courseId: courseError }) =>
-      showToast(courseError?.message ?? 'Fill in the marked fields.', 'warning'),
-    ),
+    submitSetup: form.handleSubmit(startSessions, (errors) => {
+      // The form focuses an invalid text field by itself; the course list may be scrolled away.
+      if (errors.courseId) showToast('Choose the course first.', 'warning');
+    }),
   };
 }

@@ -12,6 +12,7 @@ import { formatCount } from '@/domain/formatting';
 import { useSetupForm } from '@/hooks/session/useSetupForm';
 
 import { CourseChoice } from './CourseChoice';
+import { GuardCard } from './GuardCard';
 import { GuardNotices } from './GuardNotices';
 import { LaneSetupCard } from './LaneSetupCard';
 import { LowStorageNotice } from './LowStorageNotice';
@@ -41,13 +42,10 @@ export function SetupForm({ guards, courses, repeatedRecordId }: Props) {
         />
       }
       status={<OfflinePill />}
-      subtitle={
-        soleGuard
-          ? `${soleGuard.fullName} · No. ${soleGuard.employeeNo}`
-          : `Firing line · ${formatCount(guards.length, 'guard')}`
-      }
+      subtitle={soleGuard ? undefined : `Firing line · ${formatCount(guards.length, 'guard')}`}
       title="Session setup"
     >
+      {soleGuard && <GuardCard guard={soleGuard} state={course?.state} />}
       <LowStorageNotice />
       {guards.map((guard) => (
         <GuardNotices guard={guard} key={guard.id} state={course?.state} />

@@ -8,7 +8,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import { evidenceColors, lightColors, radii, spacing } from '@/assets/theme';
 import { Text } from '@/components/atoms';
-import { convertToPadPoint, createStrokePath, PAD_SIZE } from '@/domain/signatureStrokes';
+import {
+  convertToPadPoint,
+  createStrokePath,
+  isSignature,
+  PAD_SIZE,
+} from '@/domain/signatureStrokes';
 import { useColors } from '@/hooks/theme/useColors';
 
 const INK_WIDTH = 5;
@@ -28,19 +33,21 @@ const InkStroke = memo(function InkStroke({ stroke }: { stroke: Stroke }) {
 });
 
 interface Props {
-  label: string;
   strokes: Stroke[];
   setStrokes: Dispatch<SetStateAction<Stroke[]>>;
   /** The paper and the ink without the guide line, for `captureView`. */
   paperRef: Ref<View>;
 }
 
-export function SignaturePad({ label, strokes, setStrokes, paperRef }: Props) {
+export function SignaturePad({ strokes, setStrokes, paperRef }: Props) {
   const colors = useColors();
   const [padWidth, setPadWidth] = useState(PAD_SIZE.width);
+  const [isDrawing, setIsDrawing] = useState(false);
+  const hasOnlyDots = !isDrawing && strokes.length > 0 && !isSignature(strokes);
 
   function beginStroke(touch: PadPoint): void {
     const point = convertToPadPoint(touch, padWidth);
+    setIsDrawing(true);
     setStrokes((current) => [...current, [point]]);
   }
 
@@ -53,6 +60,7 @@ export function SignaturePad({ label, strokes, setStrokes, paperRef }: Props) {
     maxPointers: 1,
     minDistance: 0,
     onBegin: beginStroke,
+    onFinalize: () => setIsDrawing(false),
     onUpdate: extendStroke,
     runOnJS: true,
   });
@@ -62,7 +70,7 @@ export function SignaturePad({ label, strokes, setStrokes, paperRef }: Props) {
       <GestureDetector gesture={drawing}>
         <View
           accessible
-          aria-label={label}
+          aria-label="Signature pad"
           collapsable={false}
           onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width || padWidth)}
           role="img"
@@ -77,8 +85,8 @@ export function SignaturePad({ label, strokes, setStrokes, paperRef }: Props) {
         </View>
       </GestureDetector>
       <View aria-hidden style={styles.guide}>
-        <Text allowFontScaling={false} style={styles.guideText} testID="unscaled" variant="caption">
-          Sign above the line
+        <Text allowFontScaling={false} style={styles.guideText} variant="caption">
+          {hasOnlyDots ? 'A dot is not a signature' : 'Sign above the line, then accept'}
         </Text>
       </View>
     </View>

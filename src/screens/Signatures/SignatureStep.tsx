@@ -33,7 +33,6 @@ export function SignatureStep({ draft, signer, onDone }: Props) {
   const paperRef = useRef<View>(null);
   const saveSignature = useSignatureCapture(draft, signer);
   const isGuard = signer === 'guard';
-  const isSigned = isSignature(strokes);
 
   async function acceptSignature(): Promise<void> {
     if (paperRef.current && (await saveSignature(paperRef.current))) onDone();
@@ -43,11 +42,7 @@ export function SignatureStep({ draft, signer, onDone }: Props) {
     <Screen
       footer={
         <>
-          {!isSigned && (
-            <Text align="center" color="textSecondary" variant="caption">
-              {strokes.length > 0 ? 'A dot is not a signature. Keep writing.' : 'Sign to accept.'}
-            </Text>
-          )}
+          <SignaturePad paperRef={paperRef} setStrokes={setStrokes} strokes={strokes} />
           <ButtonRow>
             <Button
               icon={Eraser}
@@ -56,7 +51,12 @@ export function SignatureStep({ draft, signer, onDone }: Props) {
               onPress={() => setStrokes([])}
               variant="secondary"
             />
-            <Button icon={Check} isDisabled={!isSigned} label="Accept" onPress={acceptSignature} />
+            <Button
+              icon={Check}
+              isDisabled={!isSignature(strokes)}
+              label="Accept"
+              onPress={acceptSignature}
+            />
           </ButtonRow>
         </>
       }
@@ -70,12 +70,7 @@ export function SignatureStep({ draft, signer, onDone }: Props) {
         <Text variant="headline">{getSignerName(content, signer)}</Text>
         <Text color="textSecondary">{createAttestationText(content, signer)}</Text>
       </Column>
-      <SignaturePad
-        label="Signature pad"
-        paperRef={paperRef}
-        setStrokes={setStrokes}
-        strokes={strokes}
-      />
+
       {isGuard && content.termination && (
         <Button label="The guard does not sign" onPress={onDone} variant="link" />
       )}

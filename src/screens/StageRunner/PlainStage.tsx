@@ -12,11 +12,7 @@ const DIAL_DIAMETER = 216;
 export function PlainStage({ stage, timerKey }: { stage: Stage; timerKey: string }) {
   return (
     <>
-      <StageFigures
-        distanceYards={stage.distanceYards}
-        roundCount={stage.rounds}
-        timeLimitSec={stage.timeLimitSec}
-      />
+      <StageFigures stage={stage} />
       <StageBrief stage={stage} />
       {stage.timeLimitSec !== null && (
         <Column align="center">

@@ -1,20 +1,17 @@
+import type { Stage } from '@/domain/course';
+
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
 import { Card, Column, Text } from '@/components/atoms';
 import { getDisplayDistance } from '@/domain/formatting';
 
-interface Props {
-  distanceYards: number;
-  roundCount: number;
-  timeLimitSec: number | null;
-}
-
-export function StageFigures({ distanceYards, roundCount, timeLimitSec }: Props) {
+export function StageFigures({ stage }: { stage: Stage }) {
+  const { distanceYards, rounds, timeLimitSec } = stage;
   const distance = getDisplayDistance(distanceYards);
   const figures = [
     { value: distance.value, unit: distance.unit === 'yard' ? 'Yards' : 'Feet' },
-    { value: roundCount, unit: roundCount === 1 ? 'Round' : 'Rounds' },
+    { value: rounds, unit: rounds === 1 ? 'Round' : 'Rounds' },
     timeLimitSec === null
       ? { value: 'No', unit: 'Time limit' }
       : { value: timeLimitSec, unit: 'Seconds' },
@@ -24,7 +21,12 @@ export function StageFigures({ distanceYards, roundCount, timeLimitSec }: Props)
       {figures.map(({ value, unit }) => (
         <Column accessible align="center" gap={0} key={unit} style={styles.figure}>
           <Text variant="figure">{value}</Text>
-          <Text color="textSecondary" style={styles.unit} variant="label">
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.unit}
+            variant="label"
+          >
             {unit}
           </Text>
         </Column>

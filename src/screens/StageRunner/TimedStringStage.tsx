@@ -9,15 +9,14 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Button, Card, Column, Pill, Row, Text } from '@/components/atoms';
-import { formatCount } from '@/domain/formatting';
+import { formatCount, formatDistance } from '@/domain/formatting';
 import { listCurrentAlibis } from '@/domain/interruptions';
 import { listStringSteps } from '@/domain/timedStrings';
 
 import { CountdownDial } from './CountdownDial';
 import { StageBrief } from './StageBrief';
-import { StageFigures } from './StageFigures';
 
-const DIAL_DIAMETER = 184;
+const DIAL_DIAMETER = 188;
 
 interface Props {
   stage: Stage;
@@ -39,14 +38,14 @@ export function TimedStringStage({
   const { stringNumber } = step;
   const stringCount = listStringSteps(stage).length;
   const isLastString = stringNumber === stringCount;
+  const figures = [
+    formatDistance(stage.distanceYards),
+    formatCount(step.roundCount, 'round'),
+    formatCount(step.timeLimitSec, 'second'),
+  ];
 
   return (
     <>
-      <StageFigures
-        distanceYards={stage.distanceYards}
-        roundCount={step.roundCount}
-        timeLimitSec={step.timeLimitSec}
-      />
       <Card style={styles.command}>
         <Row gap={spacing.small} wrap>
           <Text color="primary" role="heading" style={styles.title} variant="bodyStrong">
@@ -62,6 +61,9 @@ export function TimedStringStage({
           ))}
         </Row>
         <Text variant="command">{step.instructions || stage.instructions}</Text>
+        <Text color="textSecondary" variant="bodyStrong">
+          {figures.join(' · ')}
+        </Text>
       </Card>
       <Row justify="center" wrap>
         <CountdownDial diameter={DIAL_DIAMETER} durationSec={step.timeLimitSec} key={timerKey} />
