@@ -33,6 +33,10 @@ BEAT_SCHEDULE = {
         "task": "rangeseal.deletion_requests.tasks.run_scheduled_erasures",
         "schedule": crontab(minute=15),
     },
+    "compact-after-erasures": {
+        "task": "rangeseal.deletion_requests.tasks.compact_after_erasures",
+        "schedule": crontab(hour=9, minute=30),
+    },
     "queue-weekly-digests": {
         "task": "rangeseal.digest.tasks.queue_weekly_digests",
         "schedule": crontab(minute=0),

@@ -1,6 +1,7 @@
 from sqlalchemy import JSON, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rangeseal.audit.actions import AuditAction, AuditKind, get_action_kind
 from rangeseal.database import CompanyId, CreatedAt, Model
 
 
@@ -14,7 +15,7 @@ class AuditEntry(Model):
     company_id: Mapped[CompanyId]
     actor_id: Mapped[str | None] = mapped_column(String(36), doc="Null for a background job.")
     actor_name: Mapped[str]
-    action: Mapped[str] = mapped_column(doc="`<subject type>.<past participle>`")
+    action: Mapped[AuditAction] = mapped_column(String())
     subject_id: Mapped[str | None] = mapped_column(String(36))
     subject_name: Mapped[str]
     search_text: Mapped[str] = mapped_column(default="", doc="Normalized `subject_name`.")
@@ -23,3 +24,12 @@ class AuditEntry(Model):
         String(36), index=True, doc="The guard whose personal data the entry holds, for erasure."
     )
     created_at: Mapped[CreatedAt]
+
+    @property
+    def kind(self) -> AuditKind:
+        return get_action_kind(self.action)
+
+    @property
+    def detail_list(self) -> list[dict[str, str]]:
+        """A list keeps the order of `details`, which a JSON object in a response does not."""
+        return [{"label": label, "text": text} for label, text in self.details.items()]

@@ -1,19 +1,15 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from rangeseal.api.blueprint import Blueprint
 from rangeseal.api.paging import Page, paginate
+from rangeseal.audit.actions import list_actions
 from rangeseal.audit.models import AuditEntry
 from rangeseal.audit.schemas import AuditEntryListSchema, AuditQuery, AuditQuerySchema
 from rangeseal.auth.access import get_current_user, require_admin
 from rangeseal.text import normalize_search_text
-
-_NAMED_KINDS = {
-    kind: AuditEntry.action.endswith(f".{kind}") for kind in ("voided", "exported", "erased")
-}
-_KIND_CONDITIONS = {**_NAMED_KINDS, "changed": ~or_(*_NAMED_KINDS.values())}
 
 blueprint = Blueprint("audit", __name__)
 
@@ -23,7 +19,7 @@ blueprint = Blueprint("audit", __name__)
 @blueprint.arguments(AuditQuerySchema, location="query")
 @blueprint.response(200, AuditEntryListSchema)
 def list_audit_entries(query: AuditQuery) -> Page[AuditEntry]:
-    """List the audit log, newest first. `from` and `to` are days in the company's time zone."""
+    """List the audit log, newest first. The dates are days in the company's time zone."""
     company = get_current_user().company
 
     def get_start_of_day(day: date) -> datetime:
@@ -33,7 +29,7 @@ def list_audit_entries(query: AuditQuery) -> Page[AuditEntry]:
     for word in normalize_search_text(query.get("search", "")).split():
         conditions.append(AuditEntry.search_text.contains(word, autoescape=True))
     if "kind" in query:
-        conditions.append(_KIND_CONDITIONS[query["kind"]])
+        conditions.append(AuditEntry.action.in_(list_actions(query["kind"])))
     if "actor_id" in query:
         conditions.append(AuditEntry.actor_id == query["actor_id"])
     if "from_date" in query:

@@ -1,13 +1,11 @@
 from datetime import date
-from typing import Literal
 
 from marshmallow import fields
 
 from rangeseal.api.fields import CalendarDate, Choice, Id, Line, Timestamp
 from rangeseal.api.paging import PageQuery, PageQuerySchema, build_list_schema
 from rangeseal.api.schemas import ResponseSchema
-
-AuditKind = Literal["changed", "voided", "exported", "erased"]
+from rangeseal.audit.actions import AuditAction, AuditKind
 
 
 class AuditQuery(PageQuery, total=False):
@@ -22,19 +20,25 @@ class AuditQuerySchema(PageQuerySchema):
     search = Line(metadata={"description": "Words of the subject's name."})
     kind = Choice(AuditKind)
     actor_id = Id()
-    from_date = CalendarDate(data_key="from")
-    to_date = CalendarDate(data_key="to")
+    from_date = CalendarDate()
+    to_date = CalendarDate()
+
+
+class AuditDetailSchema(ResponseSchema):
+    label = fields.String()
+    text = fields.String()
 
 
 class AuditEntrySchema(ResponseSchema):
     id = fields.Integer()
     actor_id = fields.String(allow_none=True)
     actor_name = fields.String()
-    action = fields.String()
+    action = Choice(AuditAction)
+    kind = Choice(AuditKind)
     subject_id = fields.String(allow_none=True)
     subject_name = fields.String()
     guard_id = fields.String(allow_none=True)
-    details = fields.Dict(keys=fields.String(), values=fields.String())
+    details = fields.List(fields.Nested(AuditDetailSchema), attribute="detail_list")
     created_at = Timestamp()
 
 

@@ -7,6 +7,7 @@ from rangeseal.audit.service import add_job_audit_entry
 from rangeseal.clock import get_now
 from rangeseal.database import db
 from rangeseal.deletion_requests.mails import queue_decision_mail
+from rangeseal.deletion_requests.mentions import erase_guard_mentions
 from rangeseal.deletion_requests.models import DeletionRequest
 from rangeseal.deletion_requests.queries import build_subject_condition, compute_retention
 from rangeseal.formatting import format_count
@@ -51,6 +52,7 @@ def _erase_guard(guard: Guard) -> None:
     _erase_request_texts(guard)
     erase_guard_from_audit_log(guard)
     erase_guard_sessions(guard)
+    erase_guard_mentions(guard)
     db.session.add(ErasedGuard(id=guard.id, company_id=guard.company_id))
     db.session.delete(guard)
 

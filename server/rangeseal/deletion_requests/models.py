@@ -41,6 +41,9 @@ class DeletionRequest(Model):
     decided_at: Mapped[datetime | None]
     decline_reason: Mapped[str] = mapped_column(default="")
     erased_at: Mapped[datetime | None]
+    is_compacted: Mapped[bool] = mapped_column(
+        default=False, doc="Whether the database file was rebuilt since the erasure."
+    )
 
     company: Mapped[Company] = relationship()
     guard: Mapped[Guard | None] = relationship()
