@@ -1,0 +1,26 @@
+// One firearm made all holes of a sheet, so they share one radius.
+#pragma once
+
+#include <optional>
+#include <vector>
+
+#include "rectification.h"
+
+namespace rangeseal {
+
+struct RadiusVote {
+  float radiusPx = 0;
+  float weight = 0;
+};
+
+// Returns the radii in sheet pixels that `caliberInches` has on the standard print sizes.
+std::vector<float> listCaliberRadii(const Sheet& sheet, float caliberInches);
+
+// Returns the radius that the most weight agrees on, preferring those near `expectedRadii`.
+std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
+                                      const std::vector<float>& expectedRadii);
+
+// Returns the expected radius that `radiusPx` is a measurement of, or else `radiusPx`.
+float snapRadius(float radiusPx, const std::vector<float>& expectedRadii);
+
+}  // namespace rangeseal

@@ -1,0 +1,21 @@
+// Runs the stages from blobs to classification.
+#pragma once
+
+#include <vector>
+
+#include "blobs.h"
+#include "detector.h"
+#include "sheet_analysis.h"
+
+namespace rangeseal {
+
+struct Hole {
+  // In sheet coordinates.
+  Disc disc;
+  float confidence = 0;
+};
+
+// Returns the holes, the most confident first.
+std::vector<Hole> findHoles(const SheetAnalysis& analysis, const DetectionOptions& options);
+
+}  // namespace rangeseal

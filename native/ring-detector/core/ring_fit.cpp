@@ -1,0 +1,140 @@
+#include "ring_fit.h"
+
+#include "center_votes.h"
+#include "contours.h"
+#include "grid.h"
+#include "pose_fit.h"
+#include "statistics.h"
+#include "target_layouts.h"
+
+namespace rangeseal {
+namespace {
+
+// The two contours of one line are at most this far apart.
+constexpr float kMaxLineWidthPx = 5;
+constexpr float kMaxLineWidthPerOuterRadius = 0.035F;
+// Closer rings are one ring on bent paper.
+constexpr float kMinRingRatio = 1.045F;
+constexpr int kMinRingCount = 3;
+constexpr int kMinClearRingCount = 2;
+constexpr float kClearCoverage = 0.6F;
+// With rings this complete, no other candidate center inside them is tried.
+constexpr float kCertainCoverage = 0.75F;
+constexpr float kMinOuterRadiusPerShortSide = 0.06F;
+constexpr float kBaseWarpPx = 1.5F;
+constexpr float kMaxWarpPerRadius = 0.035F;
+constexpr int kMinWarpSampleCount = 6;
+constexpr int kMaxWarpHalfWindowSectors = 8;
+
+// Joins the two contours of each line, the closest pairs first.
+std::vector<Ring> mergeContours(const std::vector<Contour>& contours) {
+  std::vector<Ring> rings;
+  if (contours.empty()) return rings;
+  const auto getGap = [&](int index) {
+    const bool isPair = index >= 0 && index + 1 < getCount(contours) &&
+                        contours[index].isBrightOutside != contours[index + 1].isBrightOutside;
+    return isPair ? contours[index + 1].shape.halfWidth - contours[index].shape.halfWidth
+                  : INFINITY;
+  };
+  const float maxGap =
+      std::max(kMaxLineWidthPx, kMaxLineWidthPerOuterRadius * contours.back().shape.halfWidth);
+  for (int index = 0; index < getCount(contours); ++index) {
+    const Contour& inner = contours[index];
+    if (getGap(index) < maxGap && getGap(index) <= getGap(index + 1)) ++index;
+    const Contour& outer = contours[index];
+    const Ring ring{Stadium{inner.shape.halfWidth + outer.shape.halfWidth,
+                            inner.shape.halfStraight + outer.shape.halfStraight} *
+                        0.5F,
+                    std::max(inner.coverage, outer.coverage),
+                    std::max(inner.supportLengthPx, outer.supportLengthPx)};
+    if (rings.empty() || ring.shape.halfWidth > kMinRingRatio * rings.back().shape.halfWidth) {
+      rings.push_back(ring);
+    } else if (ring.coverage > rings.back().coverage) {
+      rings.back() = ring;
+    }
+  }
+  return rings;
+}
+
+std::ptrdiff_t countRings(const std::vector<Ring>& rings, float minCoverage) {
+  return std::ranges::count_if(rings,
+                               [=](const Ring& ring) { return ring.coverage > minCoverage; });
+}
+
+bool isConvincing(const std::vector<Ring>& rings, const EdgeMap& edges) {
+  return getCount(rings) >= kMinRingCount &&
+         countRings(rings, kClearCoverage) >= kMinClearRingCount &&
+         rings.back().shape.halfWidth >
+             kMinOuterRadiusPerShortSide * static_cast<float>(std::min(edges.width, edges.height));
+}
+
+// Of two targets in one photo, the instructor means the larger and more central one.
+float rateProminence(const std::vector<Ring>& rings, Vec2 center, const EdgeMap& edges) {
+  const Vec2 imageCenter = Cell{edges.width, edges.height}.getCenter() * 0.5F;
+  float supportLengthPx = 0;
+  for (const Ring& ring : rings) supportLengthPx += ring.supportLengthPx;
+  return supportLengthPx * (1 - getDistance(center, imageCenter) / imageCenter.getLength());
+}
+
+// Sets each ring's warp to the median offset of its edges around each sector.
+void measureWarp(std::vector<Ring>& rings, const ContourFit& fit, const EdgeMap& edges) {
+  Grid<std::vector<float>> offsets(kWarpSectorCount, getCount(rings));
+  for (const EdgePoint& point : mapEdgePoints(edges.points, fit.toPlane)) {
+    const ContourMatch match = matchContour(point, fit.contours);
+    if (match.index < 0) continue;
+    const float halfWidth = fit.contours[match.index].shape.halfWidth;
+    if (std::abs(match.distancePx) > kBaseWarpPx + kMaxWarpPerRadius * halfWidth) continue;
+    const auto ring = std::ranges::min_element(
+        rings, {}, [&](const Ring& other) { return std::abs(other.shape.halfWidth - halfWidth); });
+    const int sector = getAngleBin(point.position.getAngle(), kWarpSectorCount);
+    offsets.at(sector, static_cast<int>(ring - rings.begin())).push_back(match.distancePx);
+  }
+  for (int index = 0; index < offsets.height; ++index) {
+    for (int sector = 0; sector < kWarpSectorCount; ++sector) {
+      std::vector<float> window = offsets.at(sector, index);
+      for (int reach = 1; reach <= kMaxWarpHalfWindowSectors; ++reach) {
+        for (const int other : {sector + reach, sector + kWarpSectorCount - reach}) {
+          const std::vector<float>& more = offsets.at(other % kWarpSectorCount, index);
+          window.insert(window.end(), more.begin(), more.end());
+        }
+        if (getCount(window) < kMinWarpSampleCount) continue;
+        rings[index].warp[sector] = getMedian(window);
+        break;
+      }
+    }
+  }
+}
+
+}  // namespace
+
+std::optional<RingModel> fitRings(const EdgeMap& edges, TargetType targetType) {
+  const float elongation = targetType == TargetType::silhouette ? kSilhouetteElongation : 0;
+  ContourFit bestFit;
+  std::vector<Ring> bestRings;
+  float bestProminence = 0;
+  for (const CenterCandidate& center : findCenterCandidates(edges)) {
+    if (countRings(bestRings, kCertainCoverage) >= kMinRingCount &&
+        bestRings.back().shape.getSignedDistance(bestFit.toPlane.mapPoint(center.position)) < 0) {
+      continue;
+    }
+    const std::optional<Homography> toPlane = fitPose(edges, center, elongation);
+    if (!toPlane) continue;
+    const ContourFit fit = fitContours(edges, *toPlane, elongation);
+    const std::vector<Ring> rings = mergeContours(fit.contours);
+    const float prominence = rateProminence(rings, center.position, edges);
+    if (isConvincing(rings, edges) && prominence > bestProminence) {
+      bestFit = fit;
+      bestRings = rings;
+      bestProminence = prominence;
+    }
+  }
+  if (bestRings.empty()) return std::nullopt;
+
+  measureWarp(bestRings, bestFit, edges);
+  const auto reduction = static_cast<float>(edges.reduction);
+  RingModel model{Homography::fromScale(reduction) * bestFit.toPlane.getInverse(), bestRings};
+  model.scalePlane(reduction);
+  return model;
+}
+
+}  // namespace rangeseal
