@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { test as base, expect } from '@playwright/test';
 
 import { TestCompany } from './company';
+import { submitSignIn } from './console';
 import { Phone } from './phone';
 
 interface Fixtures {
@@ -15,12 +16,14 @@ interface Fixtures {
 
 /** Paper draws a box and logs this when a component bypasses the lucide icons. */
 const MISSING_ICON_WARNING = 'Tried to use the icon';
+const CSP_VIOLATION = 'Content Security Policy';
 
 function collectPageErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.text().includes(MISSING_ICON_WARNING)) errors.push(message.text());
+    const text = message.text();
+    if (text.includes(MISSING_ICON_WARNING) || text.includes(CSP_VIOLATION)) errors.push(text);
   });
   return errors;
 }
@@ -39,9 +42,7 @@ export const test = base.extend<Fixtures>({
     const page = await context.newPage();
     const errors = collectPageErrors(page);
     await page.goto('/console/');
-    await page.getByLabel('Email').fill(company.admin.email);
-    await page.getByLabel('Password', { exact: true }).fill(company.admin.password);
-    await page.getByRole('button', { name: 'Sign in' }).click();
+    await submitSignIn(page, company.admin);
     await expect(page.getByRole('link', { name: 'Guards', exact: true })).toBeVisible();
     await use(page);
     expect(errors).toEqual([]);

@@ -15,6 +15,13 @@ function createRoute(
   };
 }
 
-export const publicRoutes = [createRoute('/sign-in', () => import('~/pages/auth/SignInPage'))];
+export const publicRoutes = [
+  createRoute('/sign-in', () => import('~/pages/auth/SignInPage')),
+  createRoute('/forgot-password', () => import('~/pages/auth/ForgotPasswordPage')),
+  createRoute('/set-password', () => import('~/pages/auth/SetPasswordPage')),
+];
 
-export const adminRoutes = [createRoute('*', () => import('~/pages/errors/NotFoundPage'))];
+export const adminRoutes = [
+  createRoute('/team/:tab?', () => import('~/pages/team/TeamPage')),
+  createRoute('*', () => import('~/pages/errors/NotFoundPage')),
+];

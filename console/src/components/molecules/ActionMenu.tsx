@@ -34,7 +34,9 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
               key={action.label}
               color={action.isDestructive ? 'error' : undefined}
               leftSection={<action.icon size={16} />}
-              onClick={action.onClick}
+              onClick={() => {
+                action.onClick();
+              }}
             >
               {action.label}
             </Menu.Item>

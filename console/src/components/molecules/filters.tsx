@@ -1,4 +1,4 @@
-import type { ComboboxItem } from '@mantine/core';
+import type { ComboboxItem, SelectProps } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 import { Select, TextInput } from '@mantine/core';
@@ -10,11 +10,11 @@ interface FilterProps {
   onChange: (value: string | null) => void;
 }
 
-interface FilterSelectProps extends FilterProps {
+interface FilterSelectProps
+  extends FilterProps, Pick<SelectProps, 'searchable' | 'filter' | 'onSearchChange'> {
   /** Shown while nothing is selected, such as "All states". */
   placeholder: string;
   options: ComboboxItem[];
-  searchable?: boolean;
 }
 
 export function FilterSelect({

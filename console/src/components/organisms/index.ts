@@ -4,6 +4,7 @@ export * from './DataTable';
 export * from './DownloadButton';
 export * from './Form';
 export * from './FormModal';
+export * from './LastSyncNotice';
 export * from './LivePill';
 export * from './QueryState';
 export * from './Sidebar';

@@ -25,6 +25,10 @@ export interface ListParams<Schemas extends ParamSchemas> extends ListControls {
   query: Params<Schemas> & { page: number; pageSize: number };
   /** Null or an empty string removes a parameter. Returns to the first page. */
   setParams: (changes: Partial<Record<keyof Schemas, string | null>>) => void;
+  /** Returns the `value` and `onChange` props of a search field or filter. */
+  bindParam: <Name extends keyof Schemas & string>(
+    name: Name,
+  ) => { value: Params<Schemas>[Name]; onChange: (value: string | null) => void };
 }
 
 /**
@@ -64,6 +68,12 @@ export function useListParams<Schemas extends ParamSchemas>(
     sort: typeof params.sort === 'string' ? params.sort : undefined,
     hasFilters: filterNames.length > 0,
     setParams: updateUrl,
+    bindParam: (name) => ({
+      value: params[name],
+      onChange: (value) => {
+        updateUrl({ [name]: value });
+      },
+    }),
     setPage: (nextPage) => {
       updateUrl({ page: nextPage > 1 ? String(nextPage) : null });
     },

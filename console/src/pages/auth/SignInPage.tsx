@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button, Stack, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { TextLink } from '~/components/atoms';
 import { PasswordField, TextField } from '~/components/molecules';
-import { Form } from '~/components/organisms';
 import { AuthLayout } from '~/components/templates';
 import { PROFILE_QUERY_KEY } from '~/data/queryClient';
 import { signIn } from '~/data/services/auth';
@@ -13,6 +12,8 @@ import { emailSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { Navigate, useLocation } from 'react-router';
 import { z } from 'zod';
+
+import { AuthForm } from './AuthForm';
 
 const formSchema = z.object({
   email: emailSchema,
@@ -35,16 +36,10 @@ export default function SignInPage(): ReactElement {
   if (profile) return <Navigate to={returnTo} replace />;
   return (
     <AuthLayout title="Sign in" description="The console is for your company’s admins.">
-      <Form
+      <AuthForm
         form={form}
-        actions={
-          <Stack align="center" mt="xs">
-            <Button type="submit" fullWidth loading={form.isSubmitting}>
-              Sign in
-            </Button>
-            <TextLink to="/forgot-password">Forgot password?</TextLink>
-          </Stack>
-        }
+        submitLabel="Sign in"
+        link={<TextLink to="/forgot-password">Forgot password?</TextLink>}
       >
         <TextField
           control={form.control}
@@ -60,7 +55,7 @@ export default function SignInPage(): ReactElement {
           label="Password"
           autoComplete="current-password"
         />
-      </Form>
+      </AuthForm>
       <Text size="sm" c="dimmed" ta="center">
         Instructors sign in with the RangeSeal phone app.
       </Text>

@@ -20,7 +20,7 @@ interface DataTableProps<Row> extends Pick<
   /** The search field and filters. */
   toolbar?: ReactNode;
   /** Shown when there are no rows and no filter is set. */
-  emptyState: ReactNode;
+  emptyState?: ReactNode;
 }
 
 function DataTableBody<Row>({

@@ -1,0 +1,85 @@
+import type { Column } from '~/components/organisms';
+import type { AuditEntry } from '~/data/services/auditEntries';
+import type { ReactElement } from 'react';
+
+import { Detail } from '~/components/atoms';
+import { EmptyState, FilterDate, FilterSelect, SearchField } from '~/components/molecules';
+import { DataTable } from '~/components/organisms';
+import { PageLayout } from '~/components/templates';
+import { fetchAuditEntries } from '~/data/services/auditEntries';
+import { useProfile } from '~/hooks/auth/useProfile';
+import { useListParams } from '~/hooks/lists/useListParams';
+import { useListQuery } from '~/hooks/lists/useListQuery';
+import { useInstructorOptions } from '~/hooks/records/useFilterOptions';
+import { History } from 'lucide-react';
+import { z } from 'zod';
+
+import { dateSchema, idSchema } from '@/domain/fields';
+import { formatDateTime } from '@/domain/formatting';
+
+import { AuditEvent, KINDS } from './AuditEvent';
+
+const KIND_OPTIONS = Object.entries(KINDS).map(([value, { label }]) => ({ value, label }));
+
+const paramSchemas = {
+  search: z.string(),
+  kind: z.enum(['changed', 'voided', 'exported', 'erased']),
+  actorId: idSchema,
+  fromDate: dateSchema,
+  toDate: dateSchema,
+};
+
+export default function AuditLogPage(): ReactElement {
+  const { company } = useProfile();
+  const list = useListParams(paramSchemas);
+  const query = useListQuery('auditEntries', fetchAuditEntries, list.query);
+  const actorOptions = useInstructorOptions();
+
+  const columns: Column<AuditEntry>[] = [
+    { header: 'Event', render: (entry) => <AuditEvent entry={entry} /> },
+    {
+      header: 'When',
+      width: '11.5rem',
+      render: ({ createdAt }) => <Detail>{formatDateTime(createdAt, company.timeZone)}</Detail>,
+    },
+  ];
+
+  return (
+    <PageLayout title="Audit log" subtitle="Who changed, voided, exported or erased what, and when">
+      <DataTable
+        label="Audit log"
+        columns={columns}
+        query={query}
+        list={list}
+        getRowKey={({ id }) => id}
+        toolbar={
+          <>
+            <SearchField label="Search by guard, course or name" {...list.bindParam('search')} />
+            <FilterSelect
+              label="Filter by event"
+              placeholder="All events"
+              options={KIND_OPTIONS}
+              {...list.bindParam('kind')}
+            />
+            <FilterSelect
+              label="Filter by person"
+              placeholder="By anyone"
+              options={actorOptions}
+              searchable
+              {...list.bindParam('actorId')}
+            />
+            <FilterDate label="From" {...list.bindParam('fromDate')} />
+            <FilterDate label="To" {...list.bindParam('toDate')} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={History}
+            title="Nothing has happened yet"
+            description="Every change, void, export and erasure in your company will be listed here."
+          />
+        }
+      />
+    </PageLayout>
+  );
+}

@@ -1,0 +1,169 @@
+import type { Column } from '~/components/organisms';
+import type { DeletionRequest } from '~/data/services/deletionRequests';
+import type { ReactElement } from 'react';
+import type { Decision } from './DecisionModal';
+
+import { Button, Group } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Detail, TextLink } from '~/components/atoms';
+import { EmptyState, FilterSelect, Notice, PersonLabel } from '~/components/molecules';
+import { DataTable } from '~/components/organisms';
+import { PageLayout } from '~/components/templates';
+import { fetchDeletionRequests } from '~/data/services/deletionRequests';
+import { useProfile } from '~/hooks/auth/useProfile';
+import { useListParams } from '~/hooks/lists/useListParams';
+import { useListQuery } from '~/hooks/lists/useListQuery';
+import { useCompanySettings } from '~/hooks/team/useCompanySettings';
+import { Plus, ShieldCheck } from 'lucide-react';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { formatCount, formatDate } from '@/domain/formatting';
+
+import { DecisionModal } from './DecisionModal';
+import { FileRequestModal } from './FileRequestModal';
+import { RequestStatus, STATUS_PILLS } from './RequestStatus';
+
+const STATUS_OPTIONS = Object.entries(STATUS_PILLS).map(([value, { label }]) => ({ value, label }));
+const SUBJECT_OPTIONS = [
+  { value: 'guard', label: 'Guards' },
+  { value: 'user', label: 'Team members' },
+];
+
+const paramSchemas = {
+  status: z.enum(['pending', 'scheduled', 'declined', 'erased']),
+  subjectType: z.enum(['guard', 'user']),
+};
+
+function describeSubject({ subjectType, employeeNo, email }: DeletionRequest): string {
+  return subjectType === 'guard'
+    ? ['Guard', employeeNo].filter(Boolean).join(' · ')
+    : (email ?? 'Team member');
+}
+
+function buildColumns(
+  timeZone: string,
+  onDecide: (decision: Decision) => void,
+): Column<DeletionRequest>[] {
+  const renderButton = (request: DeletionRequest, type: Decision['type'], label: string) => (
+    <Button
+      size="xs"
+      variant={type === 'approve' ? 'light' : 'subtle'}
+      aria-label={`${label} the request for ${request.subjectName}`}
+      onClick={() => {
+        onDecide({ type, request });
+      }}
+    >
+      {label}
+    </Button>
+  );
+  return [
+    {
+      header: 'Person',
+      render: (request) => (
+        <PersonLabel name={request.subjectName} detail={describeSubject(request)} />
+      ),
+    },
+    {
+      header: 'Requested',
+      render: ({ createdAt, requesterName }) => (
+        <>
+          {formatDate(createdAt, timeZone)}
+          {requesterName && <Detail>by {requesterName}</Detail>}
+        </>
+      ),
+    },
+    { header: 'Status', render: (request) => <RequestStatus request={request} /> },
+    {
+      header: 'Notes',
+      width: '24%',
+      render: ({ note, declineReason }) =>
+        (note || declineReason) && (
+          <>
+            <Detail>{note}</Detail>
+            {declineReason && <Detail>Declined: {declineReason}</Detail>}
+          </>
+        ),
+    },
+    {
+      header: 'Actions',
+      isActions: true,
+      render: (request) =>
+        ['pending', 'scheduled'].includes(request.status) && (
+          <Group gap={4} justify="flex-end" wrap="nowrap">
+            {renderButton(request, 'decline', 'Decline')}
+            {request.status === 'pending' && renderButton(request, 'approve', 'Approve')}
+          </Group>
+        ),
+    },
+  ];
+}
+
+export default function PrivacyPage(): ReactElement {
+  const { company } = useProfile();
+  const { data: settings } = useCompanySettings();
+  const [decision, setDecision] = useState<Decision | null>(null);
+  const [isFiling, filing] = useDisclosure();
+  const list = useListParams(paramSchemas);
+  const query = useListQuery('deletionRequests', fetchDeletionRequests, list.query, ({ items }) =>
+    items.some(({ status, retentionEndsAt }) => status === 'scheduled' && !retentionEndsAt),
+  );
+
+  return (
+    <PageLayout
+      title="Privacy"
+      subtitle="Requests to delete a guard’s or a team member’s data"
+      actions={
+        <Button leftSection={<Plus size={18} />} onClick={filing.open}>
+          File a request
+        </Button>
+      }
+    >
+      <DataTable
+        label="Deletion requests"
+        columns={buildColumns(company.timeZone, setDecision)}
+        query={query}
+        list={list}
+        getRowKey={({ id }) => id}
+        toolbar={
+          <>
+            <FilterSelect
+              label="Filter by status"
+              placeholder="Any status"
+              options={STATUS_OPTIONS}
+              {...list.bindParam('status')}
+            />
+            <FilterSelect
+              label="Filter by person"
+              placeholder="Everyone"
+              options={SUBJECT_OPTIONS}
+              {...list.bindParam('subjectType')}
+            />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={ShieldCheck}
+            title="No deletion requests"
+            description="Instructors send theirs from the phone app’s Settings. When a guard asks, file the request for them here."
+          />
+        }
+      />
+      {settings && (
+        <Notice action={<TextLink to="/team/settings">Change retention period</TextLink>}>
+          Your retention period is {formatCount(settings.retentionMonths, 'month')}. An approved
+          erasure waits until the guard’s newest record is that old.
+        </Notice>
+      )}
+      {isFiling && <FileRequestModal onClose={filing.close} />}
+      {decision && (
+        <DecisionModal
+          {...decision}
+          onClose={() => {
+            setDecision(null);
+          }}
+        />
+      )}
+    </PageLayout>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Column } from '~/components/organisms';
+import type { User } from '~/data/services/users';
+import type { ReactElement } from 'react';
+import type { UserDialog } from './UserActions';
+
+import { Detail } from '~/components/atoms';
+import { FilterSelect, PersonLabel, SearchField } from '~/components/molecules';
+import { DataTable } from '~/components/organisms';
+import { fetchUsers } from '~/data/services/users';
+import { useProfile } from '~/hooks/auth/useProfile';
+import { useListParams } from '~/hooks/lists/useListParams';
+import { useListQuery } from '~/hooks/lists/useListQuery';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { formatDateTime } from '@/domain/formatting';
+
+import { ROLE_LABELS, ROLE_OPTIONS } from './roles';
+import { UserDialogModal, UserMenu } from './UserActions';
+import { UserStatus } from './UserStatus';
+
+const STATUS_OPTIONS = [
+  { value: 'active', label: 'Active' },
+  { value: 'invited', label: 'Invited' },
+  { value: 'deactivated', label: 'Deactivated' },
+];
+
+const paramSchemas = {
+  search: z.string(),
+  role: z.enum(['instructor', 'admin']),
+  status: z.enum(['active', 'invited', 'deactivated']),
+  sort: z.enum(['name', '-name', 'role', '-role', 'lastSyncedAt', '-lastSyncedAt']),
+};
+
+export function UserTable(): ReactElement {
+  const profile = useProfile();
+  const [dialog, setDialog] = useState<UserDialog | null>(null);
+  const list = useListParams(paramSchemas, { sort: 'name' });
+  const query = useListQuery('users', fetchUsers, list.query, ({ items }) =>
+    items.some(({ invitation }) => invitation?.isSent === false),
+  );
+
+  const columns: Column<User>[] = [
+    {
+      header: 'Name',
+      sortKey: 'name',
+      render: ({ id, displayName, email }) => (
+        <PersonLabel
+          name={displayName}
+          detail={id === profile.user.id ? `${email} (you)` : email}
+        />
+      ),
+    },
+    { header: 'Role', sortKey: 'role', render: ({ role }) => ROLE_LABELS[role] },
+    { header: 'Certificate', render: (user) => user.instructorCertNo || <Detail>None</Detail> },
+    {
+      header: 'Last sync',
+      sortKey: 'lastSyncedAt',
+      render: ({ lastSyncedAt }) =>
+        lastSyncedAt ? (
+          formatDateTime(lastSyncedAt, profile.company.timeZone)
+        ) : (
+          <Detail>Never</Detail>
+        ),
+    },
+    { header: 'Status', render: (user) => <UserStatus user={user} /> },
+    {
+      header: 'Actions',
+      isActions: true,
+      render: (user) => <UserMenu user={user} onOpenDialog={setDialog} />,
+    },
+  ];
+
+  return (
+    <>
+      <DataTable
+        label="Team"
+        columns={columns}
+        query={query}
+        list={list}
+        getRowKey={({ id }) => id}
+        toolbar={
+          <>
+            <SearchField label="Search by name or email" {...list.bindParam('search')} />
+            <FilterSelect
+              label="Filter by role"
+              placeholder="All roles"
+              options={ROLE_OPTIONS}
+              {...list.bindParam('role')}
+            />
+            <FilterSelect
+              label="Filter by status"
+              placeholder="Any status"
+              options={STATUS_OPTIONS}
+              {...list.bindParam('status')}
+            />
+          </>
+        }
+      />
+      {dialog && (
+        <UserDialogModal
+          {...dialog}
+          onClose={() => {
+            setDialog(null);
+          }}
+        />
+      )}
+    </>
+  );
+}
