@@ -15,6 +15,8 @@ from rangeseal.health.routes import blueprint as health_blueprint
 from rangeseal.licenses.routes import blueprint as licenses_blueprint
 from rangeseal.overview.routes import blueprint as overview_blueprint
 from rangeseal.password_links.routes import blueprint as password_links_blueprint
+from rangeseal.reports.routes import blueprint as reports_blueprint
+from rangeseal.roster_files.routes import blueprint as roster_files_blueprint
 from rangeseal.sessions.routes import blueprint as sessions_blueprint
 from rangeseal.users.routes import blueprint as users_blueprint
 
@@ -34,6 +36,8 @@ BLUEPRINTS = [
     licenses_blueprint,
     overview_blueprint,
     password_links_blueprint,
+    reports_blueprint,
+    roster_files_blueprint,
     sessions_blueprint,
     users_blueprint,
 ]

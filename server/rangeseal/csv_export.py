@@ -2,9 +2,11 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterable, Sequence
 
-_FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+# Text that only looks escaped is escaped too, so that `unescape_formula` is an exact inverse.
+_FORMULA = re.compile(r"'*[=+\-@\t\r]")
 
 
 def build_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:
@@ -16,5 +18,9 @@ def build_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:
     return output.getvalue().encode("utf-8-sig")
 
 
+def unescape_formula(cell: str) -> str:
+    return cell.removeprefix("'") if _FORMULA.match(cell) else cell
+
+
 def _escape_formula(cell: object) -> object:
-    return f"'{cell}" if isinstance(cell, str) and cell.startswith(_FORMULA_PREFIXES) else cell
+    return f"'{cell}" if isinstance(cell, str) and _FORMULA.match(cell) else cell

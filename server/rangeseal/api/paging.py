@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Generic, TypedDict, TypeVar
+from typing import Generic, TypedDict, TypeVar, TypeVarTuple
 
 import msgspec
 from flask import Response, request
 from marshmallow import Schema, fields, validate
-from sqlalchemy import Select, func
+from sqlalchemy import Row, Select, func
 
 from rangeseal.api.schemas import RequestSchema, ResponseSchema
 from rangeseal.database import db
@@ -17,6 +17,7 @@ MAX_PAGE_SIZE = 200
 MAX_PAGE_NUMBER = 1_000_000
 
 Item = TypeVar("Item")
+Columns = TypeVarTuple("Columns")
 
 
 class PageQuery(TypedDict):
@@ -47,13 +48,19 @@ def build_list_schema(item_schema: type[Schema]) -> type[Schema]:
     return type(name, (ResponseSchema,), list_fields)
 
 
-def paginate(statement: Select[Item], query: PageQuery) -> Page[Item]:
-    """Return one page of `statement`, which must select one entity in a total order."""
+def paginate_rows(statement: Select[*Columns], query: PageQuery) -> Page[Row[*Columns]]:
+    """Return one page of `statement`, which must have a total order."""
     count_statement = statement.with_only_columns(func.count(), maintain_column_froms=True)
     total_count = db.session.execute(count_statement.order_by(None)).scalar_one()
     offset = (query["page"] - 1) * query["page_size"]
-    items = db.session.scalars(statement.limit(query["page_size"]).offset(offset)).all()
-    return Page(items, total_count)
+    rows = db.session.execute(statement.limit(query["page_size"]).offset(offset)).all()
+    return Page(rows, total_count)
+
+
+def paginate(statement: Select[Item], query: PageQuery) -> Page[Item]:
+    """The form of `paginate_rows` for a `statement` that selects one entity."""
+    page = paginate_rows(statement, query)
+    return Page([item for (item,) in page.items], page.total_count)
 
 
 def build_cacheable_list_response(items: Sequence[object]) -> Response:

@@ -13,6 +13,7 @@ from sqlalchemy import (
     case,
     cast,
     exists,
+    func,
     literal,
     or_,
     select,
@@ -62,7 +63,9 @@ def select_requirements(as_of: date | None = None) -> Select[*tuple[Any, ...]]:
         Certification.firearm_type == _FIREARM_TYPES.c.name,
     ]
     if as_of:
-        statement = statement.outerjoin(LicenseTerm, LicenseTerm.id == _select_term_id(as_of))
+        statement = statement.outerjoin_from(
+            License, LicenseTerm, LicenseTerm.id == _select_term_id(as_of)
+        )
         statement = statement.where(or_(License.held_since.is_(None), License.held_since <= as_of))
         pass_conditions.append(Certification.qualified_on <= as_of)
 
@@ -89,6 +92,20 @@ def select_requirements(as_of: date | None = None) -> Select[*tuple[Any, ...]]:
         select_pass_column("session_id"),
         select_pass_column("qualified_on"),
         select_pass_column("requal_due"),
+    )
+
+
+def select_latest_passes(company_id: str, pass_count: int) -> Select[Certification]:
+    """Select each guard's latest `pass_count` passes of every state and firearm type."""
+    rank = func.row_number().over(
+        partition_by=(Certification.guard_id, Certification.state, Certification.firearm_type),
+        order_by=LATEST_PASS_FIRST,
+    )
+    ranks = select(Certification.id, rank.label("rank")).filter_by(company_id=company_id).subquery()
+    return (
+        select(Certification)
+        .join(ranks, ranks.c.id == Certification.id)
+        .where(ranks.c.rank <= pass_count)
     )
 
 

@@ -11,7 +11,12 @@ from rangeseal.api.tenancy import get_company_row
 from rangeseal.auth.access import get_current_user, require_admin, require_user
 from rangeseal.courses import schemas
 from rangeseal.courses.models import Course, CourseVersion
-from rangeseal.courses.service import commit_course_change, get_latest_snapshot, publish_version
+from rangeseal.courses.service import (
+    commit_course_change,
+    get_latest_snapshot,
+    publish_version,
+    select_latest_versions,
+)
 from rangeseal.database import db
 
 blueprint = Blueprint("courses", __name__)
@@ -23,13 +28,7 @@ blueprint = Blueprint("courses", __name__)
 @blueprint.alt_response(304, description="The ETag still matches.")
 def list_courses() -> Response:
     """Download the latest version of every course, archived ones included."""
-    rows = db.session.execute(
-        select(CourseVersion.snapshot, Course.is_archived)
-        .join(Course)
-        .where(Course.company_id == get_current_user().company_id)
-        .where(CourseVersion.version == Course.latest_version)
-        .order_by(CourseVersion.published_at, Course.id)
-    )
+    rows = db.session.execute(select_latest_versions(get_current_user().company_id))
     return build_cacheable_list_response(
         [{**snapshot, "isArchived": is_archived} for snapshot, is_archived in rows]
     )

@@ -4,6 +4,7 @@ from collections import defaultdict
 from typing import Any
 
 import msgspec
+from sqlalchemy import Select, select
 
 from rangeseal.api.errors import ApiError
 from rangeseal.audit.service import add_audit_entry
@@ -34,6 +35,16 @@ def build_snapshot(draft: dict[str, Any], course_id: str, version: int) -> dict[
         message = "This course can’t be shot and scored as written."
         raise ApiError(422, "validation_failed", message, {"fieldErrors": field_errors})
     return dict(snapshot)
+
+
+def select_latest_versions(company_id: str) -> Select[dict[str, Any], bool]:
+    """Select each course's `snapshot` and `is_archived`, the most recently published last."""
+    return (
+        select(CourseVersion.snapshot, Course.is_archived)
+        .join(Course)
+        .where(Course.company_id == company_id, CourseVersion.version == Course.latest_version)
+        .order_by(CourseVersion.published_at, Course.id)
+    )
 
 
 def get_latest_snapshot(course: Course) -> dict[str, object]:

@@ -3,9 +3,10 @@
 from collections import defaultdict
 from typing import Any
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, select
 
-from rangeseal.certifications.models import LATEST_PASS_FIRST, Certification
+from rangeseal.certifications.models import Certification
+from rangeseal.compliance.requirements import select_latest_passes
 from rangeseal.database import db
 from rangeseal.guards.models import Guard
 from rangeseal.licenses.models import License
@@ -53,15 +54,9 @@ def build_roster(company_id: str) -> list[dict[str, object]]:
 
 
 def _index_certifications(company_id: str) -> defaultdict[str, list[object]]:
-    rank = func.row_number().over(
-        partition_by=(Certification.guard_id, Certification.state, Certification.firearm_type),
-        order_by=LATEST_PASS_FIRST,
-    )
-    ranks = select(Certification.id, rank.label("rank")).filter_by(company_id=company_id).subquery()
     rows = db.session.execute(
-        select(*_CERTIFICATION_COLUMNS.values())
-        .join(ranks, ranks.c.id == Certification.id)
-        .where(ranks.c.rank <= PASS_COUNT_PER_REQUIREMENT)
+        select_latest_passes(company_id, PASS_COUNT_PER_REQUIREMENT)
+        .with_only_columns(*_CERTIFICATION_COLUMNS.values())
         .order_by(Certification.qualified_on, Certification.id)
     )
     certifications: defaultdict[str, list[object]] = defaultdict(list)

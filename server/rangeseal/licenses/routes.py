@@ -61,6 +61,7 @@ def search_licenses(query: LicenseQuery) -> Page[License]:
 def create_license(draft: dict[str, Any], guard_id: str) -> License:
     """Add a license in another state. Without a number and an expiry it is pending."""
     guard = get_company_row(Guard, guard_id)
+    check_not_in_future("heldSince", draft["held_since"])
     license_ = License(company_id=guard.company_id, is_primary=False)
     guard.licenses.append(license_)
     _apply_draft(license_, draft)
@@ -75,6 +76,7 @@ def create_license(draft: dict[str, Any], guard_id: str) -> License:
 def update_license(draft: dict[str, Any], license_id: str) -> License:
     """Correct the current term, without keeping its earlier values."""
     license_ = get_company_row(License, license_id)
+    check_not_in_future("heldSince", draft["held_since"])
     before = describe_license(license_)
     _apply_draft(license_, draft)
     _commit_changes(license_, "license.updated", before)
@@ -124,7 +126,6 @@ def _apply_term(license_: License, term: dict[str, Any]) -> None:
 
 
 def _apply_draft(license_: License, draft: dict[str, Any]) -> None:
-    check_not_in_future("heldSince", draft["held_since"])
     if draft["is_primary"]:
         for guard_license in license_.guard.licenses:
             guard_license.is_primary = guard_license is license_

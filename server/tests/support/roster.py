@@ -1,5 +1,10 @@
 """Roster changes and lookups as an admin makes them."""
 
+import csv
+import io
+
+from pypdf import PdfReader
+
 from tests.support.companies import get_created
 
 
@@ -11,8 +16,12 @@ def get_primary_license(admin, guard):
     return get_guard(admin, guard)["licenses"][0]
 
 
+def list_guards(admin, **query):
+    return admin.get("/guards", query_string=query).json["items"]
+
+
 def list_guard_names(admin, **query):
-    return [guard["fullName"] for guard in admin.get("/guards", query_string=query).json["items"]]
+    return [guard["fullName"] for guard in list_guards(admin, **query)]
 
 
 def add_license(admin, guard, **overrides):
@@ -44,10 +53,26 @@ def deactivate_guard(admin, guard, **body):
     return admin.post(f"/guards/{guard['id']}/deactivate", json=body)
 
 
+def list_audit_entries(admin):
+    """Return the entries, newest first, with their details by label."""
+    return [
+        {**entry, "details": {detail["label"]: detail["text"] for detail in entry["details"]}}
+        for entry in admin.get("/audit-entries").json["items"]
+    ]
+
+
 def get_last_audit_entry(admin):
-    return admin.get("/audit-entries").json["items"][0]
+    return list_audit_entries(admin)[0]
 
 
 def list_invalid_fields(response):
     assert response.status_code == 422, response.json
     return list(response.json["fieldErrors"])
+
+
+def read_csv(response):
+    return list(csv.DictReader(io.StringIO(response.data.decode("utf-8-sig"))))
+
+
+def read_pdf_pages(response):
+    return [page.extract_text() for page in PdfReader(io.BytesIO(response.data)).pages]
