@@ -58,6 +58,10 @@ export class ApiClient {
     return (await this.http.post<Body>(url, body)).data;
   }
 
+  async put<Body>(url: string, body?: unknown): Promise<Body> {
+    return (await this.http.put<Body>(url, body)).data;
+  }
+
   addGuard(guard: NewGuard): Promise<Guard> {
     return this.post('/guards', guard);
   }

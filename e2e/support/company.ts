@@ -64,6 +64,14 @@ export class TestCompany {
     return this.adminApi.addCourse({ ...SILHOUETTE_COURSE, ...overrides });
   }
 
+  /** Approves an erasure with no retention period. The worker carries it out within seconds. */
+  async eraseGuard({ id: guardId }: Guard): Promise<void> {
+    const settings = await this.adminApi.get<object>('/company');
+    await this.adminApi.put('/company', { ...settings, retentionMonths: 0 });
+    const request = await this.adminApi.post<{ id: string }>('/deletion-requests', { guardId });
+    await this.adminApi.post(`/deletion-requests/${request.id}/approve`);
+  }
+
   /** Puts a sealed record with generated photos on the server, as the instructor. */
   addRecord(options: RecordOptions): Promise<SealedRecord> {
     return createSyncedRecord(this.instructorApi, options);

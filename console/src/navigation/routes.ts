@@ -23,5 +23,7 @@ export const publicRoutes = [
 
 export const adminRoutes = [
   createRoute('/team/:tab?', () => import('~/pages/team/TeamPage')),
+  createRoute('/records', () => import('~/pages/records/RecordsPage')),
+  createRoute('/records/:recordId', () => import('~/pages/records/RecordPage')),
   createRoute('*', () => import('~/pages/errors/NotFoundPage')),
 ];

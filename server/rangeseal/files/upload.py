@@ -13,6 +13,7 @@ from rangeseal.clock import get_now
 from rangeseal.database import db
 from rangeseal.files.models import StoredFile
 from rangeseal.files.store import get_file_path, move_into_place, reserve_staging_path
+from rangeseal.files.thumbnails import delete_thumbnails
 
 MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024
 
@@ -39,6 +40,8 @@ def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
         # The row is locked now, so the removal of unclaimed files cannot delete these bytes.
         move_into_place(staging_path, get_file_path(company_id, sha256))
     db.session.commit()
+    if not is_new:
+        delete_thumbnails(company_id, sha256)
     return is_new
 
 

@@ -90,16 +90,15 @@ class SealedSession(Model):
 
 _earlier = SealedSession.__table__.alias()
 
-# One more than the guard's earlier runs of the course that day, unless voided or corrected.
+# One more than the guard's earlier runs of the course that day. A correction keeps its
+# original's `started_at`, so it is not another run.
 SealedSession.attempt_number = column_property(
-    select(func.count() + 1)
+    select(func.count(_earlier.c.started_at.distinct()) + 1)
     .where(
         _earlier.c.guard_id == SealedSession.guard_id,
         _earlier.c.course_id == SealedSession.course_id,
         _earlier.c.qualified_on == SealedSession.qualified_on,
         _earlier.c.started_at < SealedSession.started_at,
-        _earlier.c.status == "sealed",
-        _earlier.c.corrected_by_session_id.is_(None),
     )
     .correlate_except(_earlier)
     .scalar_subquery(),

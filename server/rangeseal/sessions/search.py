@@ -4,14 +4,14 @@ import re
 from datetime import date
 from typing import TypedDict
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.orm import undefer
 
 from rangeseal.api.paging import Page, PageQuery, paginate
 from rangeseal.database import db
 from rangeseal.records.format import SessionResult
 from rangeseal.sessions.models import SealedSession, SessionStatus
-from rangeseal.text import normalize_search_text
+from rangeseal.text import build_search_condition
 from rangeseal.users.models import User
 
 # A shorter prefix would match some hash by chance whenever an employee number is searched for.
@@ -55,8 +55,8 @@ def select_session_ids(user: User, filters: SessionFilters) -> Select[str]:
         statement = statement.where(SealedSession.qualified_on >= filters["from_date"])
     if "to_date" in filters:
         statement = statement.where(SealedSession.qualified_on <= filters["to_date"])
-    if words := normalize_search_text(filters.get("search", "")).split():
-        statement = statement.where(_build_search_condition(user.company_id, words))
+    if "search" in filters:
+        statement = statement.where(_match_text_or_hash(user.company_id, filters["search"]))
     return statement.order_by(*_NEWEST_FIRST)
 
 
@@ -72,11 +72,9 @@ def search_sessions(user: User, query: SessionQuery) -> Page[SealedSession]:
     return Page(load_summaries(list(id_page.items)), id_page.total_count)
 
 
-def _build_search_condition(company_id: str, words: list[str]) -> ColumnElement[bool]:
-    matches_text = and_(
-        *(SealedSession.search_text.contains(word, autoescape=True) for word in words)
-    )
-    prefix = "".join(words)
+def _match_text_or_hash(company_id: str, search: str) -> ColumnElement[bool]:
+    matches_text = build_search_condition(SealedSession.search_text, search)
+    prefix = "".join(search.lower().split())
     if not _SEAL_HASH_PREFIX.fullmatch(prefix):
         return matches_text
     hash_match_ids = db.session.scalars(

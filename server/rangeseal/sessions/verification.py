@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from rangeseal.changes import notify_change
 from rangeseal.clock import get_now
+from rangeseal.companies.models import Company
 from rangeseal.database import db
 from rangeseal.files.store import get_file_path, hash_file
 from rangeseal.records.format import SessionRecord
@@ -58,7 +59,13 @@ def verify_session(session: SealedSession) -> Verification:
     return verification
 
 
-def check_company_integrity(company_id: str) -> IntegrityCheck:
+def check_all_companies() -> list[IntegrityCheck]:
+    return [
+        _check_company(company_id) for company_id in db.session.scalars(select(Company.id)).all()
+    ]
+
+
+def _check_company(company_id: str) -> IntegrityCheck:
     """Verify every record of a company, in a short transaction each, and store the totals."""
     check = IntegrityCheck(company_id=company_id, record_count=0, file_count=0, modified_count=0)
     for session_id in db.session.scalars(
