@@ -10,7 +10,7 @@ import {
   removePendingPhoto,
   setPendingPhoto,
 } from './pendingPhoto';
-import { isPhotoNeeded, listUnscoredSheets } from './sessionProgress';
+import { listUnscoredSheets } from './sessionProgress';
 import { listSheets } from './sheets';
 
 export const MAX_LINE_SIZE = 20;
@@ -98,5 +98,7 @@ export function exchangePhotos(drafts: Draft[], sheet: SheetReference): Draft[] 
 
 export function listMovableSheets(draft: Draft): CourseSheet[] {
   if (draft.lineId === null || isSignedFor(draft)) return [];
-  return listSheets(draft.content.course).filter((sheet) => !isPhotoNeeded(draft, sheet));
+  return listSheets(draft.content.course).filter(
+    (sheet) => findPendingPhoto(draft, sheet) ?? findCurrentTarget(draft.content, sheet),
+  );
 }

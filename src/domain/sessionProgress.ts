@@ -1,9 +1,12 @@
 import type { Stage } from './course';
 import type { Draft } from './draft';
+import type { SessionContent } from './record';
+import type { Outcome } from './scoring';
 import type { SealBlocker } from './sealBlockers';
 import type { CourseSheet, SheetReference } from './sheets';
 
 import { findCurrentTarget } from './pendingPhoto';
+import { computeOutcome } from './scoring';
 import { listSealBlockers } from './sealBlockers';
 import { findCountedTarget, findSupersedingRefire, isSameSheet, listSheets } from './sheets';
 
@@ -33,7 +36,9 @@ export function getSheetStatus(
   if (draft.pendingPhotos.some((photo) => isSameSheet(photo, sheet))) return 'needs_score';
   const target = findCountedTarget(draft.content, sheet);
   if (!target) return 'needs_photo';
-  return findSupersedingRefire(draft.content, target) ? 'needs_refire_photo' : 'scored';
+  // A terminated session fires no re-fire, so its last photo counts.
+  const isRefireDue = !draft.content.termination && findSupersedingRefire(draft.content, target);
+  return isRefireDue ? 'needs_refire_photo' : 'scored';
 }
 
 export function isPhotoNeeded(draft: Draft, sheet: SheetReference): boolean {
@@ -47,6 +52,15 @@ export function listUnscoredSheets(draft: Draft): CourseSheet[] {
   return listSheets(draft.content.course).filter(
     (sheet) => getSheetStatus(draft, sheet) !== 'scored',
   );
+}
+
+/** Leaves out the photos that await a re-fire. With none outstanding it is the sealed outcome. */
+export function computeRunningOutcome(session: SessionContent): Outcome {
+  if (session.termination) return computeOutcome(session);
+  const targetImages = listSheets(session.course).flatMap(
+    (sheet) => findCurrentTarget(session, sheet) ?? [],
+  );
+  return computeOutcome({ ...session, targetImages });
 }
 
 /** Adds to the record's seal blockers each scored sheet whose replacement photo is not scored yet. */

@@ -13,8 +13,7 @@ export type RouteParams = {
   GuardChange: { sessionId: string };
   /** Several guards start a firing line. `repeatedRecordId` prefills that record's setup. */
   SessionSetup: { guardIds: string[]; repeatedRecordId?: string };
-  /** Runs the whole firing line when the session belongs to one. */
-  StageRunner: { sessionId: string };
+  StageRunner: { sessionId: string } | { lineId: string };
   /** Scores the sheet's pending or saved photo, and opens the camera when it has neither. */
   TargetScoring: SheetReference & { sessionId: string };
   /** Offers a choice among several `sessionIds`. `stringNumber` makes it an alibi in that string. */

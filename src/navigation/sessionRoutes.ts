@@ -1,8 +1,13 @@
 import type { Draft } from '@/domain/draft';
 import type { SheetReference } from '@/domain/sheets';
-import type { Navigation } from './routes';
+import type { Navigation, RouteParams } from './routes';
 
 import { getNextStep } from '@/domain/sessionProgress';
+
+/** A session on a firing line runs with the whole line. */
+export function getRunnerParams({ content, lineId }: Draft): RouteParams['StageRunner'] {
+  return lineId === null ? { sessionId: content.id } : { lineId };
+}
 
 /** Opens the screen at which work continues. `drafts` is one draft, or all open drafts of a line. */
 export function resumeSession(navigation: Pick<Navigation, 'navigate'>, drafts: Draft[]): void {
@@ -11,7 +16,7 @@ export function resumeSession(navigation: Pick<Navigation, 'navigate'>, drafts: 
   const sessionId = draft.content.id;
   const isCorrection = draft.content.correctedSessionId !== null;
   if (!isCorrection && drafts.some((member) => getNextStep(member) === 'photo')) {
-    navigation.navigate('StageRunner', { sessionId });
+    navigation.navigate('StageRunner', getRunnerParams(draft));
   } else if (draft.lineId === null) {
     navigation.navigate('Review', { sessionId });
   } else {

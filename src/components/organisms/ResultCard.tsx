@@ -7,15 +7,15 @@ import { spacing } from '@/assets/theme';
 import { Card, Pill, Row, Text } from '@/components/atoms';
 import { ResultPill } from '@/components/molecules';
 import { formatPercent, TERMINATION_LABELS } from '@/domain/formatting';
-import { computeOutcome } from '@/domain/scoring';
 import { listSheetBlockers } from '@/domain/sealBlockers';
+import { computeRunningOutcome } from '@/domain/sessionProgress';
 import { useColors } from '@/hooks/theme/useColors';
 
 /** The score against the pass mark. It states no result while a sheet is unscored. */
 export function ResultCard({ session }: { session: SessionContent }) {
   const colors = useColors();
   const { course, termination } = session;
-  const { totalScore, percent, result } = computeOutcome(session);
+  const { totalScore, percent, result } = computeRunningOutcome(session);
   const isDecided = listSheetBlockers(session).length === 0;
   const resultColor = result === 'pass' ? colors.success : colors.error;
 

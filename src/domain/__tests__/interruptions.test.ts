@@ -15,7 +15,7 @@ import {
   removeInterruption,
 } from '../interruptions';
 import { saveTargetImage, setPendingPhoto } from '../pendingPhoto';
-import { getSheetStatus } from '../sessionProgress';
+import { computeRunningOutcome, getSheetStatus } from '../sessionProgress';
 
 const STAGE_2_SHEET = { stageOrder: 2, sheetIndex: 0 };
 const REFIRE = buildInterruption({ stageOrder: 2, refire: true });
@@ -28,6 +28,12 @@ test('a re-fire supersedes the photo of the stage’s own sheet', () => {
   const draft = addInterruption(buildDraft(), REFIRE);
 
   expect(getSheetStatus(draft, STAGE_2_SHEET)).toBe('needs_refire_photo');
+});
+
+test('a superseded photo leaves the running total', () => {
+  const { content } = addInterruption(buildDraft(), REFIRE);
+
+  expect(computeRunningOutcome(content).totalScore).toBe(180);
 });
 
 test('a re-fire keeps the superseded photo as evidence', () => {

@@ -18,6 +18,7 @@ import { useFeedback } from '@/hooks/feedback/useFeedback';
 import { useLeaveConfirmation } from '@/hooks/feedback/useLeaveConfirmation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/ui/useToday';
+import { getRunnerParams } from '@/navigation/sessionRoutes';
 import { useServices } from '@/platform/ServicesContext';
 import {
   createDrafts,
@@ -114,7 +115,7 @@ export function useSetupForm(guards: Guard[], courses: Course[], repeatedRecordI
       return showToast(getErrorMessage(error, SAVE_ERROR_MESSAGE), 'error');
     }
     allowLeaving();
-    const params = { sessionId: drafts[0]?.content.id };
+    const [params] = drafts.map((draft) => getRunnerParams(draft));
     navigation.reset({ routes: [{ name: 'Home' }, { name: 'StageRunner', params }] });
   }
 

@@ -5,9 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms';
 import { ListCard, ListRow } from '@/components/molecules';
 import { EvidenceImage } from '@/components/organisms';
-import { formatShooter } from '@/domain/firingLine';
 import { findPendingPhoto } from '@/domain/pendingPhoto';
-import { formatSheetName } from '@/domain/sheets';
 
 export function LastPhotoCard({
   draft,
@@ -20,8 +18,8 @@ export function LastPhotoCard({
     <ListCard>
       <ListRow
         leading={<EvidenceImage hash={photo.rawHash} label="Last photo" style={styles.photo} />}
-        subtitle={`Stored: ${formatSheetName(sheet)}`}
-        title={formatShooter(draft.content)}
+        subtitle={`${sheet.label} stored`}
+        title={`Lane ${draft.content.laneNumber}`}
         trailing={<Button isCompact label="Retake" onPress={onRetake} variant="secondary" />}
       />
     </ListCard>

@@ -15,7 +15,6 @@ import { Screen } from '@/components/templates';
 import { listDueSheets } from '@/domain/firingLine';
 import { formatCount } from '@/domain/formatting';
 import { isPhotoNeeded } from '@/domain/sessionProgress';
-import { formatSheetName } from '@/domain/sheets';
 import { isCaptureFailure } from '@/hooks/capture/usePhotoCapture';
 import { useSheetCapture } from '@/hooks/capture/useSheetCapture';
 import { useDrafts } from '@/hooks/session/useDrafts';
@@ -37,6 +36,7 @@ export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'
   const [skippedKeys, setSkippedKeys] = useState<string[]>([]);
   const [lastPhotoKey, setLastPhotoKey] = useState<string | null>(null);
   const [failed, setFailed] = useState<{ due: LaneSheet; failure: CaptureFailure } | null>(null);
+  const [isCapturing, setIsCapturing] = useState(false);
   useKeepAwake();
 
   const missingSheets = dueSheets.filter(({ draft, sheet }) => isPhotoNeeded(draft, sheet));
@@ -46,7 +46,9 @@ export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'
 
   async function photographSheet(due: LaneSheet): Promise<void> {
     setFailed(null);
+    setIsCapturing(true);
     const outcome = await captureSheet(due.draft.content.id, due.sheet);
+    setIsCapturing(false);
     if (outcome.status === 'captured') setLastPhotoKey(getSheetKey(due));
     else if (isCaptureFailure(outcome)) setFailed({ due, failure: outcome });
   }
@@ -57,6 +59,7 @@ export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'
         <>
           {current && (
             <Button
+              isDisabled={isCapturing}
               label="Skip this target"
               onPress={() => setSkippedKeys([...skippedKeys, getSheetKey(current)])}
               variant="secondary"
@@ -64,13 +67,14 @@ export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'
           )}
           <Button
             icon={current ? Camera : Check}
+            isLoading={isCapturing}
             label={current ? `Photograph lane ${current.draft.content.laneNumber}` : 'Done'}
             onPress={current ? () => photographSheet(current) : navigation.goBack}
           />
         </>
       }
       status={<OfflinePill />}
-      subtitle={`${photoCount} of ${formatCount(dueSheets.length, 'photo')} stored`}
+      subtitle={`Stage ${stageOrder} · ${photoCount} of ${formatCount(dueSheets.length, 'photo')} stored`}
       title="Photograph all lanes"
     >
       <ProgressSegments filledCount={photoCount} totalCount={dueSheets.length} />
@@ -82,8 +86,8 @@ export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'
           <Text align="center" variant="figure">
             {current.draft.content.guard.fullName}
           </Text>
-          <Text align="center" color="textSecondary" variant="title">
-            {formatSheetName(current.sheet)}
+          <Text align="center" color="textSecondary" variant="headline">
+            {current.sheet.label}
           </Text>
         </Card>
       ) : (

@@ -6,6 +6,7 @@ import { OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { useDrafts } from '@/hooks/session/useDrafts';
 import { useAppSelector } from '@/hooks/store';
+import { getRunnerParams } from '@/navigation/sessionRoutes';
 import { selectRecordSummaries } from '@/store';
 
 import { OpenLaneRow, SealedLaneRow } from './LaneRows';
@@ -53,7 +54,7 @@ export function LineSummaryScreen({ navigation, route }: ScreenProps<'LineSummar
       {firstDraft && (
         <Button
           label="Back to the stages"
-          onPress={() => navigation.popTo('StageRunner', { sessionId: firstDraft.content.id })}
+          onPress={() => navigation.popTo('StageRunner', getRunnerParams(firstDraft))}
           variant="link"
         />
       )}

@@ -11,7 +11,7 @@ import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '@/components/atoms';
 import { getNextStep, getSheetStatus, listUnscoredSheets } from '@/domain/sessionProgress';
-import { openSheet } from '@/navigation/sessionRoutes';
+import { getRunnerParams, openSheet } from '@/navigation/sessionRoutes';
 
 /** Leads through the line: first every stored photo is scored, then each lane signs and seals. */
 export function NextLaneButton({ drafts }: { drafts: Draft[] }) {
@@ -39,7 +39,7 @@ export function NextLaneButton({ drafts }: { drafts: Draft[] }) {
         return {
           icon: Play,
           label: `Continue stage ${draft.currentStageOrder}`,
-          onPress: () => navigation.popTo('StageRunner', { sessionId }),
+          onPress: () => navigation.popTo('StageRunner', getRunnerParams(draft)),
         };
       case 'signatures':
         return {

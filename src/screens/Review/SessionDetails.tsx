@@ -15,13 +15,15 @@ import { formatDate, formatFirearm } from '@/domain/formatting';
 import { isLicenseExpired } from '@/domain/requalification';
 import { computeQualifiedOn } from '@/domain/seal';
 import { getStateName } from '@/domain/states';
+import { getRunnerParams } from '@/navigation/sessionRoutes';
 
 interface Props {
   draft: Draft;
   onEditDetail(detail: Detail): void;
 }
 
-export function SessionDetails({ draft: { content }, onEditDetail }: Props) {
+export function SessionDetails({ draft, onEditDetail }: Props) {
+  const { content } = draft;
   const navigation = useNavigation<Navigation>();
   const { id: sessionId, guard, firearm, course } = content;
   return (
@@ -61,7 +63,7 @@ export function SessionDetails({ draft: { content }, onEditDetail }: Props) {
         />
         <ActionRow
           icon={ListOrdered}
-          onPress={() => navigation.popTo('StageRunner', { sessionId })}
+          onPress={() => navigation.popTo('StageRunner', getRunnerParams(draft))}
           subtitle={course.name}
           title="Stages"
         />

@@ -9,7 +9,7 @@ import { useRef, useState } from 'react';
 
 import { spacing } from '@/assets/theme';
 import { Button, Column, ProgressSegments, Text } from '@/components/atoms';
-import { ButtonRow } from '@/components/molecules';
+import { ButtonRow, LaneHeading } from '@/components/molecules';
 import { OfflinePill, ResultCard } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { formatShooter } from '@/domain/firingLine';
@@ -65,6 +65,7 @@ export function SignatureStep({ draft, signer, onDone }: Props) {
       title={`${SIGNER_LABELS[signer]} signature`}
     >
       <ProgressSegments filledCount={isGuard ? 1 : 2} totalCount={2} />
+      {!isGuard && <LaneHeading session={content} />}
       <ResultCard session={content} />
       <Column gap={spacing.tight}>
         <Text variant="headline">{getSignerName(content, signer)}</Text>

@@ -14,6 +14,7 @@ import { usePressGuard } from '@/hooks/ui/usePressGuard';
 import { useServices } from '@/platform/ServicesContext';
 
 const RING_WIDTH = 12;
+const LARGE_DIGITS_MIN_DIAMETER = 180;
 const FLASH_DURATION_MS = 350;
 
 const STATUS_TEXTS: Record<CountdownStatus, { label: string; caption: string }> = {
@@ -88,7 +89,7 @@ export function CountdownDial({ durationSec, diameter }: Props) {
         allowFontScaling={false}
         color={isExpired ? 'error' : 'textPrimary'}
 
-        variant="timer"
+        variant={diameter < LARGE_DIGITS_MIN_DIAMETER ? 'figure' : 'timer'}
       >
         {formatCountdown(remainingMs)}
       </Text>

@@ -10,12 +10,17 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 
-import { Button } from '@/components/atoms';
+import { spacing } from '@/assets/theme';
+import { Button, Column } from '@/components/atoms';
 import { ButtonRow } from '@/components/molecules';
 import { listDueSheets } from '@/domain/firingLine';
 import { getNextStep, isPhotoNeeded } from '@/domain/sessionProgress';
 import { openSheet } from '@/navigation/sessionRoutes';
+
+/** In a narrower footer, two buttons fit in one row only without an icon. */
+const ICON_MIN_WIDTH = 330;
 
 interface Action {
   label: string;
@@ -35,6 +40,7 @@ interface Props {
 /** The most pressing action is the primary button, and the one after it shares the row above. */
 export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, onReview }: Props) {
   const navigation = useNavigation<Navigation>();
+  const [isNarrow, setIsNarrow] = useState(false);
   const { content, currentStageOrder: stageOrder } = draft;
   const sessionId = content.id;
   const isLine = draft.lineId !== null;
@@ -71,10 +77,13 @@ export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, on
   }
 
   const [primary, secondary] = [...listTargetActions(), ...listOnwardActions()];
-  const isRowCrowded = !isLine && dueSheets.length > 1;
+  const isRowCrowded = (!isLine && dueSheets.length > 1) || (secondary !== undefined && isNarrow);
 
   return (
-    <>
+    <Column
+      gap={spacing.small}
+      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < ICON_MIN_WIDTH)}
+    >
       <ButtonRow>
         <Button
           icon={isRowCrowded ? undefined : TriangleAlert}
@@ -87,6 +96,6 @@ export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, on
         )}
       </ButtonRow>
       {primary && <Button {...primary} />}
-    </>
+    </Column>
   );
 }

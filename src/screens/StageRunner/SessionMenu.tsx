@@ -36,9 +36,7 @@ export function SessionMenu({ draft, onSelectStage, onReview, onDiscard, onClose
         <ActionRow
           icon={ClipboardCheck}
           onPress={onReview}
-          subtitle={
-            isLine ? 'Score, sign and seal each lane' : 'Scores, guard, firearm and remarks'
-          }
+          subtitle={isLine ? 'Score, sign and seal each lane' : 'Scores and session details'}
           title={isLine ? 'Line summary' : 'Review and seal'}
         />
         {!isLine && !termination && (

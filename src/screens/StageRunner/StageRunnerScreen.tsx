@@ -4,44 +4,55 @@ import type { ScreenProps } from '@/navigation/routes';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useEffect, useState } from 'react';
 
-import { IconButton, ProgressSegments } from '@/components/atoms';
+import { IconButton } from '@/components/atoms';
 import { OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
+import { listDueSheets } from '@/domain/firingLine';
 import { formatCount } from '@/domain/formatting';
-import { computeOutcome } from '@/domain/scoring';
-import { getCurrentStage, moveToStage } from '@/domain/sessionProgress';
-import { findCurrentString } from '@/domain/timedStrings';
+import {
+  computeRunningOutcome,
+  getCurrentStage,
+  isPhotoNeeded,
+  moveToStage,
+} from '@/domain/sessionProgress';
 import { useDraftEditor } from '@/hooks/session/useDraftEditor';
+import { useDrafts } from '@/hooks/session/useDrafts';
 import { useKeepAwake } from '@/hooks/session/useKeepAwake';
-import { useRunnerDrafts } from '@/hooks/session/useRunnerDrafts';
+import { useLineDrafts } from '@/hooks/session/useLineDrafts';
 import { useSessionCompletion } from '@/hooks/session/useSessionCompletion';
 import { openSheet } from '@/navigation/sessionRoutes';
 
 import { LaneMenu } from './LaneMenu';
 import { LaneStrip } from './LaneStrip';
-import { PlainStage } from './PlainStage';
 import { RunnerFooter } from './RunnerFooter';
 import { SessionMenu } from './SessionMenu';
+import { StagePanel } from './StagePanel';
 import { StageStatus } from './StageStatus';
-import { TimedStringStage } from './TimedStringStage';
 
-function describeShooters({ content, lineId }: Draft, guardCount: number): string {
-  if (lineId !== null) return `Firing line · ${formatCount(guardCount, 'guard')}`;
+function describeGuard({ content }: Draft): string {
   if (content.targetImages.length === 0) return content.guard.fullName;
-  const points = formatCount(computeOutcome(content).totalScore, 'point');
-  return `${content.guard.fullName} · ${points} so far`;
+  const points = formatCount(computeRunningOutcome(content).totalScore, 'point');
+  return `${content.guard.fullName} · ${points}`;
 }
 
-/** Changes with the stage, the string and each re-fire or alibi: all of them need a fresh timer. */
-function getTimerKey({ currentStageOrder, currentStringNumber }: Draft, drafts: Draft[]): string {
-  const refires = drafts.flatMap(({ content }) =>
-    content.interruptions.filter((interruption) => interruption.refire),
-  );
-  return [currentStageOrder, currentStringNumber, refires.length].join('.');
+/** Counts what is outstanding, because the strip shows only a few of 20 lanes at a time. */
+function describeLine(drafts: Draft[], stageOrder: number): string {
+  const dueSheets = listDueSheets(drafts, stageOrder);
+  const photoCount = dueSheets.filter(({ draft, sheet }) => isPhotoNeeded(draft, sheet)).length;
+  const scoreCount = dueSheets.length - photoCount;
+  const tasks = [
+    photoCount && `${photoCount} to photograph`,
+    scoreCount && `${scoreCount} to score`,
+  ];
+  return [`Line of ${drafts.length}`, ...tasks].filter(Boolean).join(' · ');
 }
 
 export function StageRunnerScreen({ navigation, route }: ScreenProps<'StageRunner'>) {
-  const drafts = useRunnerDrafts(route.params.sessionId);
+  const { params } = route;
+  const isLine = 'lineId' in params;
+  const lineDrafts = useLineDrafts(isLine ? params.lineId : null);
+  const soleDrafts = useDrafts(isLine ? [] : [params.sessionId]);
+  const drafts = isLine ? lineDrafts : soleDrafts;
   const { saveEach } = useDraftEditor();
   const { discardSession, discardLine } = useSessionCompletion();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -65,15 +76,11 @@ export function StageRunnerScreen({ navigation, route }: ScreenProps<'StageRunne
   }, [isEmpty, navigation]);
 
   if (!draft) return null;
-  const isLine = draft.lineId !== null;
   const stage = getCurrentStage(draft);
   const stageCount = draft.content.course.stages.length;
-  const step = findCurrentString(draft);
   const openLane = drafts.find(({ content }) => content.id === openLaneId);
 
   const selectStage = (order: number) => saveEach(drafts, (latest) => moveToStage(latest, order));
-  const selectString = (currentStringNumber: number) =>
-    saveEach(drafts, (latest) => ({ ...latest, currentStringNumber }));
 
   const logInterruption = (candidates: Draft[], stringNumber?: number): void => {
     const shooting = candidates.filter(({ content }) => !content.termination);
@@ -106,28 +113,22 @@ export function StageRunnerScreen({ navigation, route }: ScreenProps<'StageRunne
           onReview={openReview}
         />
       }
+      layout="bleed"
       status={<OfflinePill />}
-      subtitle={describeShooters(draft, drafts.length)}
+      subtitle={isLine ? describeLine(drafts, stage.order) : describeGuard(draft)}
       title={`Stage ${stage.order} of ${stageCount}`}
     >
-      <ProgressSegments filledCount={stage.order} totalCount={stageCount} />
-      {isLine ? (
-        <LaneStrip drafts={drafts} onOpenLane={setOpenLaneId} stageOrder={stage.order} />
-      ) : (
-        <StageStatus draft={draft} />
-      )}
-      {step ? (
-        <TimedStringStage
-          drafts={drafts}
-          onLogAlibi={() => logInterruption(drafts, step.stringNumber)}
-          onSelectString={selectString}
-          stage={stage}
-          step={step}
-          timerKey={getTimerKey(draft, drafts)}
-        />
-      ) : (
-        <PlainStage stage={stage} timerKey={getTimerKey(draft, drafts)} />
-      )}
+      <StagePanel
+        draft={draft}
+        drafts={drafts}
+        onLogAlibi={(stringNumber) => logInterruption(drafts, stringNumber)}
+      >
+        {isLine ? (
+          <LaneStrip drafts={drafts} onOpenLane={setOpenLaneId} stageOrder={stage.order} />
+        ) : (
+          <StageStatus draft={draft} />
+        )}
+      </StagePanel>
 
       {isMenuOpen && (
         <SessionMenu
