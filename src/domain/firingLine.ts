@@ -81,7 +81,7 @@ function attachPhoto(draft: Draft, photo: PendingPhoto | undefined, origin: Draf
 
 /**
  * Exchanges two lanes' photos of `sheet`; when only one lane has a photo, it moves. A scored photo
- * arrives unscored, because its annotated image names the guard.
+ * arrives unscored, because its holes were matched against the wrong guard's earlier photos.
  */
 export function exchangePhotos(drafts: Draft[], sheet: SheetReference): Draft[] {
   const [first, second] = drafts;

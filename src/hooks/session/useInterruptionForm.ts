@@ -47,6 +47,7 @@ export function useInterruptionForm(drafts: Draft[], stageOrder: number, stringN
   const [at] = useState(() => new Date().toISOString());
   const [photoHash, setPhotoHash] = useState<string | null>(null);
   const [captureFailure, setCaptureFailure] = useState<CaptureFailure | null>(null);
+  const [isCapturing, setIsCapturing] = useState(false);
   const isSaved = useRef(false);
 
   const form = useForm<InterruptionInput, unknown, InterruptionInput>({
@@ -77,7 +78,9 @@ export function useInterruptionForm(drafts: Draft[], stageOrder: number, stringN
 
   async function takePhoto(): Promise<void> {
     setCaptureFailure(null);
+    setIsCapturing(true);
     const outcome = await capturePhoto();
+    setIsCapturing(false);
     if (outcome.status === 'captured') setPhotoHash(outcome.photo.rawHash);
     else if (isCaptureFailure(outcome)) setCaptureFailure(outcome);
   }
@@ -110,6 +113,7 @@ export function useInterruptionForm(drafts: Draft[], stageOrder: number, stringN
     at,
     photoHash,
     captureFailure,
+    isCapturing,
     takePhoto,
     removePhoto: () => setPhotoHash(null),
     dismissCaptureFailure: () => setCaptureFailure(null),

@@ -32,7 +32,7 @@ function describeRefire({ content }: Draft, stageOrder: number): string {
 export function InterruptionLogScreen({ route }: ScreenProps<'InterruptionLog'>) {
   const { sessionIds, stageOrder, stringNumber } = route.params;
   const drafts = useDrafts(sessionIds);
-  const { form, at, photoHash, captureFailure, ...actions } = useInterruptionForm(
+  const { form, at, photoHash, captureFailure, isCapturing, ...actions } = useInterruptionForm(
     drafts,
     stageOrder,
     stringNumber,
@@ -58,6 +58,7 @@ export function InterruptionLogScreen({ route }: ScreenProps<'InterruptionLog'>)
       footer={
         <Button
           icon={Check}
+          isLoading={isCapturing}
           label={alibiString ? 'Log alibi and reset timer' : 'Save interruption'}
           onPress={actions.submitInterruption}
         />
