@@ -25,5 +25,7 @@ export const adminRoutes = [
   createRoute('/team/:tab?', () => import('~/pages/team/TeamPage')),
   createRoute('/records', () => import('~/pages/records/RecordsPage')),
   createRoute('/records/:recordId', () => import('~/pages/records/RecordPage')),
+  createRoute('/privacy', () => import('~/pages/privacy/PrivacyPage')),
+  createRoute('/audit-log', () => import('~/pages/audit/AuditLogPage')),
   createRoute('*', () => import('~/pages/errors/NotFoundPage')),
 ];

@@ -8,7 +8,11 @@ const ON_PRIMARY = 'var(--color-on-primary)';
 export const componentDefaults: MantineThemeComponents = {
   ActionIcon: { defaultProps: { variant: 'subtle', size: 36 } },
   Anchor: { classNames: { root: classes.anchor } },
-  Button: { classNames: { root: classes.button } },
+  // Without a variant, Button skips the theme's variantColorResolver.
+  Button: {
+    defaultProps: { variant: 'filled' },
+    classNames: { root: classes.button, loader: classes.buttonLoader },
+  },
   Checkbox: {
     defaultProps: { radius: 'sm', iconColor: ON_PRIMARY },
     classNames: { input: classes.checkbox },

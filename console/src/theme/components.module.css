@@ -15,6 +15,11 @@
   }
 }
 
+/* Mantine centers the loader with a transition, which reduced motion turns off. */
+.buttonLoader {
+  transform: translate(-50%, -50%);
+}
+
 .inputWrapper {
   --input-height-sm: 2.5rem;
 

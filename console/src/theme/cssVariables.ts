@@ -21,7 +21,7 @@ function buildSchemeVariables(colors: Colors): CssVariables {
     '--color-neutral': colors.textPrimary,
     '--color-neutral-container': colors.surfaceRaised,
     '--color-primary-container': colors.surfaceRaised,
-    '--color-input-border': `color-mix(in srgb, ${colors.textSecondary} 45%, ${colors.border})`,
+    '--color-input-border': `color-mix(in srgb, ${colors.textSecondary} 33%, ${colors.border})`,
     '--mantine-color-body': colors.surface,
     '--mantine-color-text': colors.textPrimary,
     '--mantine-color-bright': colors.textPrimary,
@@ -41,6 +41,7 @@ function buildSchemeVariables(colors: Colors): CssVariables {
       (['primary', 'success', 'warning', 'error'] as const).flatMap((name) => [
         [`--mantine-color-${name}-text`, colors[name]],
         [`--mantine-color-${name}-filled`, colors[name]],
+        [`--mantine-color-${name}-filled-hover`, colors[name]],
       ]),
     ),
   };

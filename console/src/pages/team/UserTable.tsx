@@ -13,7 +13,7 @@ import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { formatDateTime } from '@/domain/formatting';
+import { formatDate, formatTime } from '@/domain/formatting';
 
 import { ROLE_LABELS, ROLE_OPTIONS } from './roles';
 import { UserDialogModal, UserMenu } from './UserActions';
@@ -34,6 +34,7 @@ const paramSchemas = {
 
 export function UserTable(): ReactElement {
   const profile = useProfile();
+  const { timeZone } = profile.company;
   const [dialog, setDialog] = useState<UserDialog | null>(null);
   const list = useListParams(paramSchemas, { sort: 'name' });
   const query = useListQuery('users', fetchUsers, list.query, ({ items }) =>
@@ -44,6 +45,7 @@ export function UserTable(): ReactElement {
     {
       header: 'Name',
       sortKey: 'name',
+      width: '36%',
       render: ({ id, displayName, email }) => (
         <PersonLabel
           name={displayName}
@@ -58,7 +60,10 @@ export function UserTable(): ReactElement {
       sortKey: 'lastSyncedAt',
       render: ({ lastSyncedAt }) =>
         lastSyncedAt ? (
-          formatDateTime(lastSyncedAt, profile.company.timeZone)
+          <>
+            {formatDate(lastSyncedAt, timeZone)}
+            <Detail>{formatTime(lastSyncedAt, timeZone)}</Detail>
+          </>
         ) : (
           <Detail>Never</Detail>
         ),
