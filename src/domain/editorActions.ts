@@ -3,6 +3,7 @@ import type { Point } from './geometry';
 
 import { createHole, filterHoles, getNextHoleId } from './editorState';
 import { getMedian } from './geometry';
+import { isUncertain } from './hitScoring';
 import { projectCircleToPhoto, projectCircleToPlane, projectToPlane } from './ringGeometry';
 import { estimateHoleRadius } from './ringTemplates';
 
@@ -65,13 +66,20 @@ export function includeHole(state: EditorState, holeId: number): EditorState {
   return updateHole(state, holeId, { status: 'counted', isConfirmed: true });
 }
 
-/** Excludes the least certain hits until `maxHitCount` remain. They stay visible. */
-export function excludeSurplusHits(state: EditorState, maxHitCount: number): EditorState {
-  const getCertainty = (hole: Hole): number => (hole.isConfirmed ? 2 : hole.confidence);
-  return filterHoles(state.holes, 'counted')
-    .sort((first, second) => getCertainty(second) - getCertainty(first))
-    .slice(maxHitCount)
-    .reduce((next, hole) => excludeHit(next, hole.id), state);
+/** Returns the uncertain hits that are over the limit, least certain first. A clear hole is never one. */
+export function listUncertainSurplus({ holes }: EditorState, maxHitCount: number): Hole[] {
+  const hits = filterHoles(holes, 'counted');
+  return hits
+    .filter(isUncertain)
+    .sort((first, second) => first.confidence - second.confidence)
+    .slice(0, Math.max(hits.length - maxHitCount, 0));
+}
+
+export function excludeUncertainSurplus(state: EditorState, maxHitCount: number): EditorState {
+  return listUncertainSurplus(state, maxHitCount).reduce(
+    (next, hole) => excludeHit(next, hole.id),
+    state,
+  );
 }
 
 /** New lines can change any value, so earlier reviews lapse. Overrides stay. */

@@ -26,6 +26,10 @@ export interface ScoredHole extends Hole {
 
 type ScoringRules = Pick<Stage, 'ringValues' | 'silhouetteValue'>;
 
+export function isUncertain({ confidence, isConfirmed }: Hole): boolean {
+  return !isConfirmed && confidence < MIN_CERTAIN_CONFIDENCE;
+}
+
 export function scoreHole(hole: Hole, rings: Rings, stage: ScoringRules): ScoredHole {
   const planeHole = projectCircleToPlane(rings, hole);
   // In hole radii, from the hole's edge to each line; a hole that touches a line has a gap of 0 or less.
@@ -44,7 +48,7 @@ export function scoreHole(hole: Hole, rings: Rings, stage: ScoringRules): Scored
     if (hole.status !== 'counted' || hole.isValueReviewed || hole.overriddenValue !== null) {
       return null;
     }
-    if (!hole.isConfirmed && hole.confidence < MIN_CERTAIN_CONFIDENCE) return 'low_confidence';
+    if (isUncertain(hole)) return 'low_confidence';
     const margin = hole.origin === 'manual' ? MANUAL_LINE_MARGIN_RADII : DETECTED_LINE_MARGIN_RADII;
     if (getValue(margin) !== getValue(-margin)) return 'near_line';
     const isFigureEstimated = !isInRings && hole.isOnFigure === null && stage.silhouetteValue > 0;

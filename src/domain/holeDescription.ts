@@ -33,7 +33,7 @@ function formatHoleZone({ ringIndex, isOnFigure }: ScoredHole): string {
 export function formatHolePosition(hole: ScoredHole, rings: Rings): string {
   const turns = getAngle({ x: 0, y: 0 }, projectToPlane(rings, hole)) / (2 * Math.PI) + 1.25;
   const hour = Math.round(turns * HOUR_COUNT) % HOUR_COUNT || HOUR_COUNT;
-  return `${formatHoleZone(hole)}, ${hour} o’clock`;
+  return `${formatHoleZone(hole)}, ${hour}\u00A0o’clock`;
 }
 
 /** Returns what the instructor should know about a hole's value, or null when it is plain. */

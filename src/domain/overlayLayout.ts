@@ -10,7 +10,7 @@ import { mapToFrame } from './viewport';
 
 const RING_VERTEX_COUNT = 96;
 /** Lengths are in dp. */
-export const BADGE_RADIUS = 8.5;
+export const BADGE_RADIUS = 9;
 const MIN_MARKER_RADIUS = 5.5;
 /** Keeps a marker's line off the edge of its hole. */
 const MARKER_CLEARANCE = 2.5;
@@ -80,8 +80,15 @@ function measureOverlap(position: Point, obstacles: Circle[]): number {
   );
 }
 
-/** Returns each badge's center by marker id, on the side where it covers the least. */
-export function placeBadges(markers: Marker[], transform: FrameTransform): Record<number, Point> {
+/**
+ * Returns each badge's center by marker id, on the side where it covers the least. A plain hit's
+ * badge is omitted when that is more than `maxOverlap`, the sum of the squared depths in dp.
+ */
+export function placeBadges(
+  markers: Marker[],
+  transform: FrameTransform,
+  maxOverlap = Number.POSITIVE_INFINITY,
+): Record<number, Point> {
   const circles = markers.map((marker) => mapMarker(marker, transform));
   const obstacles: Circle[] = [...circles];
   const positions: Record<number, Point> = {};
@@ -100,6 +107,7 @@ export function placeBadges(markers: Marker[], transform: FrameTransform): Recor
       const overlap = measureOverlap({ x, y }, neighbors);
       if (overlap < best.overlap) best = { x, y, overlap };
     }
+    if (circle.type === 'hit' && best.overlap > maxOverlap) continue;
     positions[circle.id] = { x: best.x, y: best.y };
     obstacles.push({ x: best.x, y: best.y, radius: BADGE_RADIUS });
   }

@@ -33,7 +33,7 @@ export interface ScoringEditor {
   setHitValue(hole: ScoredHole, value: number): void;
   excludeHit(hole: ScoredHole): void;
   removeHole(hole: ScoredHole): void;
-  excludeSurplusHits(): void;
+  excludeUncertainSurplus(): void;
   setSameSheet(isSameSheet: boolean): void;
   startAdjustingRings(): void;
   setRings(rings: Rings): void;
@@ -102,8 +102,8 @@ export function useScoringEditor(task: ScoringTask, initialState: EditorState): 
     setHitValue: (hole, value) => applyEdit((current) => actions.setHitValue(current, hole, value)),
     excludeHit: ({ id }) => applyEdit((current) => actions.excludeHit(current, id)),
     removeHole: ({ id }) => applyEdit((current) => actions.removeHole(current, id)),
-    excludeSurplusHits: () =>
-      applyEdit((current) => actions.excludeSurplusHits(current, maxHitCount)),
+    excludeUncertainSurplus: () =>
+      applyEdit((current) => actions.excludeUncertainSurplus(current, maxHitCount)),
     setSameSheet(isSameSheet) {
       applyEdit((current) => matchState({ ...current, sameSheetMode: isSameSheet ? 'on' : 'off' }));
       selectHole(null);

@@ -137,5 +137,9 @@ const styles = StyleSheet.create({
   editor: { flex: 1 },
   locked: { pointerEvents: 'none' },
   panel: { flexGrow: 0, maxHeight: '50%' },
-  panelContent: { paddingHorizontal: spacing.gutter, paddingTop: spacing.tight },
+  panelContent: {
+    paddingBottom: spacing.small,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.tight,
+  },
 });

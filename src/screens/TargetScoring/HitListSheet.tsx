@@ -1,71 +1,77 @@
 import type { Stage } from '@/domain/course';
+import type { ScoredHole } from '@/domain/hitScoring';
 import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
 
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
-import { Button, Pill, Text } from '@/components/atoms';
-import { ButtonRow, ListCard, ListRow, Sheet } from '@/components/molecules';
+import { Button, Divider, Pill, Row, Text } from '@/components/atoms';
+import { ListRow, Sheet } from '@/components/molecules';
+import { filterHoles } from '@/domain/editorState';
 import { formatCount } from '@/domain/formatting';
 import { formatHoleName, formatHoleNote, formatHolePosition } from '@/domain/holeDescription';
 import { sumHitValues } from '@/domain/scoring';
 
 import { HoleControls } from './panels/HoleControls';
 
+const STATUS_ORDER = ['counted', 'excluded', 'matched'] as const;
+
 interface Props {
   stage: Stage;
   editor: ScoringEditor;
-  onDismiss(): void;
+}
+
+function HoleRow({ hole, stage, editor }: Props & { hole: ScoredHole }) {
+  const isSelected = hole === editor.selectedHole;
+  const details = [formatHolePosition(hole, editor.state.rings), formatHoleNote(hole)];
+  return (
+    <View>
+      <Divider />
+      <ListRow
+        onPress={() => editor.selectHole(isSelected ? null : hole.id)}
+        subtitle={details.filter(Boolean).join(' · ')}
+        title={formatHoleName(hole, editor.holes)}
+        trailing={
+          <Pill
+            label={hole.status === 'counted' ? formatCount(hole.value, 'point') : 'Not scored'}
+            tone={hole.reviewReason ? 'warning' : 'neutral'}
+          />
+        }
+      />
+      {isSelected && (
+        <View style={styles.controls}>
+          <HoleControls editor={editor} hole={hole} stage={stage} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 /** Every hole as a row, so that scoring needs no gesture and no sight of the photo. */
-export function HitListSheet({ stage, editor, onDismiss }: Props) {
-  const { holes, hits, selectedHole } = editor;
-  const { rings } = editor.state;
+export function HitListSheet({ stage, editor, onDismiss }: Props & { onDismiss(): void }) {
+  const { holes, hits } = editor;
+  const { cx, cy } = editor.state.rings;
 
   return (
     <Sheet onDismiss={onDismiss} title="Hits">
-      <Text aria-live="polite" color="textSecondary">
-        {formatCount(hits.length, 'hit')}, {formatCount(sumHitValues(hits), 'point')}
-      </Text>
-      {holes.length > 0 && (
-        <ListCard>
-          {holes.map((hole) => (
-            <View key={hole.id}>
-              <ListRow
-                onPress={() => editor.selectHole(hole === selectedHole ? null : hole.id)}
-                subtitle={[formatHolePosition(hole, rings), formatHoleNote(hole)]
-                  .filter(Boolean)
-                  .join(' · ')}
-                title={formatHoleName(hole, holes)}
-                trailing={
-                  <Pill
-                    label={
-                      hole.status === 'counted' ? formatCount(hole.value, 'point') : 'Not scored'
-                    }
-                    tone={hole.reviewReason ? 'warning' : 'neutral'}
-                  />
-                }
-              />
-              {hole === selectedHole && (
-                <View style={styles.controls}>
-                  <HoleControls editor={editor} hole={hole} stage={stage} />
-                </View>
-              )}
-            </View>
-          ))}
-        </ListCard>
-      )}
-      <ButtonRow>
-        <Button
-          icon={Plus}
-          label="Add a hit"
-          onPress={() => editor.addHit({ x: rings.cx, y: rings.cy })}
-          variant="secondary"
-        />
-        <Button label="Done" onPress={onDismiss} />
-      </ButtonRow>
+      <Row justify="space-between">
+        <Text aria-live="polite" color="textSecondary">
+          {formatCount(hits.length, 'hit')}, {formatCount(sumHitValues(hits), 'point')}
+        </Text>
+        <Button isCompact label="Done" onPress={onDismiss} />
+      </Row>
+      <View>
+        {STATUS_ORDER.flatMap((status) => filterHoles(holes, status)).map((hole) => (
+          <HoleRow editor={editor} hole={hole} key={hole.id} stage={stage} />
+        ))}
+      </View>
+      <Button
+        icon={Plus}
+        label="Add a hit at the center"
+        onPress={() => editor.addHit({ x: cx, y: cy })}
+        variant="secondary"
+      />
     </Sheet>
   );
 }

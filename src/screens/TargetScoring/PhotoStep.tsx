@@ -67,5 +67,5 @@ export function PhotoStep({ task }: { task: ScoringTask }) {
 
 const styles = StyleSheet.create({
   // As high as the editor's panel, so that the photo stays in place when that appears.
-  progress: { minHeight: 152, paddingHorizontal: spacing.gutter },
+  progress: { minHeight: 160, paddingHorizontal: spacing.gutter },
 });

@@ -20,11 +20,13 @@ interface Props extends Pick<
 /** The header of every step: which sheet this is, and whose. */
 export function ScoringLayout({ session, sheet, layout = 'bleed', children, ...props }: Props) {
   const hasLane = session.laneNumber !== null;
+  const isPlainSheet =
+    sheet.firstStageOrder === sheet.stageOrder && sheet.stage.targetSheets.length === 1;
   return (
     <Screen
       layout={layout}
       subtitle={hasLane ? undefined : session.guard.fullName}
-      title={`Score ${formatSheetName(sheet).toLowerCase()}`}
+      title={isPlainSheet ? `Score stage ${sheet.stageOrder}` : formatSheetName(sheet)}
       {...props}
     >
       {hasLane && (

@@ -55,12 +55,20 @@ export function Pin({ positions, positionKey, radius, color, testID, children }:
 }
 
 const styles = StyleSheet.create({
-  pin: { alignItems: 'center', justifyContent: 'center', left: 0, position: 'absolute', top: 0 },
+  pin: {
+    alignItems: 'center',
+    borderColor: evidenceColors.canvas,
+    borderWidth: 1,
+    justifyContent: 'center',
+    left: 0,
+    position: 'absolute',
+    top: 0,
+  },
   text: {
     color: evidenceColors.ink,
     fontFamily: fontFamilies.bold,
     fontSize: BADGE_FONT_SIZE,
     includeFontPadding: false,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
   },
 });

@@ -9,6 +9,9 @@ import { BADGE_RADIUS, placeBadges } from '@/domain/overlayLayout';
 import { MARKER_COLORS } from './overlayStyles';
 import { Pin } from './Pin';
 
+/** In a crowded group, a badge that would cover other holes appears only when zoomed in. */
+const MAX_OVERLAP = 40;
+
 interface Props {
   markers: Marker[];
   scene: DerivedValue<Scene>;
@@ -16,7 +19,9 @@ interface Props {
 }
 
 export function ValueBadges({ markers, scene, transform }: Props) {
-  const positions = useDerivedValue(() => placeBadges(scene.get().markers, transform.get()));
+  const positions = useDerivedValue(() =>
+    placeBadges(scene.get().markers, transform.get(), MAX_OVERLAP),
+  );
   return markers
     .filter((marker) => marker.label !== null)
     .map(({ id, type, label }) => (

@@ -26,7 +26,7 @@ function createStrokes(
 ): Stroke[] {
   const halo = {
     stroke: evidenceColors.canvas,
-    strokeOpacity: 0.5,
+    strokeOpacity: 0.65,
     strokeWidth: strokeWidth + HALO_WIDTH,
   };
   return [
@@ -37,7 +37,7 @@ function createStrokes(
 
 /** In drawing order. */
 export const OVERLAY_STROKES: Stroke[] = [
-  ...createStrokes('rings', evidenceColors.ringOverlay, 1.25),
+  ...createStrokes('rings', evidenceColors.ringOverlay, 1.5),
   ...createStrokes('unscored', MARKER_COLORS.unscored, 1.25, [3, 2.5]),
   ...createStrokes('hit', MARKER_COLORS.hit, 2),
   ...createStrokes('flagged', MARKER_COLORS.flagged, 2),

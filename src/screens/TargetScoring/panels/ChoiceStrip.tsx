@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/assets/theme';
 import { ChoiceGroup } from '@/components/molecules';
 
 /** A `ChoiceGroup` on one line that scrolls, so that the photo above it keeps its height. */
@@ -13,7 +14,7 @@ export function ChoiceStrip(props: ComponentProps<typeof ChoiceGroup<number>>) {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
     >
-      <View style={styles.content}>
+      <View style={styles.choices}>
         <ChoiceGroup {...props} />
       </View>
     </ScrollView>
@@ -21,6 +22,8 @@ export function ChoiceStrip(props: ComponentProps<typeof ChoiceGroup<number>>) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  content: { flexGrow: 1 },
+  // It reaches through the gutters, where the edge of the next choice shows that there is more.
+  strip: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  choices: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
 import { Button, Column, Icon, Row, Text, Touchable } from '@/components/atoms';
 import { formatHoleName, formatHoleNote } from '@/domain/holeDescription';
 import { listHitValues } from '@/domain/scoring';
@@ -28,7 +28,7 @@ function HoleAction({ icon, label, accessibilityLabel, onPress }: ActionProps) {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.action}>
       <Icon icon={icon} size={20} />
-      <Text color="textSecondary" variant="label">
+      <Text color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="label">
         {label}
       </Text>
     </Touchable>

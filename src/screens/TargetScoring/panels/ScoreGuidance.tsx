@@ -6,6 +6,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { spacing } from '@/assets/theme';
 import { Button, Column, Text } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
+import { listUncertainSurplus } from '@/domain/editorActions';
 import { formatCount } from '@/domain/formatting';
 import { formatSheetName, getSheet } from '@/domain/sheets';
 
@@ -32,19 +33,23 @@ export function ScoreGuidance({ task, editor, onReviewNext }: Props) {
   );
 
   if (surplusCount > 0) {
+    const uncertainCount = listUncertainSurplus(editor.state, sheet.maxHitCount).length;
     return (
       <Column gap={spacing.small}>
         {unscoredNotice}
-        <Text color="error" role="alert" variant="caption">
-          {hits.length} holes are marked, and this target allows {sheet.maxHitCount}. Tap the ones
-          to leave out.
-        </Text>
-        <Button
-          isCompact
-          label={`Keep the ${sheet.maxHitCount} clearest`}
-          onPress={editor.excludeSurplusHits}
-          variant="secondary"
+        <Notice
+          message={uncertainCount === 0 ? 'Tap each extra hole, then Leave out.' : undefined}
+          title={`${hits.length} holes found, ${sheet.maxHitCount} allowed`}
+          tone="error"
         />
+        {uncertainCount > 0 && (
+          <Button
+            isCompact
+            label={`Leave out ${formatCount(uncertainCount, 'uncertain hole')}`}
+            onPress={editor.excludeUncertainSurplus}
+            variant="secondary"
+          />
+        )}
       </Column>
     );
   }

@@ -4,7 +4,7 @@ import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
 import List from 'lucide-react-native/icons/list';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, typography } from '@/assets/theme';
 import { Row, Text } from '@/components/atoms';
 import { formatCount } from '@/domain/formatting';
 import { computeSheetMaxScore, sumHitValues } from '@/domain/scoring';
@@ -32,7 +32,13 @@ export function ScorePanel({ task, editor, onReviewNext, onOpenList }: Props) {
   return (
     <>
       <Row gap={spacing.tight} justify="space-between" wrap>
-        <Text aria-live="polite" color="textSecondary">
+        <Text
+          aria-live="polite"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.total}
+          variant="caption"
+        >
           <Text variant="headline">{isOverLimit ? '–' : sumHitValues(hits)}</Text> of{' '}
           {formatCount(computeSheetMaxScore(sheet), 'point')}
         </Text>
@@ -56,5 +62,6 @@ export function ScorePanel({ task, editor, onReviewNext, onOpenList }: Props) {
 }
 
 const styles = StyleSheet.create({
+  total: { lineHeight: typography.headline.lineHeight },
   detail: { justifyContent: 'center', minHeight: DETAIL_HEIGHT },
 });
