@@ -3,6 +3,7 @@ import type { Profile } from '@/domain/roster';
 import type { Account, AppThunk } from '../thunkContext';
 
 import { readAllSummaries, readNewestSummaries, readOpenDrafts } from '@/data/storedSessions';
+import { applyTimeout } from '@/data/timeout';
 
 import { readPersistedState } from '../persistence';
 import { RECENT_RECORD_COUNT } from '../selectors/sessions';
@@ -16,13 +17,7 @@ import { resumeSync } from './sync';
 const READ_TIMEOUT_MS = 10_000;
 
 function limitReadTime<Value>(read: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`A storage read exceeded ${READ_TIMEOUT_MS} ms.`)),
-      READ_TIMEOUT_MS,
-    );
-    void read.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  return applyTimeout(read, READ_TIMEOUT_MS);
 }
 
 /** Reads only the newest summaries, so the time to reach Home does not grow with the records. */
