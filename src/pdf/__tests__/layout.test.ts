@@ -79,6 +79,14 @@ describe('long content', () => {
     expect(text).toContain(EMPLOYER_RECORD_STATEMENT);
   });
 
+  it('says on page 1 that the scores continue', async () => {
+    const input = await buildInput({ course: buildCourseSnapshot({ stages }) });
+
+    const [text] = await exportPageTexts(input);
+
+    expect(text).toContain('Continued on page 2');
+  });
+
   it('repeats the header of a table that continues on the next page', async () => {
     const input = await buildInput({ course: buildCourseSnapshot({ stages }) });
 

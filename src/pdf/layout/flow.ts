@@ -66,6 +66,10 @@ export function paginateFlows(
 ): PositionedBox[][] {
   const firstPageBlocks = firstPageFlows.flatMap((flow) => flow(fonts));
   const blocks = [...firstPageBlocks, ...remainingFlows.flatMap((flow) => flow(fonts))];
+  const continuationNote = createText('Continued on page 2', {
+    ...textStyles.caption,
+    align: 'right',
+  });
   const footerBox = firstPageFooter(CONTENT_WIDTH, fonts);
 
   let page: PositionedBox[] = [];
@@ -83,6 +87,10 @@ export function paginateFlows(
     const bottom = PAGE.contentBottom - (isFirstPage ? footerBox.height + GAP.section : 0);
     const isOverflowing = top + measureGroupHeight(blocks, index) > bottom;
     if (isOverflowing || (isFirstPage && index === firstPageBlocks.length)) {
+      if (isFirstPage && index < firstPageBlocks.length) {
+        // The note fits in the margin above the footer.
+        page.push({ box: continuationNote(CONTENT_WIDTH, fonts), top: top + GAP.line });
+      }
       if (isFirstPage) appendBox(footerBox, GAP.section);
       page = [];
       pages.push(page);

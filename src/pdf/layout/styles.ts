@@ -24,6 +24,7 @@ const { primary, textPrimary, textSecondary } = lightColors;
 export const textStyles = {
   figure: { font: 'bold', size: 22, lineHeight: 26, color: textPrimary },
   headline: { font: 'bold', size: 18, lineHeight: 22, color: textPrimary },
+  compactHeadline: { font: 'bold', size: 13, lineHeight: 16, color: textPrimary },
   heading: { font: 'bold', size: 11, lineHeight: 15, color: primary },
   strong: { font: 'bold', size: 9, lineHeight: 12, color: textPrimary },
   body: { font: 'medium', size: 9, lineHeight: 12, color: textPrimary },

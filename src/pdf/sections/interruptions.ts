@@ -2,7 +2,8 @@ import type { Interruption, SessionRecord } from '@/domain/record';
 import type { EvidenceImages } from '../evidenceImages';
 import type { Flow } from '../layout/flow';
 
-import { formatCount, formatDateTime, INTERRUPTION_TYPE_LABELS } from '@/domain/formatting';
+import { formatDateTime, INTERRUPTION_TYPE_LABELS } from '@/domain/formatting';
+import { formatRefire } from '@/domain/interruptions';
 
 import { createEvidenceImage } from '../evidenceImages';
 import { createRow, createStack } from '../layout/boxes';
@@ -12,13 +13,9 @@ import { createText } from '../layout/text';
 
 const PHOTO_SIDE = 150;
 
-function describeInterruption({ at, alibi, refire }: Interruption, timeZone: string): string {
-  const facts = [formatDateTime(at, timeZone)];
-  if (alibi) {
-    facts.push(`Alibi: ${formatCount(alibi.roundCount, 'round')} in string ${alibi.stringNumber}`);
-  }
-  if (refire) facts.push('Re-fire allowed');
-  return facts.join(' · ');
+function describeInterruption(interruption: Interruption, timeZone: string): string {
+  const facts = [formatDateTime(interruption.at, timeZone), formatRefire(interruption)];
+  return facts.filter(Boolean).join(' · ');
 }
 
 function createInterruption(

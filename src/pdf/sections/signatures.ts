@@ -4,6 +4,7 @@ import type { Element } from '../layout/boxes';
 
 import { lightColors } from '@/assets/theme/colors';
 import { EMPLOYER_RECORD_STATEMENT, formatDateTime, SIGNER_LABELS } from '@/domain/formatting';
+import { findSignature } from '@/domain/signing';
 
 import { createEvidenceImage } from '../evidenceImages';
 import {
@@ -19,7 +20,7 @@ import { createText } from '../layout/text';
 const SIGNATURE_HEIGHT = 52;
 
 function createSignature(record: SessionRecord, signer: Signer, images: EvidenceImages): Element {
-  const signature = record.signatures.find((candidate) => candidate.signer === signer);
+  const signature = findSignature(record, signer);
   const label = SIGNER_LABELS[signer];
   const signatureLine = createRule(lightColors.textSecondary);
   if (!signature) {

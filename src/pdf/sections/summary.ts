@@ -12,6 +12,7 @@ import {
   formatPercent,
   RESULT_LABELS,
 } from '@/domain/formatting';
+import { isLicenseExpired } from '@/domain/requalification';
 import { computePassingScore } from '@/domain/scoring';
 import { computeRequalDue } from '@/domain/seal';
 import { getStateName } from '@/domain/states';
@@ -23,6 +24,7 @@ import { createField, createText } from '../layout/text';
 import { listStamps } from './pageFrame';
 
 const RESULT_PANEL_WIDTH = 190;
+const MAX_HEADLINE_LENGTH = 30;
 
 function createResultPanel(input: RecordPdfInput): Element {
   const { result, percent, totalScore, course } = input.record;
@@ -44,10 +46,11 @@ function createResultPanel(input: RecordPdfInput): Element {
 
 export function createTitle(input: RecordPdfInput): Flow {
   const { guard, company } = input.record;
+  const isLongName = guard.fullName.length > MAX_HEADLINE_LENGTH;
   const guardSummary = createStack([
     createText('Guard', textStyles.caption),
-    createText(guard.fullName, textStyles.headline),
-    createText(`Employee no. ${guard.employeeNo} · ${company.name}`),
+    createText(guard.fullName, isLongName ? textStyles.compactHeadline : textStyles.headline),
+    createText(`Employee no. ${guard.employeeNo} · Employer: ${company.name}`),
   ]);
   const resultColumn = { element: createResultPanel(input), width: RESULT_PANEL_WIDTH };
   return createBlock(createRow([{ element: guardSummary }, resultColumn], 'center'));
@@ -56,7 +59,7 @@ export function createTitle(input: RecordPdfInput): Flow {
 function describeLicense({ guard, qualifiedOn }: SessionRecord): string[] {
   if (guard.licenseNo === null) return ['Pending'];
   if (guard.licenseExpiry === null) return [guard.licenseNo];
-  const verb = guard.licenseExpiry < qualifiedOn ? 'Expired' : 'Expires';
+  const verb = isLicenseExpired(guard.licenseExpiry, qualifiedOn) ? 'Expired' : 'Expires';
   return [guard.licenseNo, `${verb} ${formatDate(guard.licenseExpiry)}`];
 }
 
