@@ -10,7 +10,6 @@
 namespace rangeseal {
 namespace {
 
-constexpr int kJpegQuality = 75;
 constexpr std::size_t kAlphaIndex = 3;
 constexpr std::size_t kBytesPerPixel = 4;
 
@@ -39,7 +38,7 @@ AsyncPromise<> NativeImageResizer::resizeImage(jsi::Runtime& runtime, std::strin
   rangeseal::runOnWorkerThread(promise, [sourcePath, outputPath, maxSidePx] {
     rangeseal::DecodedImage image = rangeseal::decodeImage(sourcePath, maxSidePx);
     rangeseal::flattenOnWhite(image);
-    rangeseal::writeJpeg(image, outputPath, rangeseal::kJpegQuality);
+    rangeseal::writeJpeg(image, outputPath);
   });
   return promise;
 }

@@ -24,8 +24,7 @@ struct DecodedImage {
 // std::runtime_error when the file at `path` is missing or is not an image.
 DecodedImage decodeImage(const std::string& path, int maxSidePx);
 
-// Ignores alpha. `quality` is from 0 to 100. Throws std::runtime_error when `path` cannot be
-// written.
-void writeJpeg(const DecodedImage& image, const std::string& path, int quality);
+// Ignores alpha. Throws std::runtime_error when `path` cannot be written.
+void writeJpeg(const DecodedImage& image, const std::string& path);
 
 }  // namespace rangeseal

@@ -13,6 +13,8 @@
 namespace rangeseal {
 namespace {
 
+constexpr int kJpegQuality = 75;
+
 struct FileCloser {
   void operator()(std::FILE* file) const { std::fclose(file); }
 };
@@ -74,7 +76,7 @@ DecodedImage decodeImage(const std::string& path, int maxSidePx) {
   return image;
 }
 
-void writeJpeg(const DecodedImage& image, const std::string& path, int quality) {
+void writeJpeg(const DecodedImage& image, const std::string& path) {
   const AndroidBitmapInfo info = {
       .width = static_cast<std::uint32_t>(image.width),
       .height = static_cast<std::uint32_t>(image.height),
@@ -83,9 +85,9 @@ void writeJpeg(const DecodedImage& image, const std::string& path, int quality) 
       .flags = ANDROID_BITMAP_FLAGS_ALPHA_OPAQUE,
   };
   const auto file = openFile(path, "wb");
-  const int result =
-      AndroidBitmap_compress(&info, ADATASPACE_SRGB, image.pixels.data(),
-                             ANDROID_BITMAP_COMPRESS_FORMAT_JPEG, quality, file.get(), writeToFile);
+  const int result = AndroidBitmap_compress(&info, ADATASPACE_SRGB, image.pixels.data(),
+                                            ANDROID_BITMAP_COMPRESS_FORMAT_JPEG, kJpegQuality,
+                                            file.get(), writeToFile);
   if (result != ANDROID_BITMAP_RESULT_SUCCESS || std::fflush(file.get()) != 0) {
     throw std::runtime_error("Cannot write a JPEG to " + path + ".");
   }
