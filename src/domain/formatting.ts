@@ -3,7 +3,7 @@ import type { Firearm, InterruptionType, SessionResult, Signer, Termination } fr
 
 import { DateTime } from 'luxon';
 
-const FEET_PER_YARD = 3;
+export const FEET_PER_YARD = 3;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 export const FIREARM_TYPE_LABELS: Record<FirearmType, string> = {

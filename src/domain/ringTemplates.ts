@@ -6,7 +6,7 @@ import type { Rings } from './target';
 import { getRingSize, listRingSizes, setRingSizes } from './ringGeometry';
 
 /** In inches: the X, 10, 9, 8 and 7 rings of a B-27. The B-29 and B-34 are reductions of it. */
-const SILHOUETTE_RINGS: RingSize[] = [
+export const SILHOUETTE_RINGS: RingSize[] = [
   { halfWidth: 1.1, halfHeight: 1.5 },
   { halfWidth: 1.95, halfHeight: 2.95 },
   { halfWidth: 3.9, halfHeight: 5.9 },

@@ -22,6 +22,20 @@ export const publicRoutes = [
 ];
 
 export const adminRoutes = [
+  createRoute('/', () => import('~/pages/overview/OverviewPage')),
+  createRoute('/guards', () => import('~/pages/guards/GuardsPage')),
+  createRoute('/guards/import', () => import('~/pages/guards/import/RosterImportPage')),
+  createRoute('/guards/:guardId', () => import('~/pages/guards/detail/GuardPage')),
+  createRoute('/licenses', () => import('~/pages/licenses/LicensesPage')),
+  createRoute('/courses', () => import('~/pages/courses/CoursesPage')),
+  createRoute('/courses/new', () => import('~/pages/courses/editor/NewCoursePage')),
+  createRoute('/courses/:courseId', () => import('~/pages/courses/CoursePage')),
+  createRoute('/courses/:courseId/edit', () => import('~/pages/courses/editor/EditCoursePage')),
+  createRoute(
+    '/courses/:courseId/duplicate',
+    () => import('~/pages/courses/editor/DuplicateCoursePage'),
+  ),
+  createRoute('/reports/:reportName?', () => import('~/pages/reports/ReportsPage')),
   createRoute('/team/:tab?', () => import('~/pages/team/TeamPage')),
   createRoute('/records', () => import('~/pages/records/RecordsPage')),
   createRoute('/records/:recordId', () => import('~/pages/records/RecordPage')),

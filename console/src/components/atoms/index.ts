@@ -1,4 +1,5 @@
 export * from './Avatar';
+export * from './DateText';
 export * from './Detail';
 export * from './DocumentTitle';
 export * from './Logo';

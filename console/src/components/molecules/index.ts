@@ -10,3 +10,4 @@ export * from './PersonLabel';
 export * from './SearchField';
 export * from './SkeletonRows';
 export * from './StatCard';
+export * from './StatGrid';

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { SelectField, TextareaField } from '~/components/molecules';
-import { FormModal } from '~/components/organisms';
+import { TextareaField } from '~/components/molecules';
+import { FormModal, GuardField } from '~/components/organisms';
 import { fileDeletionRequest } from '~/data/services/deletionRequests';
 import { optionalParagraphSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { useGuardOptions } from '~/hooks/records/useFilterOptions';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 const formSchema = z.object({
@@ -15,18 +12,20 @@ const formSchema = z.object({
   note: optionalParagraphSchema,
 });
 
-export function FileRequestModal({ onClose }: { onClose: () => void }): ReactElement {
-  const [searchText, setSearchText] = useState('');
+export function FileRequestModal({
+  guardId = '',
+  onClose,
+}: {
+  guardId?: string;
+  onClose: () => void;
+}): ReactElement {
   const form = useApiForm({
     schema: formSchema,
-    defaultValues: { guardId: '', note: '' },
+    defaultValues: { guardId, note: '' },
     submit: fileDeletionRequest,
     successMessage: 'Request filed.',
     onSuccess: onClose,
   });
-
-  const guardId = useWatch({ control: form.control, name: 'guardId' });
-  const options = useGuardOptions(searchText, guardId);
 
   return (
     <FormModal
@@ -36,18 +35,7 @@ export function FileRequestModal({ onClose }: { onClose: () => void }): ReactEle
       form={form}
       onClose={onClose}
     >
-      <SelectField
-        control={form.control}
-        name="guardId"
-        label="Guard"
-        placeholder="Search by name or employee number"
-        searchable
-        data={options}
-        filter={({ options: serverMatches }) => serverMatches}
-        onSearchChange={setSearchText}
-        openOnFocus={false}
-        data-autofocus
-      />
+      <GuardField control={form.control} name="guardId" />
       <TextareaField
         control={form.control}
         name="note"

@@ -16,6 +16,7 @@ import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useCompanySettings } from '~/hooks/team/useCompanySettings';
 import { Plus, ShieldCheck } from 'lucide-react';
 import { useState } from 'react';
+import { useSearchParams } from 'react-router';
 import { z } from 'zod';
 
 import { formatCount, formatDate } from '@/domain/formatting';
@@ -103,7 +104,14 @@ export default function PrivacyPage(): ReactElement {
   const { company } = useProfile();
   const { data: settings } = useCompanySettings();
   const [decision, setDecision] = useState<Decision | null>(null);
-  const [isFiling, filing] = useDisclosure();
+  // A guard's page links here to file a request for that guard.
+  const [searchParams, setSearchParams] = useSearchParams();
+  const linkedGuardId = searchParams.get('fileFor') ?? undefined;
+  const [isFiling, filing] = useDisclosure(Boolean(linkedGuardId), {
+    onClose: () => {
+      if (linkedGuardId) setSearchParams({}, { replace: true });
+    },
+  });
   const list = useListParams(paramSchemas);
   const query = useListQuery('deletionRequests', fetchDeletionRequests, list.query, ({ items }) =>
     items.some(({ status, retentionEndsAt }) => status === 'scheduled' && !retentionEndsAt),
@@ -155,7 +163,7 @@ export default function PrivacyPage(): ReactElement {
           erasure waits until the guard’s newest record is that old.
         </Notice>
       )}
-      {isFiling && <FileRequestModal onClose={filing.close} />}
+      {isFiling && <FileRequestModal guardId={linkedGuardId} onClose={filing.close} />}
       {decision && (
         <DecisionModal
           {...decision}

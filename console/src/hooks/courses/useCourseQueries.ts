@@ -1,0 +1,35 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Page } from '~/data/apiTypes';
+import type { CourseHistory, CourseTemplate } from '~/data/services/courses';
+import type { CourseSnapshot } from '@/domain/course';
+
+import { useQuery } from '@tanstack/react-query';
+import { fetchCourseHistory, fetchCourseTemplates } from '~/data/services/courses';
+import { useParams, useSearchParams } from 'react-router';
+
+interface CourseVersion {
+  query: UseQueryResult<CourseHistory>;
+  course: CourseSnapshot | undefined;
+  isLatest: boolean;
+}
+
+/** Loads the route's course at the URL's `version`, or at its latest one. */
+export function useCourseVersion(): CourseVersion {
+  const { courseId = '' } = useParams();
+  const [searchParams] = useSearchParams();
+  const query = useQuery({
+    queryKey: ['course', courseId],
+    queryFn: () => fetchCourseHistory(courseId),
+    // An editor must not start from a cached, outdated version.
+    gcTime: 0,
+  });
+  const snapshots = query.data?.versions.map(({ snapshot }) => snapshot) ?? [];
+  const [latest] = snapshots;
+  const course =
+    snapshots.find(({ version }) => String(version) === searchParams.get('version')) ?? latest;
+  return { query, course, isLatest: course === latest };
+}
+
+export function useCourseTemplates(): UseQueryResult<Page<CourseTemplate>> {
+  return useQuery({ queryKey: ['courseTemplates'], queryFn: fetchCourseTemplates });
+}
