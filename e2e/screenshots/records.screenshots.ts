@@ -3,6 +3,7 @@ import type { TestCompany } from '../support/company';
 import { DateTime } from 'luxon';
 
 import { expect, test } from '../support/fixtures';
+import { addRefiredRecord } from '../support/recordScenarios';
 import { capturePhone } from './capture';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Villavicencio y Sotomayor III';
@@ -73,4 +74,39 @@ test('Record detail', async ({ company, phone }) => {
   await phone.pressButton(/Tom Okafor/);
   await expect(phone.getButton('Shoot again')).toBeVisible();
   await capturePhone(phone, 'record-fail');
+});
+
+test('a voided record with a re-fire, and its images', async ({ company, phone }) => {
+  const guard = await company.addGuard({ fullName: LONG_NAME });
+  const { record } = await addRefiredRecord(company, { guard, course: await company.addCourse() });
+  await company.adminApi.post(`/sessions/${record.id}/void`, {
+    reason: 'Scored on the wrong lane.',
+  });
+  await phone.signIn(company.instructor);
+  await phone.pressButton(/María/);
+  await expect(phone.getButton('Verify')).toBeVisible();
+  await capturePhone(phone, 'record-voided');
+  await phone.getText('Interruptions').scrollIntoViewIfNeeded();
+  await capturePhone(phone, 'record-interruptions');
+
+  await phone.pressButton(/^Targets: Stage 1/);
+  await expect(phone.getButton('Zoom in')).toBeVisible();
+  await capturePhone(phone, 'record-image');
+});
+
+test('a record that was altered on the phone', async ({ company, phone }) => {
+  await company.addRecord({ guard: await company.addGuard(), course: await company.addCourse() });
+  await phone.signIn(company.instructor);
+  await phone.pressButton(/Marcus Bell/);
+  await expect(phone.getButton('Verify')).toBeVisible();
+  await phone.page.evaluate(() => {
+    const key = Object.keys(localStorage).find((candidate) => candidate.includes('/record/'));
+    localStorage.setItem(key ?? '', '{}');
+  });
+  await phone.pressButton('Verify');
+  await capturePhone(phone, 'record-modified');
+
+  await phone.launch();
+  await phone.pressButton(/Marcus Bell/);
+  await capturePhone(phone, 'record-unreadable');
 });

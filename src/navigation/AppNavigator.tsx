@@ -57,7 +57,11 @@ export function AppNavigator() {
             <Stack.Screen component={SignaturesScreen} name="Signatures" />
             <Stack.Screen component={ReviewScreen} name="Review" />
             <Stack.Screen component={RecordDetailScreen} name="RecordDetail" />
-            <Stack.Screen component={ImageViewerScreen} name="ImageViewer" />
+            <Stack.Screen
+              component={ImageViewerScreen}
+              name="ImageViewer"
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen component={SyncStatusScreen} name="SyncStatus" />
             <Stack.Screen component={SettingsScreen} name="Settings" />
             <Stack.Screen component={RecordListScreen} name="RecordList" />

@@ -1,0 +1,20 @@
+import type { Download } from '@playwright/test';
+
+import PDFParser from 'pdf2json';
+
+/** Returns the text of each page of a downloaded PDF. */
+export async function readPageTexts(download: Download): Promise<string[]> {
+  const path = await download.path();
+  const parser = new PDFParser();
+  return new Promise((resolve, reject) => {
+    parser.on('pdfParser_dataError', reject);
+    parser.on('pdfParser_dataReady', ({ Pages: pages }) => {
+      resolve(
+        pages.map(({ Texts: texts }) =>
+          texts.flatMap(({ R: runs }) => runs.map((run) => decodeURIComponent(run.T))).join(' '),
+        ),
+      );
+    });
+    void parser.loadPDF(path, 0);
+  });
+}
