@@ -15,6 +15,7 @@ const POINTS_PER_UNIT = 16;
 
 // React Native's Jest preset defines `window`, so pdf2json expects a browser's `navigator` on import.
 Object.defineProperty(globalThis, 'navigator', { value: { userAgent: '' }, configurable: true });
+// It warns about each subset font's hinting program.
 process.env.PDF2JSON_DISABLE_LOGS = '1';
 const Parser = jest.requireActual<typeof PDFParser>('pdf2json');
 
