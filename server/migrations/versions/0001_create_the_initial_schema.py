@@ -360,9 +360,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_sessions_guard_id_firearm_type_sealed_at"),
+        op.f("ix_sessions_guard_id_company_id_sealed_at_id_firearm_type"),
         "sessions",
-        ["guard_id", "firearm_type", "sealed_at"],
+        ["guard_id", "company_id", "sealed_at", "id", "firearm_type"],
         unique=False,
     )
     op.create_index(
