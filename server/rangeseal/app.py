@@ -9,6 +9,7 @@ from sqlalchemy import event
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from rangeseal.api.openapi import create_api
+from rangeseal.backups.commands import backup_command, restore_command, verify_command
 from rangeseal.blueprints import BLUEPRINTS
 from rangeseal.companies.commands import create_company_command
 from rangeseal.config import SERVER_DIRECTORY, load_config
@@ -36,7 +37,8 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     app.register_blueprint(console_blueprint)
-    app.cli.add_command(create_company_command)
+    for command in (create_company_command, backup_command, restore_command, verify_command):
+        app.cli.add_command(command)
 
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

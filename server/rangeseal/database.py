@@ -12,6 +12,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from rangeseal.clock import get_now
 
 SQLITE_BUSY_TIMEOUT_MS = 30_000
+SQLITE_MMAP_SIZE_BYTES = 2**31
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -58,3 +59,5 @@ def configure_sqlite_connection(connection: sqlite3.Connection, _pool_entry: obj
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
     connection.execute("PRAGMA secure_delete = ON")
+    # Connections then read from the shared page cache of the OS, without a copy each.
+    connection.execute(f"PRAGMA mmap_size = {SQLITE_MMAP_SIZE_BYTES}")

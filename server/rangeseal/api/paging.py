@@ -50,10 +50,13 @@ def build_list_schema(item_schema: type[Schema]) -> type[Schema]:
 
 def paginate_rows(statement: Select[*Columns], query: PageQuery) -> Page[Row[*Columns]]:
     """Return one page of `statement`, which must have a total order."""
-    count_statement = statement.with_only_columns(func.count(), maintain_column_froms=True)
-    total_count = db.session.execute(count_statement.order_by(None)).scalar_one()
     offset = (query["page"] - 1) * query["page_size"]
     rows = db.session.execute(statement.limit(query["page_size"]).offset(offset)).all()
+    is_last_page = len(rows) < query["page_size"] and (bool(rows) or offset == 0)
+    if is_last_page:
+        return Page(rows, offset + len(rows))
+    count_statement = statement.with_only_columns(func.count(), maintain_column_froms=True)
+    total_count = db.session.execute(count_statement.order_by(None)).scalar_one()
     return Page(rows, total_count)
 
 

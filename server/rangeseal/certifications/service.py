@@ -1,6 +1,6 @@
 """The certifications that sealed records grant."""
 
-from sqlalchemy import delete
+from sqlalchemy import delete, insert
 
 from rangeseal.certifications.models import Certification
 from rangeseal.compliance.due_dates import update_guard_due_dates
@@ -10,21 +10,24 @@ from rangeseal.records.seal import compute_requal_due
 from rangeseal.states import get_state_name
 from rangeseal.text import replace_nul
 
+_INSERT_CERTIFICATION = insert(Certification)
+
 
 def add_session_certification(record: SessionRecord) -> None:
     """Certify the guard of a passing record."""
-    db.session.add(
-        Certification(
-            company_id=record.company.id,
-            guard_id=record.guard.id,
-            session_id=record.id,
-            course_id=record.course.id,
-            state=record.course.state,
-            firearm_type=record.course.firearm_type,
-            caliber=replace_nul(record.firearm.caliber),
-            qualified_on=record.qualified_on,
-            requal_due=compute_requal_due(record),
-        )
+    db.session.connection().execute(
+        _INSERT_CERTIFICATION,
+        {
+            "company_id": record.company.id,
+            "guard_id": record.guard.id,
+            "session_id": record.id,
+            "course_id": record.course.id,
+            "state": record.course.state,
+            "firearm_type": record.course.firearm_type,
+            "caliber": replace_nul(record.firearm.caliber),
+            "qualified_on": record.qualified_on,
+            "requal_due": compute_requal_due(record),
+        },
     )
     update_guard_due_dates(record.guard.id)
 

@@ -7,13 +7,13 @@ from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
 
-from werkzeug.utils import secure_filename
-
 from rangeseal.config import get_data_directory
+
+_STORE_NAME = "files"
 
 
 def get_store_directory() -> Path:
-    return get_data_directory() / "files"
+    return get_data_directory() / _STORE_NAME
 
 
 def get_staging_directory() -> Path:
@@ -21,7 +21,8 @@ def get_staging_directory() -> Path:
 
 
 def get_file_path(company_id: str, sha256: str) -> Path:
-    return get_store_directory() / company_id / sha256[:2] / secure_filename(sha256)
+    """Both arguments are validated as an id and a hash, so neither can leave the store."""
+    return get_data_directory().joinpath(_STORE_NAME, company_id, sha256[:2], sha256)
 
 
 def hash_file(path: Path) -> str | None:

@@ -14,8 +14,13 @@ _UTC_OFFSET_LIMITS = (timedelta(hours=-12), timedelta(0), timedelta(hours=14))
 
 
 def serialize_record(record: SessionRecord) -> bytes:
-    """Return the RFC 8785 canonical JSON of `record`."""
-    return rfc8785.dumps(msgspec.to_builtins(record))
+    """Return the RFC 8785 canonical JSON of `record`.
+
+    msgspec writes strings, integers and the format's ASCII keys as the RFC does, several times as
+    fast as rfc8785. Only its spelling of some floats differs.
+    """
+    value = msgspec.json.Decoder(float_hook=_canonicalize_float).decode(msgspec.json.encode(record))
+    return msgspec.json.encode(value, order="sorted")
 
 
 def hash_bytes(content: bytes) -> str:
@@ -37,3 +42,10 @@ def compute_qualification_dates(record: SessionRecord) -> set[date]:
 
 def compute_requal_due(record: SessionRecord) -> date:
     return add_months(record.qualified_on, record.course.requal_months)
+
+
+def _canonicalize_float(text: str) -> msgspec.Raw:
+    """`text` already has the shortest digits that identify its value, as the RFC requires."""
+    if "e" in text or text == "-0.0":
+        return msgspec.Raw(rfc8785.dumps(float(text)))
+    return msgspec.Raw(text.removesuffix(".0"))

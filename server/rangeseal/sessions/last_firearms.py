@@ -1,39 +1,41 @@
 """The firearm that each guard last used, which the phone prefills."""
 
 from collections import defaultdict
+from typing import get_args
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import select
 
 from rangeseal.database import db
+from rangeseal.guards.models import Guard
+from rangeseal.records.format import FirearmType
 from rangeseal.sessions.models import SealedSession
 
+_FIREARM_COLUMNS = {
+    "firearmType": SealedSession.firearm_type,
+    "make": SealedSession.firearm_make,
+    "model": SealedSession.firearm_model,
+    "serial": SealedSession.firearm_serial,
+    "caliber": SealedSession.firearm_caliber,
+}
 
-def index_last_firearms(company_id: str) -> dict[str | None, list[dict[str, object]]]:
+
+def index_last_firearms(company_id: str) -> dict[str, list[dict[str, object]]]:
     """Return `LastFirearm` JSON objects by guard id, one for each firearm type."""
-    latest = (
-        select(
-            SealedSession.guard_id,
-            SealedSession.firearm_type,
-            func.max(SealedSession.sealed_at).label("sealed_at"),
+    firearms: defaultdict[str, list[dict[str, object]]] = defaultdict(list)
+    for firearm_type in get_args(FirearmType):
+        latest_id = (
+            select(SealedSession.id)
+            .filter_by(guard_id=Guard.id, company_id=company_id, firearm_type=firearm_type)
+            .order_by(SealedSession.sealed_at.desc())
+            .limit(1)
+            .correlate(Guard)
+            .scalar_subquery()
         )
-        .where(SealedSession.company_id == company_id)
-        .group_by(SealedSession.guard_id, SealedSession.firearm_type)
-        .subquery()
-    )
-    rows = db.session.execute(
-        select(
-            SealedSession.guard_id,
-            SealedSession.firearm_type,
-            SealedSession.firearm_make,
-            SealedSession.firearm_model,
-            SealedSession.firearm_serial,
-            SealedSession.firearm_caliber,
+        rows = db.session.connection().execute(
+            select(Guard.id, *_FIREARM_COLUMNS.values())
+            .join_from(Guard, SealedSession, SealedSession.id == latest_id)
+            .where(Guard.company_id == company_id)
         )
-        .join(latest, and_(*(getattr(SealedSession, column.key) == column for column in latest.c)))
-        .order_by(SealedSession.firearm_type, SealedSession.id)
-    )
-    firearms: defaultdict[str | None, dict[object, dict[str, object]]] = defaultdict(dict)
-    for guard_id, *values in rows:
-        keys = ("firearmType", "make", "model", "serial", "caliber")
-        firearms[guard_id][values[0]] = dict(zip(keys, values, strict=True))
-    return {guard_id: list(by_type.values()) for guard_id, by_type in firearms.items()}
+        for guard_id, *values in rows.all():
+            firearms[guard_id].append(dict(zip(_FIREARM_COLUMNS, values, strict=True)))
+    return firearms

@@ -35,7 +35,7 @@ class SealedSession(Model):
             *("company_id", "sealed_at", "id", "status", "result", "is_modified", "qualified_on"),
             *("corrected_by_session_id", "instructor_id", "course_id", "search_text"),
         ),
-        Index(None, "guard_id", "firearm_type", "sealed_at"),
+        Index(None, "guard_id", "company_id", "sealed_at", "id", "firearm_type"),
         Index(None, "company_id", "qualified_on"),
     )
 

@@ -17,6 +17,10 @@ from rangeseal.sessions.summary import build_search_text, build_summary_columns
 from rangeseal.users.last_sync import update_last_sync
 from rangeseal.users.models import User
 
+_INSERT_SESSION = insert(SealedSession)
+_INSERT_CONTENT = insert(SessionContent)
+_INSERT_FILE = insert(SessionFile)
+
 
 def store_record(sealed: SealedRecord, user: User) -> None:
     """Validate `sealed` and commit it with its certification, or raise an `ApiError`."""
@@ -56,18 +60,16 @@ def _insert_record(
     record = sealed.record
     connection = db.session.connection()
     connection.execute(
-        insert(SealedSession),
+        _INSERT_SESSION,
         {
             **build_summary_columns(record),
             "seal_hash": sealed.seal_hash,
             "search_text": build_search_text(record),
         },
     )
+    connection.execute(_INSERT_CONTENT, {"session_id": record.id, "canonical_json": canonical_json})
     connection.execute(
-        insert(SessionContent), {"session_id": record.id, "canonical_json": canonical_json}
-    )
-    connection.execute(
-        insert(SessionFile),
+        _INSERT_FILE,
         [
             {"session_id": record.id, "company_id": record.company.id, "sha256": sha256}
             for sha256 in file_hashes

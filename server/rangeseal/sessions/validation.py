@@ -3,7 +3,7 @@
 from collections.abc import Collection
 
 import msgspec
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rangeseal.api.errors import ApiError
 from rangeseal.courses.models import CourseVersion
@@ -17,6 +17,19 @@ from rangeseal.records.seal import compute_qualification_dates
 from rangeseal.records.seal_blockers import list_seal_blockers
 from rangeseal.sessions.models import SealedSession
 from rangeseal.users.models import User
+
+_IS_GUARD = {"id": bindparam("id"), "company_id": bindparam("company_id")}
+
+# Building a statement costs more than running it, so those that every upload runs are built once.
+_SELECT_GUARD = select(Guard.id).filter_by(**_IS_GUARD)
+_SELECT_ERASED_GUARD = select(ErasedGuard.id).filter_by(**_IS_GUARD)
+_SELECT_SEAL_HASH = select(SealedSession.seal_hash).filter_by(id=bindparam("id"))
+_SELECT_COURSE = select(CourseVersion.snapshot).filter_by(
+    course_id=bindparam("id"), version=bindparam("version"), company_id=bindparam("company_id")
+)
+_SELECT_FILE_HASHES = select(StoredFile.sha256).where(
+    StoredFile.company_id == bindparam("company_id"), StoredFile.sha256.in_(bindparam("hashes"))
+)
 
 
 class RecordRefusedError(ApiError):
@@ -32,16 +45,16 @@ def check_author(record: SessionRecord, user: User) -> None:
 
 def check_guard(record: SessionRecord) -> None:
     guard_key = {"id": record.guard.id, "company_id": record.company.id}
-    if db.session.scalar(select(Guard.id).filter_by(**guard_key)):
+    if db.session.connection().scalar(_SELECT_GUARD, guard_key):
         return
-    if db.session.scalar(select(ErasedGuard.id).filter_by(**guard_key)):
+    if db.session.connection().scalar(_SELECT_ERASED_GUARD, guard_key):
         message = "This guard's data was erased on request, so the record cannot be stored."
         raise ApiError(410, "guard_erased", message)
     raise RecordRefusedError("unknown_guard", "This guard is not on the company's roster.")
 
 
 def check_not_stored(record: SessionRecord, seal_hash: str) -> None:
-    stored_hash = db.session.scalar(select(SealedSession.seal_hash).filter_by(id=record.id))
+    stored_hash = db.session.connection().scalar(_SELECT_SEAL_HASH, {"id": record.id})
     if stored_hash == seal_hash:
         raise ApiError(
             409, "already_stored", "The server has this record.", {"sealHash": seal_hash}
@@ -52,10 +65,9 @@ def check_not_stored(record: SessionRecord, seal_hash: str) -> None:
 
 
 def check_course(record: SessionRecord) -> None:
-    snapshot = db.session.scalar(
-        select(CourseVersion.snapshot).filter_by(
-            course_id=record.course.id, version=record.course.version, company_id=record.company.id
-        )
+    snapshot = db.session.connection().scalar(
+        _SELECT_COURSE,
+        {"id": record.course.id, "version": record.course.version, "company_id": record.company.id},
     )
     if snapshot is None or msgspec.convert(snapshot, CourseSnapshot) != record.course:
         message = "The record's course differs from the version that the company published."
@@ -98,10 +110,8 @@ def check_correction(record: SessionRecord) -> None:
 
 
 def check_files(company_id: str, file_hashes: Collection[str]) -> None:
-    stored_hashes = db.session.scalars(
-        select(StoredFile.sha256).where(
-            StoredFile.company_id == company_id, StoredFile.sha256.in_(file_hashes)
-        )
+    stored_hashes = db.session.connection().scalars(
+        _SELECT_FILE_HASHES, {"company_id": company_id, "hashes": file_hashes}
     )
     present_hashes = (
         sha256 for sha256 in stored_hashes if get_file_path(company_id, sha256).exists()

@@ -1,8 +1,10 @@
-import type { SessionFilters } from '~/data/services/sessions';
+import type { Column } from '~/components/organisms';
+import type { SessionFilters, SessionSummary } from '~/data/services/sessions';
 import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Detail } from '~/components/atoms';
 import { EmptyState } from '~/components/molecules';
 import { ConfirmModal, DataTable } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
@@ -17,6 +19,21 @@ import { formatCount } from '@/domain/formatting';
 
 import { getRecordLink, RECORD_COLUMNS } from './recordColumns';
 import { RecordFilters } from './RecordFilters';
+
+const { guard, date, course, score, result, status, seal } = RECORD_COLUMNS;
+
+const courseAndInstructor: Column<SessionSummary> = {
+  header: 'Course and instructor',
+  render: (session) =>
+    session.courseId && (
+      <>
+        {course.render(session)}
+        <Detail>{session.instructorName}</Detail>
+      </>
+    ),
+};
+
+const COLUMNS = [guard, date, courseAndInstructor, score, result, status, seal];
 
 /** The browser streams the archive to disk, however large it is. */
 async function startExport(filters: SessionFilters): Promise<void> {
@@ -48,7 +65,7 @@ export default function RecordsPage(): ReactElement {
     >
       <DataTable
         label="Records"
-        columns={Object.values(RECORD_COLUMNS)}
+        columns={COLUMNS}
         query={query}
         list={list}
         getRowKey={(session) => session.id}

@@ -17,13 +17,14 @@ export function ResultPill({ session }: { session: SessionSummary }): ReactNode 
   );
 }
 
-function LifecyclePill({ session }: { session: SessionSummary }): ReactElement {
+function LifecyclePill({ session }: { session: SessionSummary }): ReactNode {
   if (session.status === 'erased')
     return <StatusPill tone="neutral" icon={Eraser} label="Erased" />;
   if (session.status === 'voided') return <StatusPill tone="error" icon={Ban} label="Voided" />;
   if (session.correctedBySessionId) {
     return <StatusPill tone="warning" icon={PenLine} label="Corrected" />;
   }
+  if (session.isModified) return null;
   const label = session.correctedSessionId ? 'Correction' : 'Sealed';
   return <StatusPill tone="neutral" icon={Lock} label={label} />;
 }

@@ -8,6 +8,7 @@
 
 .wrappingText {
   min-width: 6rem;
+  max-width: 16rem;
   overflow-wrap: anywhere;
 }
 
