@@ -68,4 +68,5 @@ def _send_image(path: Path, media_type: str) -> Response:
     response = send_file(path, media_type)
     # Evidence must not outlive an erasure in a browser's cache.
     response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
     return response
