@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Phone } from '../support/phone';
 
+import { getButton } from '../support/console';
+
 const OUTPUT_DIRECTORY = 'build/screenshots';
 /** Lets layout, lists and images settle after a change of theme or size. */
 const SETTLE_TIME_MS = 400;
@@ -32,4 +34,24 @@ export async function captureConsole(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await captureVariant(page, `console/${name}.${colorScheme}`);
   }
+}
+
+/** Saves the current console page as on a phone, a desktop and a laptop, whose size it keeps. */
+export async function captureConsoleWidths(page: Page, name: string): Promise<void> {
+  for (const width of [390, 1920, 1280]) {
+    await page.setViewportSize({ width, height: 900 });
+    await captureVariant(page, `console/widths/${name}.${width}`);
+  }
+}
+
+export async function captureBothWidths(page: Page, name: string): Promise<void> {
+  await captureConsole(page, name);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await captureConsole(page, `${name}-narrow`);
+  await page.setViewportSize({ width: 1280, height: 900 });
+}
+
+export async function captureDialog(page: Page, name: string): Promise<void> {
+  await captureConsole(page, name);
+  await getButton(page, 'Cancel').click();
 }

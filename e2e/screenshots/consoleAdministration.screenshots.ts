@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { TestCompany } from '../support/company';
 
 import {
@@ -10,21 +9,9 @@ import {
 } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { createEmail, waitForMail, waitForPasswordLink } from '../support/mail';
-import { captureConsole } from './capture';
+import { captureBothWidths, captureConsole, captureDialog } from './capture';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wojciechowski de la Cruz Ortiz';
-
-async function captureBothWidths(page: Page, name: string): Promise<void> {
-  await captureConsole(page, name);
-  await page.setViewportSize({ width: 390, height: 844 });
-  await captureConsole(page, `${name}-narrow`);
-  await page.setViewportSize({ width: 1280, height: 900 });
-}
-
-async function captureDialog(page: Page, name: string): Promise<void> {
-  await captureConsole(page, name);
-  await getButton(page, 'Cancel').click();
-}
 
 async function fileRequest(company: TestCompany, guardId: string, note = ''): Promise<string> {
   const { id } = await company.adminApi.post<{ id: string }>('/deletion-requests', {

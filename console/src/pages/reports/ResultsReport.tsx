@@ -113,7 +113,6 @@ function ResultsContent({ report }: { report: Results }): ReactElement {
           withLegend
           maxBarWidth={44}
           yAxisProps={{ allowDecimals: false, width: 40 }}
-          barChartProps={{ 'aria-label': `Passes and fails by ${report.periodUnit}` }}
           gridColor="var(--color-border)"
           textColor="var(--color-text-secondary)"
         />

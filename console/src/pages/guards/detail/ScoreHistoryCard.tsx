@@ -57,7 +57,7 @@ export function ScoreHistoryCard({
           width: 44,
           tickFormatter: (percent: number) => `${percent}%`,
         }}
-        lineChartProps={{ 'aria-label': 'Score history', margin: { top: 8 } }}
+        lineChartProps={{ margin: { top: 8 } }}
         dotProps={{ r: 4 }}
         gridColor="var(--color-border)"
         textColor="var(--color-text-secondary)"
