@@ -54,7 +54,11 @@ export function AppNavigator() {
             <Stack.Screen component={InterruptionLogScreen} name="InterruptionLog" />
             <Stack.Screen component={LinePhotosScreen} name="LinePhotos" />
             <Stack.Screen component={LineSummaryScreen} name="LineSummary" />
-            <Stack.Screen component={SignaturesScreen} name="Signatures" />
+            <Stack.Screen
+              component={SignaturesScreen}
+              name="Signatures"
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen component={ReviewScreen} name="Review" />
             <Stack.Screen component={RecordDetailScreen} name="RecordDetail" />
             <Stack.Screen

@@ -17,9 +17,10 @@ interface PressGuard {
 export function usePressGuard(onPress: PressHandler): PressGuard {
   const { showToast } = useFeedback();
   const [isRunning, setIsRunning] = useState(false);
-  const [isLocked, setIsLocked] = useState(false);
+  // A control that just appeared may lie under the second tap of the press that opened it.
+  const [isLocked, setIsLocked] = useState(true);
   // State alone would let a second tap through before the next render.
-  const lock = useRef(false);
+  const lock = useRef(true);
 
   useEffect(() => {
     if (!isLocked || isRunning) return;
