@@ -14,6 +14,9 @@ interface LiveHandlers {
 export function openLiveConnection({ onChange, onConnectionChange }: LiveHandlers): () => void {
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   const socket = io({
+    // Long polling is the fallback, because with several server processes it needs sticky sessions.
+    transports: ['websocket', 'polling'],
+    tryAllTransports: true,
     auth: (sendAuth) => {
       void getAccessToken()
         .catch(() => null)

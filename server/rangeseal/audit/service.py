@@ -1,5 +1,6 @@
 from collections.abc import Mapping
 
+from rangeseal.audit.actions import AuditAction
 from rangeseal.audit.models import AuditEntry
 from rangeseal.changes import notify_change
 from rangeseal.database import Model, db
@@ -10,7 +11,7 @@ from rangeseal.users.models import User
 
 def add_audit_entry(
     actor: User,
-    action: str,
+    action: AuditAction,
     *,
     subject_name: str,
     subject_id: str | None = None,
@@ -38,7 +39,7 @@ def add_audit_entry(
 
 
 def add_job_audit_entry(
-    company_id: str, action: str, *, subject_id: str | None, details: dict[str, str]
+    company_id: str, action: AuditAction, *, subject_id: str | None, details: dict[str, str]
 ) -> None:
     """Add an entry for a background job's change, whose subject has no name."""
     db.session.add(

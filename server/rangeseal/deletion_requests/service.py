@@ -5,6 +5,7 @@ from collections.abc import Collection
 from sqlalchemy import update
 
 from rangeseal.api.errors import ApiError
+from rangeseal.audit.actions import AuditAction
 from rangeseal.audit.service import add_audit_entry
 from rangeseal.clock import get_now
 from rangeseal.database import db
@@ -62,7 +63,10 @@ def _record_decision(
 
 
 def _add_request_audit_entry(
-    actor: User, action: str, request: DeletionRequest, details: dict[str, str] | None = None
+    actor: User,
+    action: AuditAction,
+    request: DeletionRequest,
+    details: dict[str, str] | None = None,
 ) -> None:
     add_audit_entry(
         actor,

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from rangeseal.api.blueprint import Blueprint
+from rangeseal.audit.actions import AuditAction
 from rangeseal.audit.service import add_audit_entry
 from rangeseal.auth.access import allow_anonymous
 from rangeseal.auth.console_routes import start_console_login
@@ -55,7 +56,7 @@ def set_password(body: dict[str, str]) -> None:
     """Set the password and end all earlier sign-ins. An admin gets the console's cookies."""
     link = load_link(body["token"])
     user = link.user
-    action = "user.joined" if user.is_invited else "password.reset"
+    action: AuditAction = "user.joined" if user.is_invited else "password.reset"
     redeem_link(link, body["password"])
     add_audit_entry(user, action, subject_id=user.id, subject_name=user.display_name)
     if user.role == "admin":

@@ -1,10 +1,11 @@
+from rangeseal.audit.actions import AuditAction
 from rangeseal.audit.service import add_audit_entry
 from rangeseal.sessions.models import SealedSession
 from rangeseal.users.models import User
 
 
 def add_session_audit_entry(
-    actor: User, action: str, session: SealedSession, details: dict[str, str]
+    actor: User, action: AuditAction, session: SealedSession, details: dict[str, str]
 ) -> None:
     add_audit_entry(
         actor,

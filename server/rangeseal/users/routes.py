@@ -4,6 +4,7 @@ from rangeseal.api.blueprint import Blueprint
 from rangeseal.api.errors import ApiError, FieldError
 from rangeseal.api.paging import Page
 from rangeseal.api.tenancy import get_company_row
+from rangeseal.audit.actions import AuditAction
 from rangeseal.audit.service import add_audit_entry, apply_changes
 from rangeseal.auth.access import get_current_user, require_admin
 from rangeseal.database import db
@@ -144,14 +145,14 @@ def _get_invited_user(user_id: str) -> User:
     return user
 
 
-def _send_invitation(user: User, action: str) -> dict[str, object]:
+def _send_invitation(user: User, action: AuditAction) -> dict[str, object]:
     issue_password_link(user)
     _commit_change(user, action, {"Email": user.email, "Role": user.role})
     start_task(send_queued_mail)
     return describe_users([user])[0]
 
 
-def _commit_change(user: User, action: str, details: dict[str, str] | None = None) -> None:
+def _commit_change(user: User, action: AuditAction, details: dict[str, str] | None = None) -> None:
     add_audit_entry(
         get_current_user(),
         action,

@@ -35,7 +35,7 @@ export function SearchField({
       placeholder={placeholder}
       leftSection={<Search size={16} />}
       maxLength={MAX_LINE_LENGTH}
-      flex="4 1 15rem"
+      flex="4 1 14rem"
       value={draft ?? value}
       onChange={({ currentTarget }) => {
         setDraft(currentTarget.value);

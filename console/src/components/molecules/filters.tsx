@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { Select, TextInput } from '@mantine/core';
 import { useState } from 'react';
 
+import classes from './filters.module.css';
+
 interface FilterProps {
   label: string;
   value: string | undefined;
@@ -31,7 +33,7 @@ export function FilterSelect({
       clearable
       clearButtonProps={{ 'aria-label': `Clear ${label.toLowerCase()}` }}
       nothingFoundMessage="No match"
-      flex="1 1 9.5rem"
+      className={classes.select}
       comboboxProps={{ shadow: 'md', width: 240, position: 'bottom-start' }}
       {...selectProps}
     />
@@ -51,7 +53,7 @@ export function FilterDate({ label, value = '', onChange }: FilterProps): ReactE
       leftSectionPointerEvents="none"
       styles={{ section: { fontSize: 'var(--mantine-font-size-sm)' } }}
       max="9999-12-31"
-      flex="1 1 12rem"
+      className={classes.date}
       value={draft ?? value}
       onChange={({ currentTarget }) => {
         setDraft(currentTarget.value);

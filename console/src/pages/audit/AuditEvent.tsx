@@ -1,11 +1,12 @@
-import type { AuditEntry } from '~/data/services/auditEntries';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
+import type { AuditEntry } from '~/data/services/auditEntries';
 
 import { Group } from '@mantine/core';
-import { Avatar } from '~/components/atoms';
 import { Ban, Download, Eraser, Pencil } from 'lucide-react';
 import { Link } from 'react-router';
+
+import { Avatar } from '~/components/atoms';
 
 import classes from './AuditEvent.module.css';
 import { SENTENCE_TEMPLATES } from './sentences';

@@ -1,7 +1,12 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { AuditEntry } from '~/data/services/auditEntries';
-import type { ReactElement } from 'react';
 
+import { History } from 'lucide-react';
+import { z } from 'zod';
+
+import { dateSchema, idSchema } from '@/domain/fields';
+import { formatDateTime } from '@/domain/formatting';
 import { Detail } from '~/components/atoms';
 import { EmptyState, FilterDate, FilterSelect, SearchField } from '~/components/molecules';
 import { DataTable } from '~/components/organisms';
@@ -11,11 +16,6 @@ import { useProfile } from '~/hooks/auth/useProfile';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useInstructorOptions } from '~/hooks/records/useFilterOptions';
-import { History } from 'lucide-react';
-import { z } from 'zod';
-
-import { dateSchema, idSchema } from '@/domain/fields';
-import { formatDateTime } from '@/domain/formatting';
 
 import { AuditEvent, KINDS } from './AuditEvent';
 

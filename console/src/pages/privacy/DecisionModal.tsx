@@ -1,12 +1,11 @@
-import type { DeletionRequest } from '~/data/services/deletionRequests';
 import type { ReactElement } from 'react';
+import type { DeletionRequest } from '~/data/services/deletionRequests';
 
+import { formatCount, formatDate } from '@/domain/formatting';
 import { Notice } from '~/components/molecules';
 import { ConfirmModal, LastSyncNotice, ReasonModal } from '~/components/organisms';
 import { approveDeletionRequest, declineDeletionRequest } from '~/data/services/deletionRequests';
 import { useProfile } from '~/hooks/auth/useProfile';
-
-import { formatCount, formatDate } from '@/domain/formatting';
 
 export interface Decision {
   type: 'approve' | 'decline';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { z } from 'zod';
+
 import { TextareaField } from '~/components/molecules';
 import { FormModal, GuardField } from '~/components/organisms';
 import { fileDeletionRequest } from '~/data/services/deletionRequests';
 import { optionalParagraphSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { z } from 'zod';
 
 const formSchema = z.object({
   guardId: z.string().min(1, 'Choose a guard.'),

@@ -1,10 +1,16 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { DeletionRequest } from '~/data/services/deletionRequests';
-import type { ReactElement } from 'react';
 import type { Decision } from './DecisionModal';
 
 import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Plus, ShieldCheck } from 'lucide-react';
+import { useState } from 'react';
+import { useSearchParams } from 'react-router';
+import { z } from 'zod';
+
+import { formatCount, formatDate } from '@/domain/formatting';
 import { Detail, TextLink } from '~/components/atoms';
 import { EmptyState, FilterSelect, Notice, PersonLabel } from '~/components/molecules';
 import { DataTable } from '~/components/organisms';
@@ -14,12 +20,6 @@ import { useProfile } from '~/hooks/auth/useProfile';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useCompanySettings } from '~/hooks/team/useCompanySettings';
-import { Plus, ShieldCheck } from 'lucide-react';
-import { useState } from 'react';
-import { useSearchParams } from 'react-router';
-import { z } from 'zod';
-
-import { formatCount, formatDate } from '@/domain/formatting';
 
 import { DecisionModal } from './DecisionModal';
 import { FileRequestModal } from './FileRequestModal';
@@ -61,12 +61,14 @@ function buildColumns(
   return [
     {
       header: 'Person',
+      width: '30%',
       render: (request) => (
         <PersonLabel name={request.subjectName} detail={describeSubject(request)} />
       ),
     },
     {
       header: 'Requested',
+      width: '16%',
       render: ({ createdAt, requesterName }) => (
         <>
           {formatDate(createdAt, timeZone)}
@@ -74,10 +76,9 @@ function buildColumns(
         </>
       ),
     },
-    { header: 'Status', render: (request) => <RequestStatus request={request} /> },
+    { header: 'Status', width: '19%', render: (request) => <RequestStatus request={request} /> },
     {
       header: 'Notes',
-      width: '24%',
       render: ({ note, declineReason }) =>
         (note || declineReason) && (
           <>

@@ -1,12 +1,12 @@
+import type { ReactElement } from 'react';
 import type { StatusPillProps } from '~/components/atoms';
 import type { DeletionRequest } from '~/data/services/deletionRequests';
-import type { ReactElement } from 'react';
 
-import { Detail, StatusPill } from '~/components/atoms';
-import { useProfile } from '~/hooks/auth/useProfile';
 import { Ban, CalendarClock, Check, Hourglass } from 'lucide-react';
 
 import { formatDate } from '@/domain/formatting';
+import { Detail, StatusPill } from '~/components/atoms';
+import { useProfile } from '~/hooks/auth/useProfile';
 
 export const STATUS_PILLS: Record<DeletionRequest['status'], StatusPillProps> = {
   pending: { tone: 'warning', icon: Hourglass, label: 'Pending' },

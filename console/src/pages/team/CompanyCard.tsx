@@ -1,8 +1,13 @@
-import type { CompanySettings } from '~/data/services/settings';
 import type { ReactElement } from 'react';
+import type { CompanySettings } from '~/data/services/settings';
 
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Pencil } from 'lucide-react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { formatCount } from '@/domain/formatting';
 import {
   Card,
   DetailList,
@@ -16,11 +21,6 @@ import { updateCompanySettings } from '~/data/services/settings';
 import { optionalLineSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { useCompanySettings } from '~/hooks/team/useCompanySettings';
-import { Pencil } from 'lucide-react';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
-
-import { formatCount } from '@/domain/formatting';
 
 import { buildTimeZoneOptions, formatTimeZone } from './timeZones';
 

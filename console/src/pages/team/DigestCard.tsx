@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Switch } from '@mantine/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+
 import { Card } from '~/components/molecules';
 import { QueryState } from '~/components/organisms';
 import { fetchPreferences, updatePreferences } from '~/data/services/settings';

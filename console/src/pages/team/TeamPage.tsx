@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Button, SimpleGrid, Tabs } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { PageLayout } from '~/components/templates';
-import { useProfile } from '~/hooks/auth/useProfile';
 import { UserPlus } from 'lucide-react';
 import { useNavigate, useParams } from 'react-router';
+
+import { PageLayout } from '~/components/templates';
+import { useProfile } from '~/hooks/auth/useProfile';
 
 import { CompanyCard } from './CompanyCard';
 import { DigestCard } from './DigestCard';

@@ -1,5 +1,7 @@
-import type { User } from '~/data/services/users';
 import type { ReactElement } from 'react';
+import type { User } from '~/data/services/users';
+
+import { MailX, Pencil, Send, UserCheck, UserX } from 'lucide-react';
 
 import { ActionMenu } from '~/components/molecules';
 import { ConfirmModal, LastSyncNotice } from '~/components/organisms';
@@ -11,7 +13,6 @@ import {
 } from '~/data/services/users';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useAction } from '~/hooks/useAction';
-import { MailX, Pencil, Send, UserCheck, UserX } from 'lucide-react';
 
 import { UserFormModal } from './UserFormModal';
 

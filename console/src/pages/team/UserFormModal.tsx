@@ -1,13 +1,14 @@
-import type { User } from '~/data/services/users';
 import type { ReactElement } from 'react';
+import type { User } from '~/data/services/users';
+
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 
 import { SelectField, TextField } from '~/components/molecules';
 import { FormModal } from '~/components/organisms';
 import { inviteUser, updateUser } from '~/data/services/users';
 import { emailSchema, optionalLineSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import { ROLE_OPTIONS } from './roles';
 

@@ -1,11 +1,11 @@
-import type { User } from '~/data/services/users';
 import type { ReactElement } from 'react';
+import type { User } from '~/data/services/users';
 
-import { Detail, StatusPill } from '~/components/atoms';
-import { useProfile } from '~/hooks/auth/useProfile';
 import { Check, Clock, Mail, MailWarning, UserX } from 'lucide-react';
 
 import { formatDate } from '@/domain/formatting';
+import { Detail, StatusPill } from '~/components/atoms';
+import { useProfile } from '~/hooks/auth/useProfile';
 
 export function UserStatus({ user: { status, invitation } }: { user: User }): ReactElement {
   const { company } = useProfile();

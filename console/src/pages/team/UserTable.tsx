@@ -1,8 +1,12 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { User } from '~/data/services/users';
-import type { ReactElement } from 'react';
 import type { UserDialog } from './UserActions';
 
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { formatDate, formatTime } from '@/domain/formatting';
 import { Detail } from '~/components/atoms';
 import { FilterSelect, PersonLabel, SearchField } from '~/components/molecules';
 import { DataTable } from '~/components/organisms';
@@ -10,10 +14,6 @@ import { fetchUsers } from '~/data/services/users';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
-import { useState } from 'react';
-import { z } from 'zod';
-
-import { formatDate, formatTime } from '@/domain/formatting';
 
 import { ROLE_LABELS, ROLE_OPTIONS } from './roles';
 import { UserDialogModal, UserMenu } from './UserActions';
@@ -45,7 +45,7 @@ export function UserTable(): ReactElement {
     {
       header: 'Name',
       sortKey: 'name',
-      width: '36%',
+      width: '40%',
       render: ({ id, displayName, email }) => (
         <PersonLabel
           name={displayName}

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
 import type { Page } from '~/data/apiTypes';
 import type { ListControls } from '~/hooks/lists/useListParams';
-import type { ReactElement, ReactNode } from 'react';
 import type { TableProps } from './Table';
 
 import { Box, Button, Group } from '@mantine/core';

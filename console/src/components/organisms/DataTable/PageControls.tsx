@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Group, Pagination, Text } from '@mantine/core';
-import { PAGE_SIZE } from '~/hooks/lists/useListParams';
 import { useEffect } from 'react';
+
+import { PAGE_SIZE } from '~/hooks/lists/useListParams';
 
 interface PageControlsProps {
   totalCount: number;

@@ -102,7 +102,8 @@
       display: none;
     }
 
-    td:first-child {
+    td:first-child,
+    td:last-child:nth-child(even) {
       grid-column: 1 / -1;
     }
 

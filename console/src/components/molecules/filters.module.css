@@ -1,0 +1,14 @@
+.select {
+  flex: 1 1 9rem;
+}
+
+.date {
+  flex: 1 1 11.5rem;
+}
+
+@media (width >= 48em) {
+  .select,
+  .date {
+    max-width: 16rem;
+  }
+}
