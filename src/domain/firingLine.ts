@@ -96,9 +96,12 @@ export function exchangePhotos(drafts: Draft[], sheet: SheetReference): Draft[] 
   ];
 }
 
+/** Returns the photo that `exchangePhotos` would take from `draft`, scored or not. */
+export function findLatestPhoto(draft: Draft, sheet: SheetReference): PendingPhoto | undefined {
+  return findPendingPhoto(draft, sheet) ?? findCurrentTarget(draft.content, sheet);
+}
+
 export function listMovableSheets(draft: Draft): CourseSheet[] {
   if (draft.lineId === null || isSignedFor(draft)) return [];
-  return listSheets(draft.content.course).filter(
-    (sheet) => findPendingPhoto(draft, sheet) ?? findCurrentTarget(draft.content, sheet),
-  );
+  return listSheets(draft.content.course).filter((sheet) => findLatestPhoto(draft, sheet));
 }

@@ -4,6 +4,8 @@ export * from './ChoiceGroup';
 export * from './DetailRow';
 export * from './EmptyState';
 export * from './ErrorState';
+export * from './ExpiredLicenseNotice';
+export * from './FigureCard';
 export * from './FormField';
 export * from './GroupedList';
 export * from './HashText';

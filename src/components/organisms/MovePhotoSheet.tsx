@@ -2,19 +2,27 @@ import type { Draft } from '@/domain/draft';
 import type { CourseSheet } from '@/domain/sheets';
 
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Text } from '@/components/atoms';
 import { ChoiceGroup, LaneBadge, ListCard, ListRow, Sheet } from '@/components/molecules';
-import { exchangePhotos, formatShooter, isSignedFor, listMovableSheets } from '@/domain/firingLine';
-import { isPhotoNeeded } from '@/domain/sessionProgress';
+import {
+  exchangePhotos,
+  findLatestPhoto,
+  formatShooter,
+  isSignedFor,
+  listMovableSheets,
+} from '@/domain/firingLine';
 import { formatSheetName } from '@/domain/sheets';
 import { useFeedback } from '@/hooks/feedback/useFeedback';
 import { useDraftEditor } from '@/hooks/session/useDraftEditor';
 import { useLineDrafts } from '@/hooks/session/useLineDrafts';
 
+import { EvidenceImage } from './EvidenceImage';
+
 function describeDestination(destination: Draft, sheet: CourseSheet): string {
   if (isSignedFor(destination)) return 'Already signed, so it can’t take a photo';
-  return isPhotoNeeded(destination, sheet) ? 'No photo yet' : 'Has a photo: the two are swapped';
+  return findLatestPhoto(destination, sheet) ? 'Has a photo: the two are swapped' : 'No photo yet';
 }
 
 /** Gives a photo that was taken for the wrong lane to the right one. */
@@ -28,9 +36,10 @@ export function MovePhotoSheet({ draft, onClose }: { draft: Draft; onClose(): vo
   const [selectedIndex, setSelectedIndex] = useState(sheets.length - 1);
   const sheet = sheets[selectedIndex];
   if (!sheet) return null;
+  const photo = findLatestPhoto(draft, sheet);
 
   const movePhoto = async (destination: Draft): Promise<void> => {
-    const isSwap = !isPhotoNeeded(destination, sheet);
+    const isSwap = findLatestPhoto(destination, sheet) !== undefined;
     const { laneNumber } = destination.content;
     const isConfirmed = await requestConfirmation({
       title: isSwap ? `Swap photos with lane ${laneNumber}?` : `Move it to lane ${laneNumber}?`,
@@ -46,13 +55,21 @@ export function MovePhotoSheet({ draft, onClose }: { draft: Draft; onClose(): vo
 
   return (
     <Sheet onDismiss={onClose} title="Move a photo">
-      <Text color="textSecondary">{`From ${formatShooter(draft.content)}`}</Text>
+      <Text color="textSecondary">{`Taken for ${formatShooter(draft.content)}`}</Text>
       <ChoiceGroup
         choices={sheets.map((choice, index) => ({ value: index, label: formatSheetName(choice) }))}
         label="Photo"
         onChange={(index) => setSelectedIndex(index)}
         value={selectedIndex}
       />
+      {photo && (
+        <EvidenceImage
+          hash={photo.rawHash}
+          label="Photo to move"
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      )}
       <Text color="textSecondary">Whose target does it show?</Text>
       <ListCard>
         {destinations.map((destination) => (
@@ -69,3 +86,7 @@ export function MovePhotoSheet({ draft, onClose }: { draft: Draft; onClose(): vo
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { height: 160 },
+});

@@ -1,10 +1,8 @@
 import type { Draft } from '@/domain/draft';
 import type { RecordSummary } from '@/domain/recordSummary';
 
-import Lock from 'lucide-react-native/icons/lock';
-
 import { Pill } from '@/components/atoms';
-import { LaneBadge, ListRow } from '@/components/molecules';
+import { LaneBadge, ListRow, ResultPill } from '@/components/molecules';
 import { formatPercent, RESULT_LABELS, TERMINATION_LABELS } from '@/domain/formatting';
 import { computeOutcome } from '@/domain/scoring';
 import { listUnscoredSheets } from '@/domain/sessionProgress';
@@ -46,9 +44,9 @@ export function SealedLaneRow({ record, laneNumber, onPress }: SealedLaneRowProp
     <ListRow
       leading={<LaneBadge laneNumber={laneNumber} />}
       onPress={onPress}
-      subtitle={`${RESULT_LABELS[record.result]} · ${formatPercent(record.percent)}`}
+      subtitle={`Sealed · ${formatPercent(record.percent)}`}
       title={record.guardName}
-      trailing={<Pill icon={Lock} label="Sealed" tone="success" />}
+      trailing={<ResultPill result={record.result} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ScreenProps } from '@/navigation/routes';
 
 import { Button, ProgressSegments } from '@/components/atoms';
-import { EmptyState, ListCard, Notice } from '@/components/molecules';
+import { EmptyState, FigureCard, ListCard, Notice } from '@/components/molecules';
 import { OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { useDrafts } from '@/hooks/session/useDrafts';
@@ -19,6 +19,7 @@ export function LineSummaryScreen({ navigation, route }: ScreenProps<'LineSummar
   const records = useAppSelector(selectRecordSummaries).filter(({ id }) => sessionIds.includes(id));
   const lineDrafts = drafts.filter((draft) => draft.lineId !== null);
   const laneCount = drafts.length + records.length;
+  const passCount = records.filter(({ result }) => result === 'pass').length;
   const [firstDraft] = lineDrafts;
 
   function renderLane({ sessionId, laneNumber }: (typeof lanes)[number]) {
@@ -47,6 +48,13 @@ export function LineSummaryScreen({ navigation, route }: ScreenProps<'LineSummar
       ) : (
         <>
           <ProgressSegments filledCount={records.length} totalCount={laneCount} />
+          <FigureCard
+            figures={[
+              { value: drafts.length, unit: 'Open' },
+              { value: passCount, unit: 'Passed' },
+              { value: records.length - passCount, unit: 'Failed' },
+            ]}
+          />
           {drafts.length === 0 && <Notice title="Every lane is sealed" tone="success" />}
           <ListCard>{lanes.map((lane) => renderLane(lane))}</ListCard>
         </>

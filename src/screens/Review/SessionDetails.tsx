@@ -10,11 +10,10 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import User from 'lucide-react-native/icons/user';
 
 import { SectionLabel } from '@/components/atoms';
-import { ActionRow, ListCard, Notice } from '@/components/molecules';
-import { formatDate, formatFirearm } from '@/domain/formatting';
+import { ActionRow, ExpiredLicenseNotice, ListCard } from '@/components/molecules';
+import { formatFirearm } from '@/domain/formatting';
 import { isLicenseExpired } from '@/domain/requalification';
 import { computeQualifiedOn } from '@/domain/seal';
-import { getStateName } from '@/domain/states';
 import { getRunnerParams } from '@/navigation/sessionRoutes';
 
 interface Props {
@@ -31,9 +30,10 @@ export function SessionDetails({ draft, onEditDetail }: Props) {
       <SectionLabel>Details</SectionLabel>
       {guard.licenseExpiry &&
         isLicenseExpired(guard.licenseExpiry, computeQualifiedOn(content)) && (
-          <Notice
-            message="The record can still be sealed. It does not renew the license."
-            title={`${getStateName(guard.licenseState)} license expired ${formatDate(guard.licenseExpiry)}`}
+          <ExpiredLicenseNotice
+            expiresOn={guard.licenseExpiry}
+            guardName={guard.fullName}
+            state={guard.licenseState}
           />
         )}
       <ListCard>

@@ -3,10 +3,9 @@ import type { Navigation } from '@/navigation/routes';
 
 import { useNavigation } from '@react-navigation/native';
 
-import { Notice } from '@/components/molecules';
-import { formatDate, formatDateTime } from '@/domain/formatting';
+import { ExpiredLicenseNotice, Notice } from '@/components/molecules';
+import { formatDateTime } from '@/domain/formatting';
 import { isLicenseExpired } from '@/domain/requalification';
-import { getStateName } from '@/domain/states';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/ui/useToday';
 import { resumeSession } from '@/navigation/sessionRoutes';
@@ -35,10 +34,11 @@ export function GuardNotices({ guard, state }: Props) {
   return (
     <>
       {expiredLicenses.map((license) => (
-        <Notice
+        <ExpiredLicenseNotice
+          expiresOn={license.expiresOn ?? today}
+          guardName={guard.fullName}
           key={license.id}
-          message={`${guard.fullName} can still shoot the course. A pass does not renew the license.`}
-          title={`${getStateName(license.state)} license expired ${formatDate(license.expiresOn ?? today)}`}
+          state={license.state}
         />
       ))}
       {openDraft && (

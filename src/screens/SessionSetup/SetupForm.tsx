@@ -1,11 +1,8 @@
 import type { Course, Guard } from '@/domain/roster';
 
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
-import { useWatch } from 'react-hook-form';
 
 import { Button, SectionLabel } from '@/components/atoms';
-import { ChoiceGroup, FormField } from '@/components/molecules';
 import { FirearmFields, OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { formatCount } from '@/domain/formatting';
@@ -15,6 +12,7 @@ import { CourseChoice } from './CourseChoice';
 import { GuardCard } from './GuardCard';
 import { GuardNotices } from './GuardNotices';
 import { LaneSetupCard } from './LaneSetupCard';
+import { LocationField } from './LocationField';
 import { LowStorageNotice } from './LowStorageNotice';
 
 interface Props {
@@ -29,7 +27,7 @@ export function SetupForm({ guards, courses, repeatedRecordId }: Props) {
     courses,
     repeatedRecordId,
   );
-  const location = useWatch({ control: form.control, name: 'location' });
+
   const soleGuard = guards.length === 1 ? guards[0] : undefined;
 
   return (
@@ -59,21 +57,7 @@ export function SetupForm({ guards, courses, repeatedRecordId }: Props) {
         selectedId={course?.id}
       />
 
-      <FormField
-        autoCapitalize="words"
-        control={form.control}
-        label="Range location"
-        name="location"
-        returnKeyType="done"
-      />
-      {location === '' && suggestedLocations.length > 0 && (
-        <ChoiceGroup
-          choices={suggestedLocations.map((value) => ({ value, label: value, icon: MapPin }))}
-          label="Recent locations"
-          onChange={(value) => form.setValue('location', value, { shouldValidate: true })}
-          value={null}
-        />
-      )}
+      <LocationField form={form} suggestions={suggestedLocations} />
 
       <SectionLabel>{soleGuard ? 'Firearm' : 'Lanes and firearms'}</SectionLabel>
       {soleGuard ? (

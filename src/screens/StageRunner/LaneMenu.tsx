@@ -8,6 +8,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
+import { Button } from '@/components/atoms';
 import { ActionRow, ListCard, Sheet } from '@/components/molecules';
 import { EndSessionSheet, MovePhotoSheet, SheetScoreList } from '@/components/organisms';
 import { formatShooter, leaveLine, listMovableSheets } from '@/domain/firingLine';
@@ -57,7 +58,7 @@ export function LaneMenu({ draft, onOpenSheet, onLogInterruption, onReview, onCl
         />
       )}
       <ListCard>
-        <ActionRow icon={TriangleAlert} onPress={onLogInterruption} title="Log for this lane" />
+        <ActionRow icon={TriangleAlert} onPress={onLogInterruption} title="Log an interruption" />
         {listMovableSheets(draft).length > 0 && (
           <ActionRow
             icon={ArrowLeftRight}
@@ -76,6 +77,7 @@ export function LaneMenu({ draft, onOpenSheet, onLogInterruption, onReview, onCl
           />
         )}
       </ListCard>
+      <Button label="Close" onPress={onClose} variant="secondary" />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { Button } from '@/components/atoms';
 import { ActionRow, ChoiceGroup, ListCard, Sheet } from '@/components/molecules';
 import { EndSessionSheet } from '@/components/organisms';
 
@@ -55,6 +56,7 @@ export function SessionMenu({ draft, onSelectStage, onReview, onDiscard, onClose
           title={isLine ? 'Discard the line' : 'Discard session'}
         />
       </ListCard>
+      <Button label="Close" onPress={onClose} variant="secondary" />
     </Sheet>
   );
 }

@@ -1,48 +1,20 @@
 import type { Stage } from '@/domain/course';
 
-import { StyleSheet } from 'react-native';
-
-import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
-import { Card, Column, Text } from '@/components/atoms';
+import { FigureCard } from '@/components/molecules';
 import { getDisplayDistance } from '@/domain/formatting';
 
 export function StageFigures({ stage }: { stage: Stage }) {
   const { distanceYards, rounds, timeLimitSec } = stage;
   const distance = getDisplayDistance(distanceYards);
-  const figures = [
-    { value: distance.value, unit: distance.unit === 'yard' ? 'Yards' : 'Feet' },
-    { value: rounds, unit: rounds === 1 ? 'Round' : 'Rounds' },
-    timeLimitSec === null
-      ? { value: 'No', unit: 'Time limit' }
-      : { value: timeLimitSec, unit: 'Seconds' },
-  ];
   return (
-    <Card style={styles.card}>
-      {figures.map(({ value, unit }) => (
-        <Column accessible align="center" gap={0} key={unit} style={styles.figure}>
-          <Text variant="figure">{value}</Text>
-          <Text
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={styles.unit}
-            variant="label"
-          >
-            {unit}
-          </Text>
-        </Column>
-      ))}
-    </Card>
+    <FigureCard
+      figures={[
+        { value: distance.value, unit: distance.unit === 'yard' ? 'Yards' : 'Feet' },
+        { value: rounds, unit: rounds === 1 ? 'Round' : 'Rounds' },
+        timeLimitSec === null
+          ? { value: 'No', unit: 'Time limit' }
+          : { value: timeLimitSec, unit: 'Seconds' },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.small,
-    paddingHorizontal: spacing.small,
-    paddingVertical: spacing.gap,
-  },
-  figure: { flexGrow: 1, minWidth: '30%' },
-  unit: { letterSpacing: 0.4, textTransform: 'uppercase' },
-});
