@@ -111,9 +111,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_guards_company_id_search_text"),
+        op.f("ix_guards_company_id_search_text_id"),
         "guards",
-        ["company_id", "search_text"],
+        ["company_id", "search_text", "id"],
         unique=False,
     )
 
