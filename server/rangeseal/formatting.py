@@ -2,8 +2,10 @@
 
 from collections.abc import Iterable, Mapping
 from datetime import date
+from functools import lru_cache
 
 
+@lru_cache(maxsize=4096)
 def format_date(value: date) -> str:
     """Return the form "Jan 5, 2027"."""
     return f"{value:%b} {value.day}, {value.year}"

@@ -84,7 +84,8 @@ def select_requirements(as_of: date | None = None) -> Select[*tuple[Any, ...]]:
     is_covered = build_coverage_condition(
         select_term_column("firearm_types"), _FIREARM_TYPES.c.name
     )
-    return statement.join_from(License, _FIREARM_TYPES, is_covered).add_columns(
+    # Every license covers a type. An outer join makes SQLite read each license only once.
+    return statement.outerjoin_from(License, _FIREARM_TYPES, is_covered).add_columns(
         _FIREARM_TYPES.c.name.label("firearm_type"),
         select_term_column("license_number"),
         select_term_column("expires_on"),
@@ -96,16 +97,26 @@ def select_requirements(as_of: date | None = None) -> Select[*tuple[Any, ...]]:
 
 
 def select_latest_passes(company_id: str, pass_count: int) -> Select[Certification]:
-    """Select each guard's latest `pass_count` passes of every state and firearm type."""
-    rank = func.row_number().over(
-        partition_by=(Certification.guard_id, Certification.state, Certification.firearm_type),
-        order_by=LATEST_PASS_FIRST,
+    """Select each guard's latest `pass_count` passes of every state and type, oldest first.
+
+    Passes on the same day as the oldest of those are included.
+    """
+    peer = aliased(Certification)
+    oldest_date = (
+        select(peer.qualified_on)
+        .where(peer.guard_id == Certification.guard_id, peer.state == Certification.state)
+        .where(peer.firearm_type == Certification.firearm_type)
+        .order_by(peer.qualified_on.desc())
+        .offset(pass_count - 1)
+        .limit(1)
+        .scalar_subquery()
     )
-    ranks = select(Certification.id, rank.label("rank")).filter_by(company_id=company_id).subquery()
     return (
         select(Certification)
-        .join(ranks, ranks.c.id == Certification.id)
-        .where(ranks.c.rank <= pass_count)
+        .filter_by(company_id=company_id)
+        .where(Certification.qualified_on >= func.coalesce(oldest_date, date.min))
+        .order_by(Certification.guard_id, Certification.state, Certification.firearm_type)
+        .order_by(Certification.qualified_on, Certification.requal_due)
     )
 
 

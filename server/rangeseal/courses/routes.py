@@ -68,7 +68,7 @@ def get_course_history(course_id: str) -> dict[str, object]:
 def create_course_version(revision: dict[str, Any], course_id: str) -> tuple[Response, int]:
     """Publish the next version. 409 means that `baseVersion` is no longer the latest."""
     course = get_company_row(Course, course_id)
-    message = "Another admin published a newer version. Open the course again to see it."
+    message = "Another admin published a newer version while you were editing."
     conflict = ApiError(409, "version_conflict", message)
     if revision["base_version"] != course.latest_version:
         raise conflict

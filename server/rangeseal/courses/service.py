@@ -8,6 +8,7 @@ from sqlalchemy import Select, select
 
 from rangeseal.api.errors import ApiError
 from rangeseal.audit.service import add_audit_entry
+from rangeseal.audit.actions import AuditAction
 from rangeseal.auth.access import get_current_user
 from rangeseal.changes import notify_change
 from rangeseal.courses.models import Course, CourseVersion
@@ -64,7 +65,7 @@ def publish_version(course: Course, draft: dict[str, Any]) -> None:
     commit_course_change(course, "course.published")
 
 
-def commit_course_change(course: Course, action: str) -> None:
+def commit_course_change(course: Course, action: AuditAction) -> None:
     add_audit_entry(
         get_current_user(),
         action,

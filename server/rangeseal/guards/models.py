@@ -23,7 +23,7 @@ class Guard(Model):
     __tablename__ = "guards"
     __table_args__ = (
         UniqueConstraint("company_id", "employee_no"),
-        Index(None, "company_id", "search_text"),
+        Index(None, "company_id", "search_text", "id"),
     )
 
     id: Mapped[PrimaryId]

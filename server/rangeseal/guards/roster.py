@@ -57,7 +57,6 @@ def _index_certifications(company_id: str) -> defaultdict[str, list[object]]:
     rows = db.session.execute(
         select_latest_passes(company_id, PASS_COUNT_PER_REQUIREMENT)
         .with_only_columns(*_CERTIFICATION_COLUMNS.values())
-        .order_by(Certification.qualified_on, Certification.id)
     )
     certifications: defaultdict[str, list[object]] = defaultdict(list)
     for row in rows:

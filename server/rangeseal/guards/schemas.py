@@ -8,7 +8,7 @@ from rangeseal.api.schemas import RequestSchema, ResponseSchema
 from rangeseal.certifications.schemas import CertificationDetailSchema, CertificationSchema
 from rangeseal.compliance.status import RequalificationStatus
 from rangeseal.guards.search import GuardStatusFilter
-from rangeseal.licenses.schemas import LicenseDetailSchema, LicenseSchema, validate_firearm_types
+from rangeseal.licenses.schemas import LicenseDetailSchema, ManagedLicenseSchema, validate_firearm_types
 from rangeseal.records.format import FirearmType
 
 GuardSort = Literal[
@@ -61,7 +61,7 @@ class GuardSummarySchema(ResponseSchema):
     requalification_status = Choice(RequalificationStatus)
     has_expired_license = fields.Boolean()
     earliest_license_expiry = fields.Date(allow_none=True)
-    licenses = fields.List(fields.Nested(LicenseSchema))
+    licenses = fields.List(fields.Nested(ManagedLicenseSchema))
 
 
 GuardSummaryListSchema = build_list_schema(GuardSummarySchema)

@@ -7,6 +7,7 @@ from rangeseal.api.blueprint import Blueprint
 from rangeseal.api.errors import ApiError, FieldError
 from rangeseal.api.paging import Page, build_cacheable_list_response, paginate
 from rangeseal.api.tenancy import get_company_row
+from rangeseal.audit.actions import AuditAction
 from rangeseal.auth.access import get_current_user, require_admin, require_user
 from rangeseal.companies.today import check_not_in_future, get_company_today
 from rangeseal.database import db
@@ -135,7 +136,7 @@ def _apply_draft(license_: License, draft: dict[str, Any]) -> None:
     flush_unique_field("state", "This guard already has a license in this state.")
 
 
-def _commit_changes(license_: License, action: str, before: dict[str, object]) -> None:
+def _commit_changes(license_: License, action: AuditAction, before: dict[str, object]) -> None:
     if changes := format_changes(before, describe_license(license_)):
         details = {"License state": str(before["License state"]), **changes}
         commit_guard_change(license_.guard, action, details)

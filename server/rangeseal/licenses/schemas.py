@@ -5,7 +5,9 @@ from marshmallow import fields, validate
 from rangeseal.api.fields import CalendarDate, Choice, Line, StateCode
 from rangeseal.api.paging import PageQuerySchema, build_list_schema
 from rangeseal.api.schemas import RequestSchema, ResponseSchema
-from rangeseal.compliance.status import LicenseStatus
+from rangeseal.compliance.status import LicenseStatus, get_license_status
+from rangeseal.companies.today import get_company_today
+from rangeseal.licenses.models import License
 from rangeseal.records.format import FirearmType
 
 LicenseSort = Literal["name", "-name", "state", "-state", "expiresOn", "-expiresOn"]
@@ -34,13 +36,21 @@ class LicenseTermSchema(TermFieldsSchema):
     replaced_on = fields.Date()
 
 
-class LicenseDetailSchema(LicenseSchema):
+class ManagedLicenseSchema(LicenseSchema):
     held_since = fields.Date(allow_none=True)
+    status = Choice(LicenseStatus)
+
+    def get_attribute(self, obj: License, attr: str, default: object) -> object:
+        if attr == "status":
+            return get_license_status(obj.expires_on, get_company_today())
+        return super().get_attribute(obj, attr, default)
+
+
+class LicenseDetailSchema(ManagedLicenseSchema):
     earlier_terms = fields.List(fields.Nested(LicenseTermSchema))
 
 
-class LicenseSummarySchema(LicenseSchema):
-    held_since = fields.Date(allow_none=True)
+class LicenseSummarySchema(ManagedLicenseSchema):
     guard_name = fields.String(attribute="guard.full_name")
     employee_no = fields.String(attribute="guard.employee_no")
 

@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from reportlab import rl_config
 from reportlab.lib.colors import HexColor
 from reportlab.lib.pagesizes import LETTER, landscape
 from reportlab.pdfbase import pdfmetrics
@@ -30,6 +31,9 @@ COLORS = {
     "warning": HexColor("#855B00"),
     "error": HexColor("#BE2238"),
 }
+
+# Compressed streams stay binary; ASCII85 would cost time and add a quarter to their size.
+rl_config.useA85 = 0
 
 for _font_name in (REGULAR_FONT, BOLD_FONT):
     pdfmetrics.registerFont(
