@@ -30,6 +30,7 @@ AuditAction = Literal[
     "roster.imported",
     "session.exported",
     "session.voided",
+    "sessions.exported",
     "user.deactivated",
     "user.erased",
     "user.invited",

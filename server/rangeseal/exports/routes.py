@@ -79,7 +79,7 @@ def export_sessions(query: dict[str, str]) -> Response:
     session_ids = _list_session_ids(admin, filters)
     add_audit_entry(
         admin,
-        "session.exported",
+        "sessions.exported",
         subject_name=f"{len(session_ids):,} record{'' if len(session_ids) == 1 else 's'}",
         details={"Format": "Audit ZIP"},
     )

@@ -10,6 +10,7 @@ import time_machine
 
 from rangeseal.clock import get_now
 from tests.support.records import seal_record
+from tests.support.roster import get_last_audit_entry
 from tests.support.storage import get_stored_path
 
 
@@ -34,10 +35,6 @@ def run_sha256sum(archive, directory):
     archive.extractall(directory)
     command = ["sha256sum", "-c", "SHA256SUMS"]
     return subprocess.run(command, cwd=directory, capture_output=True, text=True)
-
-
-def get_last_audit_entry(admin):
-    return admin.get("/audit-entries").json["items"][0]
 
 
 def test_sha256sum_accepts_an_evidence_archive(company, admin, tmp_path):
@@ -145,4 +142,4 @@ def test_a_bulk_export_is_audited(company, admin):
     download_bulk_archive(admin)
 
     entry = get_last_audit_entry(admin)
-    assert (entry["action"], entry["subjectName"]) == ("session.exported", "1 record")
+    assert (entry["action"], entry["subjectName"]) == ("sessions.exported", "1 record")

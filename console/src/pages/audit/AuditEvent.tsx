@@ -3,7 +3,18 @@ import type { ReactElement } from 'react';
 import type { AuditEntry } from '~/data/services/auditEntries';
 
 import { Group } from '@mantine/core';
-import { Ban, Download, Eraser, Pencil } from 'lucide-react';
+import {
+  Ban,
+  Building2,
+  CalendarCheck,
+  Download,
+  Eraser,
+  IdCard,
+  ListOrdered,
+  Shield,
+  UserCog,
+  Users,
+} from 'lucide-react';
 import { Link } from 'react-router';
 
 import { Avatar } from '~/components/atoms';
@@ -11,12 +22,27 @@ import { Avatar } from '~/components/atoms';
 import classes from './AuditEvent.module.css';
 import { SENTENCE_TEMPLATES } from './sentences';
 
-export const KINDS: Record<AuditEntry['kind'], { label: string; icon: LucideIcon }> = {
-  changed: { label: 'Changes', icon: Pencil },
-  voided: { label: 'Voided records', icon: Ban },
-  exported: { label: 'Exports', icon: Download },
-  erased: { label: 'Erasures', icon: Eraser },
+const KIND_ICONS: Partial<Record<AuditEntry['kind'], LucideIcon>> = {
+  voided: Ban,
+  exported: Download,
+  erased: Eraser,
 };
+
+/** By the part of an action before the dot. The rest are about the team and its accounts. */
+const SUBJECT_ICONS: Record<string, LucideIcon> = {
+  certification: CalendarCheck,
+  company: Building2,
+  course: ListOrdered,
+  deletion: Shield,
+  guard: Users,
+  license: IdCard,
+  roster: Users,
+};
+
+function getIcon({ kind, action }: AuditEntry): LucideIcon {
+  const [subjectType = ''] = action.split('.');
+  return KIND_ICONS[kind] ?? SUBJECT_ICONS[subjectType] ?? UserCog;
+}
 
 function findSubjectPath({ action, subjectId, guardId }: AuditEntry): string | null {
   if (subjectId && action.startsWith('session.')) return `/records/${subjectId}`;
@@ -34,7 +60,7 @@ export function AuditEvent({ entry }: { entry: AuditEntry }): ReactElement {
   const [textBefore, textAfter] = SENTENCE_TEMPLATES[entry.action].split('{}');
   return (
     <Group gap="sm" wrap="nowrap">
-      <Avatar icon={KINDS[entry.kind].icon} size={36} />
+      <Avatar icon={getIcon(entry)} size={36} />
       <div className={classes.event}>
         <p>
           <b>{entry.actorName}</b> {textBefore}

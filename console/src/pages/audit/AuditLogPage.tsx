@@ -17,9 +17,14 @@ import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useInstructorOptions } from '~/hooks/records/useFilterOptions';
 
-import { AuditEvent, KINDS } from './AuditEvent';
+import { AuditEvent } from './AuditEvent';
 
-const KIND_OPTIONS = Object.entries(KINDS).map(([value, { label }]) => ({ value, label }));
+const KIND_OPTIONS = [
+  { value: 'changed', label: 'Changes' },
+  { value: 'voided', label: 'Voided records' },
+  { value: 'exported', label: 'Exports' },
+  { value: 'erased', label: 'Erasures' },
+];
 
 const paramSchemas = {
   search: z.string(),
@@ -54,7 +59,11 @@ export default function AuditLogPage(): ReactElement {
         getRowKey={({ id }) => id}
         toolbar={
           <>
-            <SearchField label="Search by guard, course or name" {...list.bindParam('search')} />
+            <SearchField
+              label="Search the audit log"
+              placeholder="Guard, course or name"
+              {...list.bindParam('search')}
+            />
             <FilterSelect
               label="Filter by event"
               placeholder="All events"

@@ -28,6 +28,7 @@ export const SENTENCE_TEMPLATES: Record<AuditEntry['action'], string> = {
   'roster.exported': 'exported the roster',
   'roster.imported': 'imported a roster',
   'session.exported': 'exported the record of {}',
+  'sessions.exported': 'exported {} for an audit',
   'session.voided': 'voided the record of {}',
   'user.deactivated': 'deactivated the account of {}',
   'user.erased': 'erased a team member’s account',
