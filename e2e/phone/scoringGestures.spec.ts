@@ -143,6 +143,9 @@ test.describe('a hit', () => {
     const editor = await EditorPage.open(phone, target);
     const start = await editor.mapToPage(getHole(target, 0));
     const badge = await getCenter(editor.badges);
+    // The pointer rests on a button, which renders when the pointer leaves it.
+    await phone.page.mouse.move(start.x, start.y);
+    await editor.getPhotoBox();
     const commitCount = await countCommits();
 
     await editor.startDrag(start, offsetPoint(start, 60, 0));

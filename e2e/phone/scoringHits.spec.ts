@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '../support/fixtures';
 import {
   createSilhouette,
+  editDetection,
   EditorPage,
   getHole,
   getRingCenter,
@@ -18,7 +19,8 @@ const LIMIT_MESSAGE = 'This target allows only 10 hits. Remove one to add anothe
 test.beforeEach(({ company, phone }) => startScoringSession(company, phone));
 
 test('acceptance check 3: ten hits are marked and an eleventh is refused', async ({ phone }) => {
-  const target = await createSilhouette({ hitCount: 0 });
+  await editDetection(phone, (detection) => ({ ...detection, hits: [] }));
+  const target = await createSilhouette();
   const editor = await EditorPage.open(phone, target);
   const { x, y } = getRingCenter(target);
   const shots = Array.from({ length: 11 }, (_, index) => ({
@@ -99,6 +101,12 @@ test('with more holes than the limit, the instructor chooses which to leave out'
 
   const { score, excludedHoles } = await readLastTarget(phone);
   expect([score, excludedHoles.length]).toEqual([getTrueScore(target.truth.holes.slice(2)), 2]);
+});
+
+test('a proposal that is far over the limit can be cleared', async ({ phone }) => {
+  const editor = await EditorPage.open(phone, await createSilhouette({ hitCount: 30 }));
+  await phone.pressButton('Clear all and mark by hand');
+  await editor.expectScore(0, 0);
 });
 
 test('uncertain holes over the limit are left out in one tap', async ({ phone }) => {

@@ -58,6 +58,11 @@ export function removeHole(state: EditorState, holeId: number): EditorState {
   return { ...state, holes: state.holes.filter((hole) => hole.id !== holeId) };
 }
 
+/** Deletes the counted hits, for marking the target by hand. */
+export function removeAllHits(state: EditorState): EditorState {
+  return { ...state, holes: state.holes.filter((hole) => hole.status !== 'counted') };
+}
+
 export function excludeHit(state: EditorState, holeId: number): EditorState {
   return updateHole(state, holeId, { status: 'excluded' });
 }

@@ -12,11 +12,15 @@ const COARSE_TOLERANCE_RADII = 2;
 /** A refinement has four parameters, so fewer pairs could fit by accident. */
 const MIN_REFINEMENT_PAIR_COUNT = 4;
 /** The share of one photo's holes that is marked again in another photo of the same paper. */
-const REAPPEARANCE_PROBABILITY = 0.85;
+const REAPPEARANCE_PROBABILITY = 0.92;
 /** The hole density around a position is measured at these distances, in tolerances. */
 const DENSITY_DISTANCES = [3, 10];
 /** The same paper must explain the pairs this many times better than chance does. */
-const MIN_LIKELIHOOD_RATIO = 300;
+const MIN_LIKELIHOOD_RATIO = 4000;
+/** The free rotation of circles is about this many more opportunities for a coincidence. */
+const ROTATION_PENALTY = 10;
+const ANGLE_BIN_COUNT = 180;
+const TRIED_ANGLE_COUNT = 8;
 
 export interface MarkedPhoto {
   rings: Rings;
@@ -94,18 +98,32 @@ function refineMap(map: PlaneMap, sourceHoles: Circle[], holes: Circle[]): Plane
   return (hole) => correctPosition(map(hole));
 }
 
-/** Stadium rings fix the paper's rotation up to a half turn. Circles leave it open. */
+/**
+ * Returns the rotations that the paper can have, most likely first. Stadium rings fix it up to a
+ * half turn. For circles, each two holes at the same distance from the center vote for one.
+ */
 function listAngles(rings: Rings, sourceHoles: Circle[], holes: Circle[]): number[] {
   if (rings.shape === 'stadium') return [0, Math.PI];
-  const angles = sourceHoles.flatMap((sourceHole) =>
-    holes
-      .filter((hole) => {
-        const offset = getDistance(ORIGIN, hole) - getDistance(ORIGIN, sourceHole);
-        return Math.abs(offset) <= hole.radius;
-      })
-      .map((hole) => getAngle(ORIGIN, hole) - getAngle(ORIGIN, sourceHole)),
-  );
-  return [0, ...angles];
+  const votes = new Array<number>(ANGLE_BIN_COUNT).fill(0);
+  const binWidth = (2 * Math.PI) / ANGLE_BIN_COUNT;
+  for (const sourceHole of sourceHoles) {
+    const distance = getDistance(ORIGIN, sourceHole);
+    for (const hole of holes) {
+      if (Math.abs(getDistance(ORIGIN, hole) - distance) > hole.radius) continue;
+      const bin = Math.round((getAngle(ORIGIN, hole) - getAngle(ORIGIN, sourceHole)) / binWidth);
+      // A hole near the center fits a wider range of angles.
+      const spread = Math.ceil(Math.atan2(hole.radius, distance) / binWidth);
+      for (let offset = -spread; offset <= spread; offset += 1) {
+        const index = (bin + offset + 2 * ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT;
+        votes[index] = (votes[index] ?? 0) + 1 - Math.abs(offset) / (spread + 1);
+      }
+    }
+  }
+  return votes
+    .map((count, bin) => ({ count, angle: bin * binWidth }))
+    .sort((first, second) => second.count - first.count)
+    .slice(0, TRIED_ANGLE_COUNT)
+    .map(({ angle }) => angle);
 }
 
 /** Returns the probability that an unrelated hole near `hole` would pair with one of `holes`. */
@@ -151,8 +169,8 @@ export function alignPhotos(source: MarkedPhoto, photo: MarkedPhoto & Size): Ali
     createSimilarity(1, angle),
   );
   const maps = rotations.flatMap((map) => [map, refineMap(map, sourceHoles, holes)]);
-  // Each further candidate is one more opportunity for a coincidence.
-  let bestEvidence = Math.log(MIN_LIKELIHOOD_RATIO * maps.length);
+  const penalty = photo.rings.shape === 'circle' ? ROTATION_PENALTY : 1;
+  let bestEvidence = Math.log(MIN_LIKELIHOOD_RATIO * penalty);
   let bestMap: PlaneMap | undefined;
   for (const map of maps) {
     const evidence = measureEvidence(sourceHoles.map(map).filter(isVisible), holes);

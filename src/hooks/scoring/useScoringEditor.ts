@@ -33,6 +33,7 @@ export interface ScoringEditor {
   setHitValue(hole: ScoredHole, value: number): void;
   excludeHit(hole: ScoredHole): void;
   removeHole(hole: ScoredHole): void;
+  removeAllHits(): void;
   excludeUncertainSurplus(): void;
   setSameSheet(isSameSheet: boolean): void;
   startAdjustingRings(): void;
@@ -102,6 +103,7 @@ export function useScoringEditor(task: ScoringTask, initialState: EditorState): 
     setHitValue: (hole, value) => applyEdit((current) => actions.setHitValue(current, hole, value)),
     excludeHit: ({ id }) => applyEdit((current) => actions.excludeHit(current, id)),
     removeHole: ({ id }) => applyEdit((current) => actions.removeHole(current, id)),
+    removeAllHits: () => applyEdit(actions.removeAllHits),
     excludeUncertainSurplus: () =>
       applyEdit((current) => actions.excludeUncertainSurplus(current, maxHitCount)),
     setSameSheet(isSameSheet) {

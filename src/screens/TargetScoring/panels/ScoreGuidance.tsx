@@ -37,16 +37,26 @@ export function ScoreGuidance({ task, editor, onReviewNext }: Props) {
     return (
       <Column gap={spacing.small}>
         {unscoredNotice}
-        <Notice
-          message={uncertainCount === 0 ? 'Tap each extra hole, then Leave out.' : undefined}
-          title={`${hits.length} holes found, ${sheet.maxHitCount} allowed`}
-          tone="error"
-        />
-        {uncertainCount > 0 && (
+        <Column accessible gap={0} role="alert">
+          <Text color="error" variant="bodyStrong">
+            {hits.length} holes found, {sheet.maxHitCount} allowed
+          </Text>
+          <Text color="textSecondary" variant="caption">
+            Tap each extra hole, then Leave out.
+          </Text>
+        </Column>
+        {uncertainCount > 0 ? (
           <Button
             isCompact
             label={`Leave out ${formatCount(uncertainCount, 'uncertain hole')}`}
             onPress={editor.excludeUncertainSurplus}
+            variant="secondary"
+          />
+        ) : (
+          <Button
+            isCompact
+            label="Clear all and mark by hand"
+            onPress={editor.removeAllHits}
             variant="secondary"
           />
         )}
