@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radii, sizes, spacing } from '@/assets/theme';
@@ -20,6 +21,8 @@ interface Props {
  */
 export function Sheet({ title, onDismiss, children }: Props) {
   const colors = useColors();
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="height" style={styles.keyboardArea}>
