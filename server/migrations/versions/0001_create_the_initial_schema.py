@@ -46,16 +46,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
+    op.create_index(op.f("ix_audit_entries_guard_id"), "audit_entries", ["guard_id"], unique=False)
     op.create_index(
-        op.f("ix_audit_entries_company_id_action_id"),
+        "ix_audit_entries_list",
         "audit_entries",
-        ["company_id", "action", "id"],
+        ["company_id", "created_at", "id", "action", "actor_id", "search_text"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_audit_entries_company_id_id"), "audit_entries", ["company_id", "id"], unique=False
-    )
-    op.create_index(op.f("ix_audit_entries_guard_id"), "audit_entries", ["guard_id"], unique=False)
 
     op.create_table(
         "courses",
