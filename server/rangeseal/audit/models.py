@@ -9,7 +9,13 @@ class AuditEntry(Model):
     """Has no foreign key to its actor or subject, because it outlives both."""
 
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "company_id", "id"), Index(None, "company_id", "action", "id"))
+    __table_args__ = (
+        # Covers the list's order and all of its filters.
+        Index(
+            "ix_audit_entries_list",
+            *("company_id", "created_at", "id", "action", "actor_id", "search_text"),
+        ),
+    )
 
     id: Mapped[int] = mapped_column(primary_key=True)
     company_id: Mapped[CompanyId]

@@ -37,4 +37,5 @@ def list_audit_entries(query: AuditQuery) -> Page[AuditEntry]:
     if "to_date" in query:
         next_day = query["to_date"] + timedelta(days=1)
         conditions.append(AuditEntry.created_at < get_start_of_day(next_day))
-    return paginate(select(AuditEntry).where(*conditions).order_by(AuditEntry.id.desc()), query)
+    newest_first = (AuditEntry.created_at.desc(), AuditEntry.id.desc())
+    return paginate(select(AuditEntry).where(*conditions).order_by(*newest_first), query)

@@ -8,6 +8,9 @@ from rangeseal.formatting import format_changes
 from rangeseal.text import normalize_search_text
 from rangeseal.users.models import User
 
+# PostgreSQL refuses an index entry of more than about 2,700 bytes.
+MAX_SEARCH_TEXT_LENGTH = 500
+
 
 def add_audit_entry(
     actor: User,
@@ -30,7 +33,7 @@ def add_audit_entry(
             action=action,
             subject_id=subject_id,
             subject_name=subject_name,
-            search_text=normalize_search_text(subject_name),
+            search_text=normalize_search_text(subject_name)[:MAX_SEARCH_TEXT_LENGTH],
             guard_id=guard_id,
             details=details or {},
         )
