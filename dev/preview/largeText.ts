@@ -23,6 +23,7 @@ function findFontScale(element: HTMLElement): number {
 function scaleElement(element: HTMLElement): void {
   const { fontSize, lineHeight } = getComputedStyle(element);
   const scale = findFontScale(element);
+  if (scale === 1) return;
   element.dataset.isScaled = 'true';
   element.style.setProperty('--font-size', `calc(${fontSize} * ${scale})`);
   element.style.setProperty(

@@ -21,8 +21,8 @@ export function getCurrentStage({ content, currentStageOrder }: Draft): Stage {
   return stage;
 }
 
-export function moveToStage(draft: Draft, stageOrder: number): Draft {
-  return { ...draft, currentStageOrder: stageOrder, currentStringNumber: 1 };
+export function moveToStage(draft: Draft, stageOrder: number, stringNumber = 1): Draft {
+  return { ...draft, currentStageOrder: stageOrder, currentStringNumber: stringNumber };
 }
 
 export function listStageSheets({ content }: Draft, stageOrder: number): CourseSheet[] {

@@ -48,7 +48,8 @@ export function MovePhotoSheet({ draft, onClose }: { draft: Draft; onClose(): vo
     });
     if (!isConfirmed) return;
     onClose();
-    if (await saveTogether([draft, destination], (pair) => exchangePhotos(pair, sheet))) {
+    // The destination is written first, so that a kill in between cannot lose the moved photo.
+    if (await saveTogether([destination, draft], (pair) => exchangePhotos(pair, sheet))) {
       showToast(`Photo moved to lane ${laneNumber}`, 'success');
     }
   };

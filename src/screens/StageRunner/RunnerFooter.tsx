@@ -19,7 +19,7 @@ import { listDueSheets } from '@/domain/firingLine';
 import { getNextStep, isPhotoNeeded } from '@/domain/sessionProgress';
 import { openSheet } from '@/navigation/sessionRoutes';
 
-/** In a narrower footer, two buttons fit in one row only without an icon. */
+/** In a narrower footer, two buttons fit in one row only without an icon and with less padding. */
 const ICON_MIN_WIDTH = 330;
 
 interface Action {
@@ -78,6 +78,11 @@ export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, on
 
   const [primary, secondary] = [...listTargetActions(), ...listOnwardActions()];
   const isRowCrowded = (!isLine && dueSheets.length > 1) || (secondary !== undefined && isNarrow);
+  const secondaryProps = {
+    isCompact: isNarrow,
+    style: isRowCrowded && { paddingHorizontal: spacing.small },
+    variant: 'secondary',
+  } as const;
 
   return (
     <Column
@@ -87,12 +92,12 @@ export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, on
       <ButtonRow>
         <Button
           icon={isRowCrowded ? undefined : TriangleAlert}
+          {...secondaryProps}
           label="Log interruption"
           onPress={onLogInterruption}
-          variant="secondary"
         />
         {secondary && (
-          <Button label={secondary.label} onPress={secondary.onPress} variant="secondary" />
+          <Button label={secondary.label} onPress={secondary.onPress} {...secondaryProps} />
         )}
       </ButtonRow>
       {primary && <Button {...primary} />}

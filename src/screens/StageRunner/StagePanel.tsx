@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Button, Column, ProgressSegments, Row } from '@/components/atoms';
-import { getCurrentStage } from '@/domain/sessionProgress';
+import { getCurrentStage, moveToStage } from '@/domain/sessionProgress';
 import { findCurrentString, listStringSteps } from '@/domain/timedStrings';
 import { useDraftEditor } from '@/hooks/session/useDraftEditor';
 
@@ -42,8 +42,8 @@ export function StagePanel({ draft, drafts, onLogAlibi, children }: Props) {
   ).length;
   const fullDiameter = step ? DIAL_DIAMETERS.besideButtons : DIAL_DIAMETERS.large;
 
-  const selectString = (currentStringNumber: number) =>
-    saveEach(drafts, (latest) => ({ ...latest, currentStringNumber }));
+  const selectString = (stringNumber: number) =>
+    saveEach(drafts, (latest) => moveToStage(latest, stage.order, stringNumber));
 
   return (
     <View

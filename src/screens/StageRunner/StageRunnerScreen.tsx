@@ -44,7 +44,9 @@ function describeLine(drafts: Draft[], stageOrder: number): string {
     photoCount && `${photoCount} to photograph`,
     scoreCount && `${scoreCount} to score`,
   ];
-  return [`Line of ${drafts.length}`, ...tasks].filter(Boolean).join(' · ');
+  return (
+    tasks.filter(Boolean).join(' · ') || `Firing line · ${formatCount(drafts.length, 'guard')}`
+  );
 }
 
 export function StageRunnerScreen({ navigation, route }: ScreenProps<'StageRunner'>) {
