@@ -34,6 +34,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.screenshots.ts', timeout: 600_000 },
+    { name: 'benchmarks', testMatch: '**/*.benchmark.ts', timeout: 600_000 },
   ],
   webServer: webServers,
 });

@@ -1,5 +1,7 @@
 import type { Documents } from '@/platform/services';
 
+import { lastDeviceEvent } from '../deviceSettings';
+
 export const documents: Documents = {
   async readFont(fontFamily) {
     const response = await fetch(
@@ -12,5 +14,6 @@ export const documents: Documents = {
     link.download = fileName;
     link.href = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: 'application/pdf' }));
     link.click();
+    lastDeviceEvent.setValue(`Shared ${fileName}`);
   },
 };
