@@ -7,8 +7,8 @@ import msgspec
 from sqlalchemy import Select, select
 
 from rangeseal.api.errors import ApiError
-from rangeseal.audit.service import add_audit_entry
 from rangeseal.audit.actions import AuditAction
+from rangeseal.audit.service import add_audit_entry
 from rangeseal.auth.access import get_current_user
 from rangeseal.changes import notify_change
 from rangeseal.courses.models import Course, CourseVersion

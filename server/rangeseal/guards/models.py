@@ -5,7 +5,6 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rangeseal.database import CompanyId, CreatedAt, Model, PrimaryId
 from rangeseal.licenses.models import License
-from rangeseal.text import normalize_search_text
 
 
 class EmploymentGap(Model):
@@ -45,11 +44,6 @@ class Guard(Model):
         passive_deletes=True,
         order_by=(License.is_primary.desc(), License.state),
     )
-
-    def set_identity(self, full_name: str, employee_no: str) -> None:
-        self.full_name = full_name
-        self.employee_no = employee_no
-        self.search_text = normalize_search_text(full_name, employee_no)
 
 
 class ErasedGuard(Model):

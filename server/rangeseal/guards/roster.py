@@ -55,8 +55,9 @@ def build_roster(company_id: str) -> list[dict[str, object]]:
 
 def _index_certifications(company_id: str) -> defaultdict[str, list[object]]:
     rows = db.session.execute(
-        select_latest_passes(company_id, PASS_COUNT_PER_REQUIREMENT)
-        .with_only_columns(*_CERTIFICATION_COLUMNS.values())
+        select_latest_passes(company_id, PASS_COUNT_PER_REQUIREMENT).with_only_columns(
+            *_CERTIFICATION_COLUMNS.values()
+        )
     )
     certifications: defaultdict[str, list[object]] = defaultdict(list)
     for row in rows:

@@ -19,6 +19,7 @@ from rangeseal.guards.roster import build_roster
 from rangeseal.guards.service import commit_guard_change, describe_guard, flush_unique_field
 from rangeseal.licenses.models import License
 from rangeseal.licenses.service import describe_license, sort_firearm_types
+from rangeseal.text import normalize_search_text
 from rangeseal.users.last_sync import update_last_sync
 
 blueprint = Blueprint("guards", __name__)
@@ -152,6 +153,8 @@ def reactivate_guard(guard_id: str) -> None:
 
 
 def _apply_draft(guard: Guard, draft: dict[str, Any]) -> None:
-    guard.set_identity(draft["full_name"], draft["employee_no"])
+    guard.full_name = draft["full_name"]
+    guard.employee_no = draft["employee_no"]
+    guard.search_text = normalize_search_text(guard.full_name, guard.employee_no)
     guard.hired_on = draft["hired_on"]
     flush_unique_field("employeeNo", "Another guard has this employee number.")

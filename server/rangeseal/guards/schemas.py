@@ -8,7 +8,11 @@ from rangeseal.api.schemas import RequestSchema, ResponseSchema
 from rangeseal.certifications.schemas import CertificationDetailSchema, CertificationSchema
 from rangeseal.compliance.status import RequalificationStatus
 from rangeseal.guards.search import GuardStatusFilter
-from rangeseal.licenses.schemas import LicenseDetailSchema, ManagedLicenseSchema, validate_firearm_types
+from rangeseal.licenses.schemas import (
+    LicenseDetailSchema,
+    ManagedLicenseSchema,
+    validate_firearm_types,
+)
 from rangeseal.records.format import FirearmType
 
 GuardSort = Literal[

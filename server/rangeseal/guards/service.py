@@ -3,8 +3,8 @@
 from sqlalchemy.exc import IntegrityError
 
 from rangeseal.api.errors import FieldError
-from rangeseal.audit.service import add_audit_entry
 from rangeseal.audit.actions import AuditAction
+from rangeseal.audit.service import add_audit_entry
 from rangeseal.auth.access import get_current_user
 from rangeseal.changes import notify_change
 from rangeseal.compliance.due_dates import update_guard_due_dates
@@ -30,7 +30,10 @@ def flush_unique_field(field_path: str, message: str) -> None:
         raise FieldError(field_path, message) from error
 
 
-def add_guard_audit_entry(guard: Guard, action: AuditAction, details: dict[str, str]) -> None:
+def commit_guard_change(guard: Guard, action: AuditAction, details: dict[str, str]) -> None:
+    """Commit the pending change with its audit entry and the guard's new due dates."""
+    update_guard_due_dates(guard.id)
+    db.session.expire(guard, ["requal_due", "earliest_license_expiry"])
     add_audit_entry(
         get_current_user(),
         action,
@@ -39,12 +42,5 @@ def add_guard_audit_entry(guard: Guard, action: AuditAction, details: dict[str, 
         guard_id=guard.id,
         details=details,
     )
-
-
-def commit_guard_change(guard: Guard, action: AuditAction, details: dict[str, str]) -> None:
-    """Commit the pending change with its audit entry and the guard's new due dates."""
-    update_guard_due_dates(guard.id)
-    db.session.expire(guard, ["requal_due", "earliest_license_expiry"])
-    add_guard_audit_entry(guard, action, details)
     notify_change(guard.company_id, "guards")
     db.session.commit()

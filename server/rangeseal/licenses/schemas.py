@@ -5,8 +5,8 @@ from marshmallow import fields, validate
 from rangeseal.api.fields import CalendarDate, Choice, Line, StateCode
 from rangeseal.api.paging import PageQuerySchema, build_list_schema
 from rangeseal.api.schemas import RequestSchema, ResponseSchema
-from rangeseal.compliance.status import LicenseStatus, get_license_status
 from rangeseal.companies.today import get_company_today
+from rangeseal.compliance.status import LicenseStatus, get_license_status
 from rangeseal.licenses.models import License
 from rangeseal.records.format import FirearmType
 

@@ -4,22 +4,23 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Literal
 
-from sqlalchemy import select
-
-from rangeseal.certifications.models import Certification
-from rangeseal.certifications.service import describe_certification
 from rangeseal.clock import add_months
-from rangeseal.compliance.requirements import select_latest_passes
 from rangeseal.courses.service import select_latest_versions
 from rangeseal.database import db, generate_id
 from rangeseal.formatting import format_changes, format_date, format_firearm_types
-from rangeseal.guards.models import Guard
-from rangeseal.guards.service import describe_guard
-from rangeseal.licenses.models import License
-from rangeseal.licenses.service import describe_license, retire_current_term, sort_firearm_types
+from rangeseal.licenses.service import sort_firearm_types
 from rangeseal.records.format import FirearmType
+from rangeseal.roster_files.columns import Column
 from rangeseal.roster_files.rows import RosterRow, normalize_cell
+from rangeseal.roster_files.working_copy import (
+    GuardValues,
+    LicenseValues,
+    PassValues,
+    Values,
+    WorkingCopy,
+)
 from rangeseal.states import get_state_name
+from rangeseal.text import normalize_search_text
 
 DEFAULT_REQUAL_MONTHS = 12
 
@@ -31,40 +32,33 @@ Changes = dict[str, str]
 class RowOutcome:
     row: RosterRow
     action: ImportAction
-    guard: Guard | None
+    guard: GuardValues | None
     changes: Changes
 
 
 class RosterImporter:
-    """Changes rows in the database session only. A preview is an import that is rolled back."""
+    """Changes only `roster`, so a preview is an import whose changes are never written."""
 
-    def __init__(self, company_id: str, today: date) -> None:
-        self.company_id = company_id
+    def __init__(self, roster: WorkingCopy, today: date) -> None:
+        self.roster = roster
         self.today = today
-        guards = db.session.scalars(select(Guard).filter_by(company_id=company_id)).all()
-        self.guards = {normalize_cell(guard.employee_no): guard for guard in guards}
-        self.guards_by_loose_key = {_get_loose_key(guard): guard for guard in guards}
-        self.licenses = {
-            (license_.guard_id, license_.state): license_
-            for license_ in db.session.scalars(select(License).filter_by(company_id=company_id))
+        self.guards_by_number = {
+            normalize_cell(guard.employee_no): guard for guard in roster.guards
         }
-        self.latest_passes = {
-            (latest.guard_id, latest.state, latest.firearm_type): latest
-            for latest in db.session.scalars(select_latest_passes(company_id, 1))
-        }
+        self.guards_by_loose_key = {_get_loose_key(guard): guard for guard in roster.guards}
         self.requal_months = {
             (snapshot["state"], snapshot["firearmType"]): snapshot["requalMonths"]
-            for snapshot, is_archived in db.session.execute(select_latest_versions(company_id))
+            for snapshot, is_archived in db.session.execute(
+                select_latest_versions(roster.company_id)
+            )
             if not is_archived
         }
-        self.new_guards: list[Guard] = []
-        self.new_children: list[License | Certification] = []
 
     def apply_row(self, row: RosterRow) -> RowOutcome:
-        guard = self.guards.get(row.employee_no) or self.guards_by_loose_key.get(
+        guard = self.guards_by_number.get(row.employee_no) or self.guards_by_loose_key.get(
             _get_loose_key(row)
         )
-        license_ = self.licenses.get((guard.id, row.license_state)) if guard else None
+        license_ = self.roster.licenses.get((guard.id, row.license_state)) if guard else None
         firearm_types = row.firearm_types or _get_default_firearm_types(license_)
         if license_ and not row.errors:
             self._check_passes(row, license_, firearm_types)
@@ -73,7 +67,7 @@ class RosterImporter:
 
         is_new_guard = guard is None
         guard = guard or self._create_guard(row)
-        changes = {} if is_new_guard else _update_guard(guard, row)
+        changes = {} if is_new_guard else self._update_guard(guard, row)
         if license_:
             changes |= self._update_license(license_, row)
         else:
@@ -86,47 +80,65 @@ class RosterImporter:
             return RowOutcome(row, "create", guard, {})
         return RowOutcome(row, "update" if changes else "unchanged", guard, changes)
 
-    def flush_new_rows(self) -> None:
-        for new_rows in (self.new_guards, self.new_children):
-            db.session.add_all(new_rows)
-            db.session.flush()
-
     def _check_passes(
-        self, row: RosterRow, license_: License, firearm_types: list[FirearmType]
+        self, row: RosterRow, license_: LicenseValues, firearm_types: list[FirearmType]
     ) -> None:
         if row.qualified_on and not firearm_types:
             covered_types = format_firearm_types(license_.firearm_types).lower()
             row.errors.append(f"The license covers {covered_types}. Add a Firearm types column.")
         for firearm_type in firearm_types:
-            latest = self.latest_passes.get((license_.guard_id, license_.state, firearm_type))
-            if (
-                latest
-                and _has_other_due_date(row, latest)
-                and (latest.session_id or latest.original_requal_due)
-            ):
+            latest = self.roster.latest_passes.get(
+                (license_.guard_id, license_.state, firearm_type)
+            )
+            if latest is None or not _has_other_due_date(row, latest):
+                continue
+            if latest.session_id or latest.original_requal_due:
                 row.errors.append(
                     f"This {firearm_type} pass is due {format_date(latest.requal_due)}. "
                     "Adjust that on the guard’s page, with a reason."
                 )
 
-    def _create_guard(self, row: RosterRow) -> Guard:
-        guard = Guard(
+    def _update_field(self, values: Values, name: str, cell: object, column: Column) -> Changes:
+        """Store `cell` unless it is blank, or differs from the stored text only in spacing."""
+        stored = getattr(values, name)
+        if cell in (None, stored) or (isinstance(stored, str) and cell == normalize_cell(stored)):
+            return {}
+        self.roster.update_value(values, name, cell)
+        return format_changes({column.value: stored}, {column.value: cell})
+
+    def _create_guard(self, row: RosterRow) -> GuardValues:
+        guard = GuardValues(
             id=generate_id(),
-            company_id=self.company_id,
+            full_name=row.full_name,
+            employee_no=row.employee_no,
+            search_text=normalize_search_text(row.full_name, row.employee_no),
             hired_on=row.hired_on,
             deactivated_on=row.deactivated_on,
         )
-        guard.set_identity(row.full_name, row.employee_no)
-        self.guards[row.employee_no] = guard
-        self.new_guards.append(guard)
+        self.guards_by_number[row.employee_no] = guard
+        self.roster.add_values(guard)
         return guard
 
+    def _update_guard(self, guard: GuardValues, row: RosterRow) -> Changes:
+        changes = self._update_field(guard, "full_name", row.full_name, Column.FULL_NAME)
+        if changes:
+            search_text = normalize_search_text(guard.full_name, guard.employee_no)
+            self.roster.update_value(guard, "search_text", search_text)
+        changes |= self._update_field(guard, "hired_on", row.hired_on, Column.HIRED_ON)
+        return changes | self._update_field(
+            guard, "deactivated_on", row.deactivated_on, Column.DEACTIVATED_ON
+        )
+
     def _create_license(
-        self, guard: Guard, row: RosterRow, firearm_types: list[FirearmType], *, is_primary: bool
+        self,
+        guard: GuardValues,
+        row: RosterRow,
+        firearm_types: list[FirearmType],
+        *,
+        is_primary: bool,
     ) -> None:
-        license_ = License(
+        license_ = LicenseValues(
             id=generate_id(),
-            company_id=self.company_id,
             guard_id=guard.id,
             state=row.license_state,
             license_number=row.license_no,
@@ -134,69 +146,54 @@ class RosterImporter:
             firearm_types=firearm_types,
             is_primary=is_primary,
         )
-        self.licenses[guard.id, row.license_state] = license_
-        self.new_children.append(license_)
+        self.roster.licenses[guard.id, row.license_state] = license_
+        self.roster.add_values(license_)
 
-    def _update_license(self, license_: License, row: RosterRow) -> Changes:
-        before = describe_license(license_)
+    def _update_license(self, license_: LicenseValues, row: RosterRow) -> Changes:
         if row.license_expiry and license_.expires_on and row.license_expiry > license_.expires_on:
-            retire_current_term(license_, self.today)
-        if row.license_no and row.license_no != normalize_cell(license_.license_number or ""):
-            license_.license_number = row.license_no
-        if row.license_expiry and row.license_expiry != license_.expires_on:
-            license_.expires_on = row.license_expiry
-        if not set(row.firearm_types).issubset(license_.firearm_types):
-            license_.firearm_types = sort_firearm_types(license_.firearm_types + row.firearm_types)
-        return format_changes(before, describe_license(license_))
+            self.roster.retire_term(license_, self.today)
+        changes = self._update_field(license_, "license_number", row.license_no, Column.LICENSE_NO)
+        changes |= self._update_field(
+            license_, "expires_on", row.license_expiry, Column.LICENSE_EXPIRY
+        )
+        if added_types := [
+            name for name in row.firearm_types if name not in license_.firearm_types
+        ]:
+            firearm_types = sort_firearm_types(license_.firearm_types + added_types)
+            self.roster.update_value(license_, "firearm_types", firearm_types)
+            changes["New firearm types"] = format_firearm_types(added_types)
+        return changes
 
-    def _apply_pass(self, guard: Guard, row: RosterRow, firearm_type: FirearmType) -> Changes:
+    def _apply_pass(self, guard: GuardValues, row: RosterRow, firearm_type: FirearmType) -> Changes:
         key = (guard.id, row.license_state, firearm_type)
-        latest = self.latest_passes.get(key)
-        if latest and row.requal_due and _has_other_due_date(row, latest):
-            before = describe_certification(latest)
-            latest.requal_due = row.requal_due
-            return format_changes(before, describe_certification(latest))
+        latest = self.roster.latest_passes.get(key)
+        if latest and _has_other_due_date(row, latest):
+            return self._update_field(latest, "requal_due", row.requal_due, Column.REQUAL_DUE)
         if not row.qualified_on or (latest and latest.qualified_on >= row.qualified_on):
             return {}
-        month_count = self.requal_months.get(key[1:], DEFAULT_REQUAL_MONTHS)
-        certification = Certification(
-            id=generate_id(),
-            company_id=self.company_id,
-            guard_id=guard.id,
-            state=row.license_state,
-            firearm_type=firearm_type,
-            qualified_on=row.qualified_on,
-            requal_due=row.requal_due or add_months(row.qualified_on, month_count),
+        month_count = self.requal_months.get(
+            (row.license_state, firearm_type), DEFAULT_REQUAL_MONTHS
         )
-        self.latest_passes[key] = certification
-        self.new_children.append(certification)
-        dates = f"{format_date(row.qualified_on)}, due {format_date(certification.requal_due)}"
+        requal_due = row.requal_due or add_months(row.qualified_on, month_count)
+        new_pass = PassValues(generate_id(), *key, row.qualified_on, requal_due)
+        self.roster.latest_passes[key] = new_pass
+        self.roster.add_values(new_pass)
+        dates = f"{format_date(row.qualified_on)}, due {format_date(requal_due)}"
         return {f"{firearm_type.capitalize()} qualified": dates}
 
 
-def _get_loose_key(person: Guard | RosterRow) -> tuple[str, str]:
+def _get_loose_key(person: GuardValues | RosterRow) -> tuple[str, str]:
     """Recognizes a guard whose number lost its leading zeros, or its case, in a spreadsheet."""
     return person.employee_no.lstrip("0").casefold(), person.full_name.casefold()
 
 
-def _get_default_firearm_types(license_: License | None) -> list[FirearmType]:
+def _get_default_firearm_types(license_: LicenseValues | None) -> list[FirearmType]:
     """Return the type that a row without firearm types is about, or none if that is ambiguous."""
     if license_ is None or "handgun" in license_.firearm_types:
         return ["handgun"]
     return license_.firearm_types if len(license_.firearm_types) == 1 else []
 
 
-def _has_other_due_date(row: RosterRow, latest: Certification) -> bool:
+def _has_other_due_date(row: RosterRow, latest: PassValues) -> bool:
     known_due_dates = (None, latest.requal_due, latest.original_requal_due)
     return row.qualified_on == latest.qualified_on and row.requal_due not in known_due_dates
-
-
-def _update_guard(guard: Guard, row: RosterRow) -> Changes:
-    before = describe_guard(guard)
-    if row.full_name != normalize_cell(guard.full_name):
-        guard.set_identity(row.full_name, guard.employee_no)
-    if row.hired_on and row.hired_on != guard.hired_on:
-        guard.hired_on = row.hired_on
-    if row.deactivated_on and row.deactivated_on != guard.deactivated_on:
-        guard.deactivated_on = row.deactivated_on
-    return format_changes(before, describe_guard(guard))

@@ -3,6 +3,7 @@ from collections import Counter
 import msgspec
 from flask import Response, request
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.datastructures import FileStorage
 
 from rangeseal.api.blueprint import Blueprint
@@ -18,7 +19,6 @@ from rangeseal.csv_export import build_csv
 from rangeseal.database import db
 from rangeseal.guards.schemas import GuardFiltersSchema
 from rangeseal.guards.search import GuardFilters, build_guard_conditions
-from rangeseal.guards.service import add_guard_audit_entry
 from rangeseal.roster_files import schemas
 from rangeseal.roster_files.columns import TEMPLATE_COLUMNS
 from rangeseal.roster_files.duplicates import flag_contradictions
@@ -27,6 +27,7 @@ from rangeseal.roster_files.export import build_roster_csv
 from rangeseal.roster_files.importer import RosterImporter, RowOutcome
 from rangeseal.roster_files.rows import parse_rows
 from rangeseal.roster_files.table import Table, read_table
+from rangeseal.roster_files.working_copy import WorkingCopy
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_REQUEST_BYTES = MAX_FILE_BYTES + 16 * 1024
@@ -84,41 +85,47 @@ def import_roster(options: dict[str, bool], files: dict[str, FileStorage]) -> Re
     rows = parse_rows(table, today)
     flag_contradictions(rows)
 
-    importer = RosterImporter(get_current_user().company_id, today)
+    roster = WorkingCopy(get_current_user().company_id)
+    importer = RosterImporter(roster, today)
     outcomes = [importer.apply_row(row) for row in rows]
-    if options["dry_run"]:
-        db.session.rollback()
-    else:
+    if not options["dry_run"]:
         invalid_row = next((row for row in rows if row.errors), None)
         if invalid_row and not options["skip_errors"]:
             problem = f"Row {invalid_row.row_number}: {invalid_row.errors[0]}"
             raise RosterFileError(f"Nothing was imported. {problem}")
-        _commit_import(importer, outcomes)
+        _commit_import(roster, outcomes)
     return _build_result_response(table, outcomes)
 
 
-def _commit_import(importer: RosterImporter, outcomes: list[RowOutcome]) -> None:
+def _commit_import(roster: WorkingCopy, outcomes: list[RowOutcome]) -> None:
     counts = Counter(outcome.action for outcome in outcomes)
     if not counts["create"] and not counts["update"]:
         return
     try:
-        importer.flush_new_rows()
-    except IntegrityError as error:
+        roster.write_changes()
+    except (IntegrityError, StaleDataError) as error:
         message = "The roster changed during the import, so nothing was imported. Try again."
         raise ApiError(409, "roster_changed", message) from error
-    update_company_due_dates(importer.company_id)
+    update_company_due_dates(roster.company_id)
 
+    admin = get_current_user()
     for outcome in outcomes:
-        if outcome.guard and outcome.action == "update":
-            details = {**outcome.changes, "Source": "Roster import"}
-            add_guard_audit_entry(outcome.guard, "guard.updated", details)
+        if (guard := outcome.guard) and outcome.action == "update":
+            add_audit_entry(
+                admin,
+                "guard.updated",
+                subject_id=guard.id,
+                subject_name=guard.full_name,
+                guard_id=guard.id,
+                details={**outcome.changes, "Source": "Roster import"},
+            )
     details = {
         "New": f"{counts['create']:,}",
         "Changed": f"{counts['update']:,}",
         "Skipped": f"{counts['error']:,}",
     }
-    add_audit_entry(get_current_user(), "roster.imported", subject_name="Roster", details=details)
-    notify_change(importer.company_id, "guards")
+    add_audit_entry(admin, "roster.imported", subject_name="Roster", details=details)
+    notify_change(roster.company_id, "guards")
     db.session.commit()
 
 

@@ -5,6 +5,7 @@ import textwrap
 import unicodedata
 from dataclasses import dataclass, field
 from datetime import date
+from functools import lru_cache
 from typing import get_args
 
 from marshmallow import ValidationError
@@ -18,6 +19,7 @@ from rangeseal.roster_files.dates import DayFirstError, parse_date
 from rangeseal.roster_files.errors import RosterFileError
 from rangeseal.roster_files.table import Table
 from rangeseal.states import STATE_NAMES
+from rangeseal.text import normalize_search_text
 
 _LINE_FIELD = Line()
 _PLACEHOLDERS = {
@@ -34,15 +36,16 @@ _PLACEHOLDERS = {
     "–",
     "—",
 }
-_INVISIBLE_CHARACTERS = re.compile("[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060\xad\x1a]")
+_INVISIBLE_CHARACTERS = re.compile("[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060\xad\x1a\x00]")
 # The two ways to make a spreadsheet keep leading zeros: ="00123" and '00123.
 _FORCED_TEXT = re.compile(r"""="(\d+)"|'(\d+)""")
 _DAMAGED_VALUE = re.compile(r"\d(\.\d+)?E\+\d+|#(N/A|REF!|VALUE!|NAME\?|DIV/0!|#+)")
 _FIREARM_SYNONYMS = {"pistol": "handgun", "revolver": "handgun", "carbine": "rifle"}
 
 
+@lru_cache(maxsize=256)
 def _normalize_state(text: str) -> str:
-    return re.sub(r"[ .,]", "", text).casefold()
+    return re.sub(r"[ .,]", "", normalize_search_text(text))
 
 
 _STATE_CODES = {"washingtondc": "DC", "virginislands": "VI", "fla": "FL"} | {
@@ -146,7 +149,7 @@ class _RowParser:
 
     def _parse_state(self) -> str:
         text = self._get_cell(Column.LICENSE_STATE)
-        code = _STATE_CODES.get(_normalize_state(text), "")
+        code = _STATE_CODES.get(_normalize_state(text[: Line.max_length]), "")
         if not text:
             self.errors.append(f"{Column.LICENSE_STATE} is missing.")
         elif not code:

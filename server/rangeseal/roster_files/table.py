@@ -17,7 +17,7 @@ MAX_COLUMN_COUNT = 200
 MAX_TITLE_ROW_COUNT = 30
 MIN_HEADER_MATCH_COUNT = 2
 
-_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
 _DELIMITERS = ",;\t|"
 _XLSX_SIGNATURE = b"PK\x03\x04"
 _XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"

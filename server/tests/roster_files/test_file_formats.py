@@ -31,6 +31,7 @@ SAVED_FILES = {
     "UTF-8 with a BOM": CLEAN_FILE.encode("utf-8-sig"),
     "UTF-16 with tabs": CLEAN_FILE.replace(",", "\t").encode("utf-16"),
     "big-endian UTF-16": ("\ufeff" + CLEAN_FILE).encode("utf-16-be"),
+    "UTF-16 without a BOM": CLEAN_FILE.encode("utf-16-le"),
     "Windows-1252": CLEAN_FILE.encode("cp1252"),
     "Windows-1252 of even length": (CLEAN_FILE + "\n").encode("cp1252"),
     "decomposed accents": CLEAN_FILE.replace("é", "e\u0301"),
@@ -48,6 +49,8 @@ SAVED_FILES = {
     "name parts": "Last,First name,ID,State,License,Expires\nO’Neil,José,00123,FL,G 77,3/4/28",
     "a state's name": CLEAN_FILE.replace("FL", "florida"),
     "a lowercase state": CLEAN_FILE.replace("FL", "fl"),
+    "a full-width state": CLEAN_FILE.replace("FL", "ＦＬ"),
+    "NUL padding": CLEAN_FILE.replace("Neil", "Neil\0"),
     "a number forced to text": CLEAN_FILE.replace("00123", '="00123"'),
     "a workbook": save_workbook(
         build_workbook(["José O’Neil", "00123", "FL", "G 77", date(2028, 3, 4)])
@@ -108,10 +111,10 @@ def test_a_two_digit_year_far_ahead_is_in_the_last_century(admin):
         ("Ana,1,FL,,March 2028", "License expiry “March 2028” is not a full date."),
         ("Ana,1.23457E+11,FL,,", "Employee number “1.23457E+11” was altered by the spreadsheet."),
         (f"{'A' * 201},1,FL,,", "Full name: Use at most 200 characters."),
-        ("Ana\0,1,FL,,", "Full name: Remove line breaks and control characters."),
+        ("Ana\a,1,FL,,", "Full name: Remove line breaks and control characters."),
         ("Ruiz, Ana,1,FL,G 77,3/4/2028", "This row has more cells than headings."),
     ],
-    ids=lambda value: value[:30].replace("\0", ""),
+    ids=lambda value: value[:30],
 )
 def test_names_what_is_wrong_with_a_row(admin, line, expected_error):
     [row] = preview_rows(admin, build_csv(line))
