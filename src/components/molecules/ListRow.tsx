@@ -8,6 +8,8 @@ import { spacing } from '@/assets/theme';
 import { Column, Icon, Row, Text, Touchable } from '@/components/atoms';
 
 const MIN_TEXT_WIDTH = 108;
+/** A longer title takes the row's whole width, and `trailing` goes under it. */
+const MAX_INLINE_TITLE_LENGTH = 36;
 
 interface Props extends Pick<
   PressableProps,
@@ -27,7 +29,10 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressa
     <>
       {leading}
       <Row fill gap={spacing.small} wrap>
-        <Column gap={0} style={styles.text}>
+        <Column
+          gap={0}
+          style={[styles.text, title.length > MAX_INLINE_TITLE_LENGTH && styles.fullWidth]}
+        >
           <Text variant="bodyStrong">{title}</Text>
           {subtitle ? (
             <Text color="textSecondary" variant="caption">
@@ -58,5 +63,6 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.gap,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flexBasis: MIN_TEXT_WIDTH, flexGrow: 1, flexShrink: 1 },
 });
