@@ -86,7 +86,7 @@ test('a stage keeps its strings when it moves', async ({ adminPage, company }) =
   await openTemplate(adminPage, 'Florida Class G handgun');
 
   await chooseRowAction(adminPage, 'stage 1', 'Move down');
-  await adminPage.getByText('I checked it against the current rule').click();
+  await adminPage.getByLabel('I checked it against the current rule').check();
   await publishCourse(adminPage, 'Florida Class G handgun');
 
   const [course] = await listCourses(company);

@@ -1,4 +1,4 @@
-import type { Download, Locator, Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { SealedRecord } from '@/domain/record';
 import type { RecordOptions } from '../../dev/seed/records';
 
@@ -6,11 +6,12 @@ import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 
 import { splitHash } from '@/domain/formatting';
-import { extractLines } from '@/pdf/__tests__/pdfFixtures';
 
 import { expectNoSeriousViolations } from '../support/accessibility';
 import { chooseOption } from '../support/console';
+import { downloadWith } from '../support/download';
 import { test as base, expect } from '../support/fixtures';
+import { readPageTexts } from '../support/pdf';
 import { addCorrection, addRefiredRecord, damageRawPhoto } from '../support/recordScenarios';
 
 const test = base.extend<{ options: RecordOptions }>({
@@ -24,12 +25,6 @@ function getRows(page: Page): Locator {
 
 async function openRecord(page: Page, { record }: SealedRecord): Promise<void> {
   await page.goto(`/console/records/${record.id}`);
-}
-
-async function downloadWith(page: Page, buttonName: string): Promise<Download> {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  return download;
 }
 
 async function voidRecord(page: Page, reason: string): Promise<void> {
@@ -186,9 +181,9 @@ test('the PDF of a voided record says so on every page', async ({
 
   const download = await downloadWith(adminPage, 'PDF');
 
-  const pages = await extractLines(await readFile(await download.path()));
+  const pages = await readPageTexts(download);
   expect(pages.length).toBeGreaterThan(1);
-  for (const lines of pages) expect(lines.map(({ text }) => text).join(' ')).toMatch(/voided/i);
+  for (const text of pages) expect(text).toMatch(/voided/i);
 });
 
 test('the evidence ZIP downloads under the name of its guard', async ({

@@ -107,6 +107,6 @@ export async function openTemplate(page: Page, name: string): Promise<void> {
 
 export async function publishTemplate(page: Page, name: string): Promise<void> {
   await openTemplate(page, name);
-  await page.getByText('I checked it against the current rule').click();
+  await page.getByLabel('I checked it against the current rule').check();
   await publishCourse(page, name);
 }

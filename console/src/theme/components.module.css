@@ -34,6 +34,11 @@
   font-weight: 500;
   text-overflow: ellipsis;
 
+  /* Centers a single line in the height of an input. */
+  &:is(textarea) {
+    padding-block: 0.5625rem;
+  }
+
   &:not(:disabled) {
     background-color: var(--color-surface);
   }

@@ -6,6 +6,10 @@
   transition: border-color 120ms;
 
   &.card {
+    /* Neighbors share their rows, so that the figures line up when one label wraps. */
+    display: grid;
+    grid-row: span 3;
+    grid-template-rows: subgrid;
     gap: 0.25rem;
     border-radius: var(--mantine-radius-lg);
   }
@@ -31,4 +35,12 @@
   font-size: 2rem;
   font-weight: 700;
   line-height: 1.2;
+}
+
+/* Two cards share a row, and a label that wraps must not push its figure out of line. */
+@media (width < 30em) {
+  .label {
+    align-items: flex-start;
+    min-height: 2lh;
+  }
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 
-import { useGuardOptions } from '~/hooks/records/useFilterOptions';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+
+import { useGuardOptions } from '~/hooks/records/useFilterOptions';
 
 import { SelectField } from '../molecules';
 

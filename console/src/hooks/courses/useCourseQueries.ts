@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { CourseSnapshot } from '@/domain/course';
 import type { Page } from '~/data/apiTypes';
 import type { CourseHistory, CourseTemplate } from '~/data/services/courses';
-import type { CourseSnapshot } from '@/domain/course';
 
 import { useQuery } from '@tanstack/react-query';
-import { fetchCourseHistory, fetchCourseTemplates } from '~/data/services/courses';
 import { useParams, useSearchParams } from 'react-router';
+
+import { fetchCourseHistory, fetchCourseTemplates } from '~/data/services/courses';
 
 interface CourseVersion {
   query: UseQueryResult<CourseHistory>;

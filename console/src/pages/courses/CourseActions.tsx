@@ -1,13 +1,14 @@
-import type { Course } from '~/data/services/courses';
 import type { ReactElement } from 'react';
+import type { Course } from '~/data/services/courses';
 
 import { useDisclosure } from '@mantine/hooks';
+import { Archive, ArchiveRestore, Copy, FileCheck, Pencil } from 'lucide-react';
+import { useNavigate } from 'react-router';
+
 import { ActionMenu } from '~/components/molecules';
 import { ConfirmModal } from '~/components/organisms';
 import { setCourseArchived } from '~/data/services/courses';
 import { useAction } from '~/hooks/useAction';
-import { Archive, ArchiveRestore, Copy, FileCheck, Pencil } from 'lucide-react';
-import { useNavigate } from 'react-router';
 
 import { getCourseLink } from './courseFacts';
 

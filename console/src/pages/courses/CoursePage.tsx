@@ -1,9 +1,13 @@
-import type { Column } from '~/components/organisms';
-import type { CourseHistory } from '~/data/services/courses';
 import type { ReactElement } from 'react';
 import type { CourseSnapshot } from '@/domain/course';
+import type { Column } from '~/components/organisms';
+import type { CourseHistory } from '~/data/services/courses';
 
 import { Button, Stack } from '@mantine/core';
+import { Archive, Pencil } from 'lucide-react';
+import { Link } from 'react-router';
+
+import { formatCount, formatDate } from '@/domain/formatting';
 import { Detail, StatusPill, TextLink } from '~/components/atoms';
 import { Card, DetailList, Notice } from '~/components/molecules';
 import { QueryState, Table } from '~/components/organisms';
@@ -11,10 +15,6 @@ import { PageLayout } from '~/components/templates';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useCourseVersion } from '~/hooks/courses/useCourseQueries';
 import { formatRequirement } from '~/pages/guards/labels';
-import { Archive, Pencil } from 'lucide-react';
-import { Link } from 'react-router';
-
-import { formatCount, formatDate } from '@/domain/formatting';
 
 import { CourseActions } from './CourseActions';
 import { formatCourseLength, formatPassMark, getCourseLink } from './courseFacts';

@@ -1,20 +1,20 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { Course } from '~/data/services/courses';
-import type { ReactElement } from 'react';
 
 import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
+import { BookOpenCheck, ListOrdered, Plus, Target } from 'lucide-react';
+import { Link } from 'react-router';
+
+import { formatCount } from '@/domain/formatting';
 import { Avatar, Detail } from '~/components/atoms';
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState, Table } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { fetchCourses } from '~/data/services/courses';
 import { formatRequirement } from '~/pages/guards/labels';
-import { BookOpenCheck, ListOrdered, Plus, Target } from 'lucide-react';
-import { Link } from 'react-router';
-
-import { formatCount } from '@/domain/formatting';
 
 import { CourseActions } from './CourseActions';
 import { formatCourseLength, formatPassMark, getCourseLink } from './courseFacts';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { CourseSnapshot, Stage, TimedString } from '@/domain/course';
 
 import { Text, Title } from '@mantine/core';
-import { Detail } from '~/components/atoms';
-import { Card } from '~/components/molecules';
 
 import { formatCount, formatDistance } from '@/domain/formatting';
+import { Detail } from '~/components/atoms';
+import { Card } from '~/components/molecules';
 
 import classes from './courses.module.css';
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Modal, Stack, Text } from '@mantine/core';
+import { ChevronRight, Target } from 'lucide-react';
+import { Link } from 'react-router';
+
 import { Avatar, Detail } from '~/components/atoms';
 import { QueryState } from '~/components/organisms';
 import { useCourseTemplates } from '~/hooks/courses/useCourseQueries';
 import { useFocusRestore } from '~/hooks/useFocusRestore';
-import { ChevronRight, Target } from 'lucide-react';
-import { Link } from 'react-router';
 
 import { formatCourseLength, formatPassMark } from './courseFacts';
 import classes from './courses.module.css';

@@ -13,6 +13,8 @@
   .sidePanel {
     position: sticky;
     top: var(--mantine-spacing-md);
+    max-height: calc(100dvh - 2 * var(--mantine-spacing-md));
+    overflow-y: auto;
   }
 }
 

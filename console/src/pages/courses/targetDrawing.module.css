@@ -8,7 +8,7 @@
 .paper {
   display: block;
   width: 100%;
-  max-width: 20rem;
+  max-height: clamp(12rem, 100dvh - 33rem, 21rem);
   margin: 0 auto var(--mantine-spacing-xs);
   border: 1px solid var(--color-border);
   border-radius: var(--mantine-radius-md);

@@ -1,9 +1,14 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { GuardSummary } from '~/data/services/guards';
-import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Plus, Upload, Users } from 'lucide-react';
+import { Link } from 'react-router';
+import { z } from 'zod';
+
+import { dateSchema, lineSchema } from '@/domain/fields';
 import { DateText, Detail } from '~/components/atoms';
 import {
   EmptyState,
@@ -18,11 +23,6 @@ import { fetchGuards, fetchRosterExport } from '~/data/services/guards';
 import { buildOptions, SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
-import { Plus, Upload, Users } from 'lucide-react';
-import { Link } from 'react-router';
-import { z } from 'zod';
-
-import { dateSchema, lineSchema } from '@/domain/fields';
 
 import { NewGuardModal } from './guardModals';
 import { formatFirearmTypes, getGuardLink } from './labels';

@@ -1,7 +1,10 @@
-import type { GuardDetail } from '~/data/services/guards';
 import type { ReactElement } from 'react';
+import type { GuardDetail } from '~/data/services/guards';
 
 import { Divider, SimpleGrid } from '@mantine/core';
+import { useNavigate } from 'react-router';
+import { z } from 'zod';
+
 import { CheckboxGroupField, DateField, SelectField, TextField } from '~/components/molecules';
 import { FormModal } from '~/components/organisms';
 import { createGuard, deactivateGuard, updateGuard } from '~/data/services/guards';
@@ -17,8 +20,6 @@ import {
 } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { useToday } from '~/hooks/useToday';
-import { useNavigate } from 'react-router';
-import { z } from 'zod';
 
 import { getGuardLink } from './labels';
 

@@ -1,10 +1,9 @@
+import type { ReactElement } from 'react';
 import type { StatusPillProps } from '~/components/atoms';
 import type { GuardSummary } from '~/data/services/guards';
 import type { License } from '~/data/services/licenses';
-import type { ReactElement } from 'react';
 
 import { Group } from '@mantine/core';
-import { StatusPill } from '~/components/atoms';
 import {
   CalendarClock,
   Check,
@@ -14,6 +13,8 @@ import {
   ShieldCheck,
   UserX,
 } from 'lucide-react';
+
+import { StatusPill } from '~/components/atoms';
 
 type Compliance = Pick<GuardSummary, 'requalificationStatus' | 'requalDue' | 'hasExpiredLicense'>;
 

@@ -1,13 +1,13 @@
-import type { License } from '~/data/services/licenses';
 import type { ReactElement } from 'react';
+import type { License } from '~/data/services/licenses';
 
-import { ActionMenu } from '~/components/molecules';
-import { ConfirmModal } from '~/components/organisms';
-import { removeLicense } from '~/data/services/licenses';
 import { Pencil, RefreshCw, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 
 import { getStateName } from '@/domain/states';
+import { ActionMenu } from '~/components/molecules';
+import { ConfirmModal } from '~/components/organisms';
+import { removeLicense } from '~/data/services/licenses';
 
 import { LicenseModal } from './LicenseModal';
 import { RenewalModal } from './RenewalModal';

@@ -1,7 +1,9 @@
-import type { License } from '~/data/services/licenses';
 import type { ReactElement } from 'react';
+import type { License } from '~/data/services/licenses';
 
 import { SimpleGrid } from '@mantine/core';
+import { z } from 'zod';
+
 import {
   CheckboxGroupField,
   DateField,
@@ -21,7 +23,6 @@ import {
 } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { useToday } from '~/hooks/useToday';
-import { z } from 'zod';
 
 interface LicenseModalProps {
   /** Without it, the form asks for the guard. */

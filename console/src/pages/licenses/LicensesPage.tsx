@@ -1,9 +1,15 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { LicenseSummary } from '~/data/services/licenses';
-import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { IdCard, Plus } from 'lucide-react';
+import { Link } from 'react-router';
+import { z } from 'zod';
+
+import { lineSchema } from '@/domain/fields';
+import { getStateName } from '@/domain/states';
 import { DateText, Detail, StatusPill } from '~/components/atoms';
 import { EmptyState, FilterSelect, PersonLabel, SearchField } from '~/components/molecules';
 import { DataTable, ScopeFilters } from '~/components/organisms';
@@ -14,12 +20,6 @@ import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { formatFirearmTypes, getGuardLink } from '~/pages/guards/labels';
 import { LICENSE_PILLS } from '~/pages/guards/statusPills';
-import { IdCard, Plus } from 'lucide-react';
-import { Link } from 'react-router';
-import { z } from 'zod';
-
-import { lineSchema } from '@/domain/fields';
-import { getStateName } from '@/domain/states';
 
 import { LicenseActions } from './LicenseActions';
 import { LicenseModal } from './LicenseModal';

@@ -1,7 +1,10 @@
-import type { License } from '~/data/services/licenses';
 import type { ReactElement } from 'react';
+import type { License } from '~/data/services/licenses';
 
 import { SimpleGrid } from '@mantine/core';
+import { z } from 'zod';
+
+import { formatDate } from '@/domain/formatting';
 import { CheckboxGroupField, DateField, TextField } from '~/components/molecules';
 import { FormModal } from '~/components/organisms';
 import { renewLicense } from '~/data/services/licenses';
@@ -13,9 +16,6 @@ import {
 } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { useToday } from '~/hooks/useToday';
-import { z } from 'zod';
-
-import { formatDate } from '@/domain/formatting';
 
 interface RenewalModalProps {
   license: License;

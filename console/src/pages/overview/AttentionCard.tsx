@@ -1,15 +1,15 @@
+import type { ReactElement } from 'react';
 import type { StatusPillProps } from '~/components/atoms';
 import type { Overview } from '~/data/services/overview';
-import type { ReactElement } from 'react';
 
 import { Group } from '@mantine/core';
-import { StatusPill, TextLink } from '~/components/atoms';
-import { Card, EmptyState, PersonLabel } from '~/components/molecules';
-import { formatDaysUntil, getGuardLink } from '~/pages/guards/labels';
 import { CalendarClock, CircleAlert, IdCard, ShieldCheck } from 'lucide-react';
 import { Link } from 'react-router';
 
 import { formatCount, formatShortDate } from '@/domain/formatting';
+import { StatusPill, TextLink } from '~/components/atoms';
+import { Card, EmptyState, PersonLabel } from '~/components/molecules';
+import { formatDaysUntil, getGuardLink } from '~/pages/guards/labels';
 
 import classes from './overview.module.css';
 

@@ -1,11 +1,11 @@
-import type { Overview } from '~/data/services/overview';
 import type { ReactElement } from 'react';
+import type { Overview } from '~/data/services/overview';
 
-import { Card } from '~/components/molecules';
 import { DateTime } from 'luxon';
 import { Link } from 'react-router';
 
 import { formatCount } from '@/domain/formatting';
+import { Card } from '~/components/molecules';
 
 import classes from './overview.module.css';
 

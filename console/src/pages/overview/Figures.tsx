@@ -1,12 +1,12 @@
-import type { Overview } from '~/data/services/overview';
 import type { ReactElement } from 'react';
+import type { Overview } from '~/data/services/overview';
 
 import { Skeleton, Stack } from '@mantine/core';
-import { StatCard, StatGrid } from '~/components/molecules';
 import { CalendarClock, CircleAlert, IdCard, ShieldCheck } from 'lucide-react';
 
 import { countDaysBetween } from '@/domain/calendar';
 import { formatCount, formatShortDate } from '@/domain/formatting';
+import { StatCard, StatGrid } from '~/components/molecules';
 
 import classes from './overview.module.css';
 

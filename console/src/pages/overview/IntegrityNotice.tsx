@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
+import { DateTime } from 'luxon';
+
+import { formatCount, formatDateTime } from '@/domain/formatting';
 import { TextLink } from '~/components/atoms';
 import { Notice } from '~/components/molecules';
 import { fetchIntegrityStatus } from '~/data/services/overview';
 import { useProfile } from '~/hooks/auth/useProfile';
-import { DateTime } from 'luxon';
-
-import { formatCount, formatDateTime } from '@/domain/formatting';
 
 /** An older check means that the nightly job has stopped. */
 const MAX_CHECK_AGE_DAYS = 2;

@@ -1,7 +1,11 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { SessionSummary } from '~/data/services/sessions';
-import type { ReactElement } from 'react';
 
+import { FileCheck } from 'lucide-react';
+
+import { getLocalDate } from '@/domain/calendar';
+import { formatShortDate, formatTime } from '@/domain/formatting';
 import { TextLink } from '~/components/atoms';
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState, Table } from '~/components/organisms';
@@ -10,10 +14,6 @@ import { useProfile } from '~/hooks/auth/useProfile';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useToday } from '~/hooks/useToday';
 import { getRecordLink, RECORD_COLUMNS } from '~/pages/records/recordColumns';
-import { FileCheck } from 'lucide-react';
-
-import { getLocalDate } from '@/domain/calendar';
-import { formatShortDate, formatTime } from '@/domain/formatting';
 
 const RECORD_COUNT = 5;
 

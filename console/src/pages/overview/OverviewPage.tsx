@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { QueryState } from '~/components/organisms';
-import { PageLayout } from '~/components/templates';
-import { fetchOverview } from '~/data/services/overview';
-import { useProfile } from '~/hooks/auth/useProfile';
 import { Download } from 'lucide-react';
 import { Link } from 'react-router';
 
 import { formatCount } from '@/domain/formatting';
+import { QueryState } from '~/components/organisms';
+import { PageLayout } from '~/components/templates';
+import { fetchOverview } from '~/data/services/overview';
+import { useProfile } from '~/hooks/auth/useProfile';
 
 import { AttentionCard } from './AttentionCard';
 import { DueMonthsCard } from './DueMonthsCard';

@@ -1,11 +1,12 @@
-import type { Overview } from '~/data/services/overview';
 import type { ReactElement } from 'react';
+import type { Overview } from '~/data/services/overview';
 
 import { Button, Group, Text } from '@mantine/core';
-import { Avatar, Detail, StatusPill } from '~/components/atoms';
-import { Card } from '~/components/molecules';
 import { Check, ListOrdered, UserCog, Users } from 'lucide-react';
 import { Link } from 'react-router';
+
+import { Avatar, Detail, StatusPill } from '~/components/atoms';
+import { Card } from '~/components/molecules';
 
 import classes from './overview.module.css';
 

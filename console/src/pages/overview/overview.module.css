@@ -67,6 +67,7 @@
 
 .guardLink {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: var(--mantine-spacing-xs);
@@ -79,7 +80,7 @@
   }
 
   > :last-child {
-    flex: none;
+    margin-inline-start: auto;
   }
 }
 

@@ -1,8 +1,13 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { ComplianceRow, ComplianceSummary } from '~/data/services/reports';
-import type { ReactElement } from 'react';
 
 import { Text, Title } from '@mantine/core';
+import { CalendarClock, CircleAlert, IdCard, ShieldCheck, Users } from 'lucide-react';
+import { z } from 'zod';
+
+import { dateSchema } from '@/domain/fields';
+import { formatCount } from '@/domain/formatting';
 import { DateText, Detail } from '~/components/atoms';
 import {
   Card,
@@ -24,11 +29,6 @@ import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useToday } from '~/hooks/useToday';
 import { formatRequirement, getGuardLink } from '~/pages/guards/labels';
 import { CompliancePills } from '~/pages/guards/statusPills';
-import { CalendarClock, CircleAlert, IdCard, ShieldCheck, Users } from 'lucide-react';
-import { z } from 'zod';
-
-import { dateSchema } from '@/domain/fields';
-import { formatCount } from '@/domain/formatting';
 
 import { GUARD_COLUMN } from './guardColumn';
 import { ReportToolbar } from './ReportToolbar';

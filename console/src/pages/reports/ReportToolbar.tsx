@@ -1,7 +1,8 @@
-import type { ExportFormat } from '~/data/services/reports';
 import type { ReactElement, ReactNode } from 'react';
+import type { ExportFormat } from '~/data/services/reports';
 
 import { Group } from '@mantine/core';
+
 import { DownloadButton } from '~/components/organisms';
 
 interface ReportToolbarProps {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Stack, Tabs } from '@mantine/core';
+import { useNavigate, useParams } from 'react-router';
+
 import { PageLayout } from '~/components/templates';
 import NotFoundPage from '~/pages/errors/NotFoundPage';
-import { useNavigate, useParams } from 'react-router';
 
 import { ComplianceReport } from './ComplianceReport';
 import { ResultsReport } from './ResultsReport';

@@ -1,18 +1,18 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { ResultsReport as Results } from '~/data/services/reports';
-import type { ReactElement } from 'react';
 
 import { BarChart } from '@mantine/charts';
+import { ChartColumn, Check, Percent, Target, X } from 'lucide-react';
+
+import { dateSchema } from '@/domain/fields';
+import { formatCount, formatPercent } from '@/domain/formatting';
 import { Card, EmptyState, FilterDate, StatCard, StatGrid } from '~/components/molecules';
 import { QueryState, ScopeFilters, Table } from '~/components/organisms';
 import { fetchResults, fetchResultsExport } from '~/data/services/reports';
 import { SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
-import { ChartColumn, Check, Percent, Target, X } from 'lucide-react';
-
-import { dateSchema } from '@/domain/fields';
-import { formatCount, formatPercent } from '@/domain/formatting';
 
 import { ReportToolbar } from './ReportToolbar';
 

@@ -1,8 +1,15 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { Deadline } from '~/data/services/reports';
-import type { ReactElement } from 'react';
 
 import { Select } from '@mantine/core';
+import { CalendarCheck, CalendarClock } from 'lucide-react';
+import { z } from 'zod';
+
+import { countDaysBetween } from '@/domain/calendar';
+import { FIREARM_TYPE_LABELS } from '@/domain/formatting';
+import { DUE_SOON_DAY_COUNT } from '@/domain/requalification';
+import { getStateName } from '@/domain/states';
 import { DateText, Detail, StatusPill } from '~/components/atoms';
 import { EmptyState, FilterSelect } from '~/components/molecules';
 import { DataTable, ScopeFilters } from '~/components/organisms';
@@ -12,13 +19,6 @@ import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useToday } from '~/hooks/useToday';
 import { formatDaysUntil, getGuardLink } from '~/pages/guards/labels';
-import { CalendarCheck, CalendarClock } from 'lucide-react';
-import { z } from 'zod';
-
-import { countDaysBetween } from '@/domain/calendar';
-import { FIREARM_TYPE_LABELS } from '@/domain/formatting';
-import { DUE_SOON_DAY_COUNT } from '@/domain/requalification';
-import { getStateName } from '@/domain/states';
 
 import { GUARD_COLUMN } from './guardColumn';
 import { ReportToolbar } from './ReportToolbar';

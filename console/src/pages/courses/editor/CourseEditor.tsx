@@ -1,8 +1,12 @@
-import type { Course, CourseContent, CourseTemplate } from '~/data/services/courses';
 import type { ReactElement } from 'react';
+import type { Course, CourseContent, CourseTemplate } from '~/data/services/courses';
 import type { CourseControl, CourseValues } from './formSchema';
 
 import { Button, List, SimpleGrid, Stack } from '@mantine/core';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useNavigate } from 'react-router';
+
 import {
   Card,
   Notice,
@@ -14,9 +18,6 @@ import {
 import { UnsavedChangesGuard } from '~/components/organisms';
 import { buildOptions, FIREARM_TYPE_OPTIONS, STATE_OPTIONS } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
-import { useNavigate } from 'react-router';
 
 import { getCourseLink } from '../courseFacts';
 import classes from '../courses.module.css';

@@ -3,13 +3,14 @@ import type { CourseSnapshot } from '@/domain/course';
 
 import { Button } from '@mantine/core';
 import { useIsMutating } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+
 import { Notice } from '~/components/molecules';
 import { QueryState } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { publishCourseVersion } from '~/data/services/courses';
 import { useCourseVersion } from '~/hooks/courses/useCourseQueries';
-import { useState } from 'react';
-import { useParams } from 'react-router';
 
 import { getCourseLink } from '../courseFacts';
 import { convertToValues } from './conversion';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { SearchX } from 'lucide-react';
+import { useSearchParams } from 'react-router';
+
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { createCourse } from '~/data/services/courses';
 import { useCourseTemplates } from '~/hooks/courses/useCourseQueries';
-import { SearchX } from 'lucide-react';
-import { useSearchParams } from 'react-router';
 
 import { BLANK_COURSE, convertToValues } from './conversion';
 import { CourseEditor } from './CourseEditor';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import type { CourseValues } from './formSchema';
 
 import { NumberInput, SimpleGrid } from '@mantine/core';
-import { NumberField } from '~/components/molecules';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { computePassingScore, computePercent } from '@/domain/scoring';
+import { NumberField } from '~/components/molecules';
 
 import { SheetList } from '../SheetList';
 import { TargetDrawing } from '../TargetDrawing';

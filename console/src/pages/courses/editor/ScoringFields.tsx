@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { StageProps } from './fields';
 
 import { Button, Group, Switch } from '@mantine/core';
-import { Detail } from '~/components/atoms';
-import { TextField } from '~/components/molecules';
 import { Plus } from 'lucide-react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { formatCount } from '@/domain/formatting';
+import { Detail } from '~/components/atoms';
+import { TextField } from '~/components/molecules';
 
 import { countScoredRounds, hasEditableHitCounts, SINGLE_SHEET } from './conversion';
 import classes from './editor.module.css';

@@ -1,11 +1,12 @@
-import type { MenuAction } from '~/components/molecules';
 import type { ReactElement } from 'react';
+import type { MenuAction } from '~/components/molecules';
 import type { StageProps } from './fields';
 
 import { Divider, TextInput } from '@mantine/core';
+import { useWatch } from 'react-hook-form';
+
 import { ActionMenu, Card, SelectField, TextareaField, TextField } from '~/components/molecules';
 import { buildOptions } from '~/hooks/forms/rosterFields';
-import { useWatch } from 'react-hook-form';
 
 import { countStageRounds } from './conversion';
 import classes from './editor.module.css';

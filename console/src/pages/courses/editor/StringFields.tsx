@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import type { StageProps } from './fields';
 
 import { Button, Text } from '@mantine/core';
-import { TextareaField } from '~/components/molecules';
 import { Timer } from 'lucide-react';
 import { useFieldArray } from 'react-hook-form';
+
+import { TextareaField } from '~/components/molecules';
 
 import classes from './editor.module.css';
 import { IntegerField, ListError, RemoveButton } from './fields';

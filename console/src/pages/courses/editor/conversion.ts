@@ -1,5 +1,5 @@
-import type { CourseContent } from '~/data/services/courses';
 import type { FirearmType, Stage } from '@/domain/course';
+import type { CourseContent } from '~/data/services/courses';
 import type { CourseValues, StageValues } from './formSchema';
 
 import { FEET_PER_YARD, getDisplayDistance } from '@/domain/formatting';

@@ -3,9 +3,10 @@ import type { FieldErrors, Path } from 'react-hook-form';
 import type { CourseControl, CourseValues } from './formSchema';
 
 import { ActionIcon, Text } from '@mantine/core';
-import { NumberField } from '~/components/molecules';
 import { X } from 'lucide-react';
 import { get, useFormState } from 'react-hook-form';
+
+import { NumberField } from '~/components/molecules';
 
 export interface StageProps {
   control: CourseControl;
@@ -26,6 +27,10 @@ export function IntegerField(
   );
 }
 
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'center' });
+}
+
 /** The error of a whole list, which has no input of its own to show it. */
 export function ListError({
   control,
@@ -36,7 +41,7 @@ export function ListError({
 }): ReactElement | null {
   const error = get(useFormState({ control, name }).errors, name) as FieldErrors[string];
   return typeof error?.message === 'string' ? (
-    <Text role="alert" size="sm" c="error">
+    <Text ref={scrollIntoView} role="alert" size="sm" c="error">
       {error.message}
     </Text>
   ) : null;

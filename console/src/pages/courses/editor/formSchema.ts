@@ -1,10 +1,10 @@
 import type { Control } from 'react-hook-form';
 
-import { optionalLineSchema, optionalParagraphSchema } from '~/hooks/forms/fieldSchemas';
-import { stateSchema } from '~/hooks/forms/rosterFields';
 import { z } from 'zod';
 
 import { FIREARM_TYPES, TARGET_TYPES } from '@/domain/course';
+import { optionalLineSchema, optionalParagraphSchema } from '~/hooks/forms/fieldSchemas';
+import { stateSchema } from '~/hooks/forms/rosterFields';
 
 // The rules that relate fields to each other are the server's, whose messages show at the fields.
 

@@ -1,19 +1,19 @@
-import type { GuardDetail } from '~/data/services/guards';
 import type { ReactElement } from 'react';
+import type { GuardDetail } from '~/data/services/guards';
 
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { Eraser, Pencil, UserX } from 'lucide-react';
+import { useState } from 'react';
+import { useNavigate, useParams } from 'react-router';
+
+import { formatDate } from '@/domain/formatting';
 import { ActionMenu, Notice } from '~/components/molecules';
 import { QueryState } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { hasStatus } from '~/data/apiError';
 import { fetchGuard, reactivateGuard } from '~/data/services/guards';
 import { useAction } from '~/hooks/useAction';
-import { Eraser, Pencil, UserX } from 'lucide-react';
-import { useState } from 'react';
-import { useNavigate, useParams } from 'react-router';
-
-import { formatDate } from '@/domain/formatting';
 
 import { DeactivateGuardModal, EditGuardModal } from '../guardModals';
 import { GuardStatus } from '../statusPills';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { FileCheck } from 'lucide-react';
+
 import { TextLink } from '~/components/atoms';
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState, Table } from '~/components/organisms';
 import { fetchSessions } from '~/data/services/sessions';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { getRecordLink, RECORD_COLUMNS } from '~/pages/records/recordColumns';
-import { FileCheck } from 'lucide-react';
 
 import { ScoreHistoryCard } from './ScoreHistoryCard';
 

@@ -1,18 +1,18 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { GuardDetail } from '~/data/services/guards';
-import type { ReactElement } from 'react';
 
 import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Plus } from 'lucide-react';
+
+import { formatDate } from '@/domain/formatting';
+import { getStateName } from '@/domain/states';
 import { DateText, Detail, StatusPill } from '~/components/atoms';
 import { Card } from '~/components/molecules';
 import { Table } from '~/components/organisms';
 import { LicenseActions } from '~/pages/licenses/LicenseActions';
 import { LicenseModal } from '~/pages/licenses/LicenseModal';
-import { Plus } from 'lucide-react';
-
-import { formatDate } from '@/domain/formatting';
-import { getStateName } from '@/domain/states';
 
 import { formatFirearmTypes } from '../labels';
 import { LICENSE_PILLS } from '../statusPills';

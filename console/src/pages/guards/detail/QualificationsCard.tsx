@@ -1,19 +1,19 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { Certification, Requirement } from '~/data/services/certifications';
 import type { GuardDetail } from '~/data/services/guards';
-import type { ReactElement } from 'react';
 
 import { Button, Text, Title } from '@mantine/core';
+import { CalendarCog, Plus, Trash2 } from 'lucide-react';
+import { useState } from 'react';
+
+import { formatDate } from '@/domain/formatting';
 import { DateText, Detail, TextLink } from '~/components/atoms';
 import { ActionMenu, Card } from '~/components/molecules';
 import { ConfirmModal, Table } from '~/components/organisms';
 import { removePriorQualification } from '~/data/services/certifications';
 import { useToday } from '~/hooks/useToday';
 import { getRecordLink } from '~/pages/records/recordColumns';
-import { CalendarCog, Plus, Trash2 } from 'lucide-react';
-import { useState } from 'react';
-
-import { formatDate } from '@/domain/formatting';
 
 import { formatDaysUntil, formatRequirement } from '../labels';
 import { CompliancePills } from '../statusPills';

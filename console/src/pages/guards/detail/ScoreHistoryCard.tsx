@@ -1,11 +1,11 @@
-import type { SessionSummary } from '~/data/services/sessions';
 import type { ReactElement } from 'react';
+import type { SessionSummary } from '~/data/services/sessions';
 
 import { LineChart } from '@mantine/charts';
-import { Card } from '~/components/molecules';
 
 import { FIREARM_TYPES } from '@/domain/course';
 import { FIREARM_TYPE_LABELS, formatDate, formatPercent } from '@/domain/formatting';
+import { Card } from '~/components/molecules';
 
 const SERIES_STYLES = {
   handgun: { color: 'var(--color-chart)' },

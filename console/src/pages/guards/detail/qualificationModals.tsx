@@ -1,8 +1,13 @@
-import type { Certification, Requirement } from '~/data/services/certifications';
 import type { ReactElement } from 'react';
+import type { Certification, Requirement } from '~/data/services/certifications';
 import type { GuardModalProps } from '../guardModals';
 
 import { SimpleGrid } from '@mantine/core';
+import { z } from 'zod';
+
+import { addMonths } from '@/domain/calendar';
+import { dateSchema } from '@/domain/fields';
+import { formatDate } from '@/domain/formatting';
 import { DateField, SelectField, TextareaField } from '~/components/molecules';
 import { FormModal } from '~/components/organisms';
 import { adjustDueDate, enterPriorQualification } from '~/data/services/certifications';
@@ -10,11 +15,6 @@ import { reasonSchema } from '~/hooks/forms/fieldSchemas';
 import { requiredDateSchema } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { useToday } from '~/hooks/useToday';
-import { z } from 'zod';
-
-import { addMonths } from '@/domain/calendar';
-import { dateSchema } from '@/domain/fields';
-import { formatDate } from '@/domain/formatting';
 
 import { formatRequirement } from '../labels';
 

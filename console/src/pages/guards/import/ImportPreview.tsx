@@ -1,9 +1,14 @@
+import type { ReactElement } from 'react';
 import type { StatusPillProps } from '~/components/atoms';
 import type { Column } from '~/components/organisms';
 import type { ImportResult, ImportRow } from '~/data/services/guards';
-import type { ReactElement } from 'react';
 
 import { Button, Group, Tabs } from '@mantine/core';
+import { Check, CircleAlert, Pencil, Plus } from 'lucide-react';
+import { useState } from 'react';
+import { useNavigate } from 'react-router';
+
+import { formatCount, formatDate } from '@/domain/formatting';
 import { DateText, Detail, StatusPill } from '~/components/atoms';
 import { Card, Notice } from '~/components/molecules';
 import { Table } from '~/components/organisms';
@@ -12,11 +17,6 @@ import { importRoster } from '~/data/services/guards';
 import { PAGE_SIZE } from '~/hooks/lists/useListParams';
 import { useAction } from '~/hooks/useAction';
 import { showSuccess } from '~/notifications';
-import { Check, CircleAlert, Pencil, Plus } from 'lucide-react';
-import { useState } from 'react';
-import { useNavigate } from 'react-router';
-
-import { formatCount, formatDate } from '@/domain/formatting';
 
 import classes from './import.module.css';
 

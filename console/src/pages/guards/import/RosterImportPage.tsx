@@ -4,13 +4,14 @@ import type { Preview } from './ImportPreview';
 import { Button, List, Stack, Text } from '@mantine/core';
 import { Dropzone } from '@mantine/dropzone';
 import { useMutation } from '@tanstack/react-query';
+import { FileSpreadsheet } from 'lucide-react';
+
 import { Avatar } from '~/components/atoms';
 import { Card, Notice } from '~/components/molecules';
 import { DownloadButton } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { ApiError, getErrorMessage } from '~/data/apiError';
 import { fetchRosterTemplate, importRoster } from '~/data/services/guards';
-import { FileSpreadsheet } from 'lucide-react';
 
 import classes from './import.module.css';
 import { ImportPreview } from './ImportPreview';

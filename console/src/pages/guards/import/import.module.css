@@ -22,7 +22,16 @@
   list-style: none;
   overflow-wrap: anywhere;
 
+  li + li {
+    margin-top: 0.25rem;
+  }
+
   [data-error] {
     color: var(--color-error);
   }
+}
+
+/* Takes the whole row where the table stacks its cells in two columns. */
+td:has(> .notes) {
+  grid-column: 1 / -1;
 }
