@@ -32,7 +32,8 @@ blueprint = Blueprint("files", __name__)
 @blueprint.alt_response(409, schema=FileDuplicateErrorSchema)
 def upload_file(sha256: str) -> dict[str, str]:
     """Store a JPEG or PNG image of at most 25 MB under its SHA-256."""
-    request.max_content_length = MAX_FILE_SIZE_BYTES
+    # Under gunicorn, Werkzeug refuses a body of exactly `max_content_length`.
+    request.max_content_length = MAX_FILE_SIZE_BYTES + 1
     if not store_upload(get_current_user().company_id, sha256, request.stream):
         raise ApiError(409, "already_stored", "The server has this file.", {"sha256": sha256})
     return {"sha256": sha256}

@@ -7,6 +7,7 @@ from typing import IO
 
 from sqlalchemy import insert, update
 from sqlalchemy.exc import IntegrityError
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from rangeseal.api.errors import ApiError
 from rangeseal.clock import get_now
@@ -65,6 +66,8 @@ def _write_stream(stream: IO[bytes], path: Path) -> str:
         while chunk := stream.read(_CHUNK_SIZE_BYTES):
             digest.update(chunk)
             file.write(chunk)
+        if file.tell() > MAX_FILE_SIZE_BYTES:
+            raise RequestEntityTooLarge
         file.flush()
         os.fsync(file.fileno())
     return digest.hexdigest()

@@ -8,6 +8,8 @@ from sqlalchemy.exc import IntegrityError
 from rangeseal.certifications.service import add_session_certification, remove_session_certification
 from rangeseal.changes import notify_change
 from rangeseal.database import db
+from rangeseal.files.models import StoredFile
+from rangeseal.files.removal import delete_unreferenced_files
 from rangeseal.records.files import index_file_labels
 from rangeseal.records.format import SealedRecord
 from rangeseal.records.seal import hash_bytes, serialize_record
@@ -48,7 +50,15 @@ def store_record(sealed: SealedRecord, user: User) -> None:
 
 
 def _check_stored_state(sealed: SealedRecord, file_hashes: Collection[str]) -> None:
-    validation.check_guard(sealed.record)
+    try:
+        validation.check_guard(sealed.record)
+    except validation.GuardErasedError:
+        # The phone uploaded the erased guard's photos and signature ahead of this record.
+        delete_unreferenced_files(
+            StoredFile.company_id == sealed.record.company.id, StoredFile.sha256.in_(file_hashes)
+        )
+        db.session.commit()
+        raise
     validation.check_correction(sealed.record)
     validation.check_not_stored(sealed.record, sealed.seal_hash)
     validation.check_files(sealed.record.company.id, file_hashes)

@@ -37,6 +37,12 @@ class RecordRefusedError(ApiError):
         super().__init__(422, code, message)
 
 
+class GuardErasedError(ApiError):
+    def __init__(self) -> None:
+        message = "This guard's data was erased on request, so the record cannot be stored."
+        super().__init__(410, "guard_erased", message)
+
+
 def check_author(record: SessionRecord, user: User) -> None:
     if (record.company.id, record.instructor.id) != (user.company_id, user.id):
         message = "Another instructor sealed this record. They must sign in to upload it."
@@ -48,8 +54,7 @@ def check_guard(record: SessionRecord) -> None:
     if db.session.connection().scalar(_SELECT_GUARD, guard_key):
         return
     if db.session.connection().scalar(_SELECT_ERASED_GUARD, guard_key):
-        message = "This guard's data was erased on request, so the record cannot be stored."
-        raise ApiError(410, "guard_erased", message)
+        raise GuardErasedError
     raise RecordRefusedError("unknown_guard", "This guard is not on the company's roster.")
 
 

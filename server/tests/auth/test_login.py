@@ -2,28 +2,17 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import update
 
 from rangeseal.clock import get_now
-from rangeseal.database import db
-from rangeseal.users.models import User
-from tests.support.companies import PASSWORD
-
-
-def log_in(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.accounts import log_in
 
 
 def post_with_token(client, path, token):
     return client.post(path, headers={"Authorization": f"Bearer {token}"})
 
 
-def deactivate_user(app, user_client):
-    with app.app_context():
-        db.session.execute(
-            update(User).filter_by(id=user_client.user["id"]).values(is_active=False)
-        )
-        db.session.commit()
+def deactivate_user(admin, user_client):
+    assert admin.post(f"/users/{user_client.user['id']}/deactivate").status_code == 204
 
 
 def test_login_returns_both_tokens_with_the_profile(client, instructor):
@@ -115,8 +104,8 @@ def test_logout_leaves_another_device_signed_in(client, instructor):
     assert instructor.get("/me").status_code == 200
 
 
-def test_a_deactivated_users_tokens_stop_working(app, client, instructor):
-    deactivate_user(app, instructor)
+def test_a_deactivated_users_tokens_stop_working(admin, client, instructor):
+    deactivate_user(admin, instructor)
 
     responses = [
         instructor.get("/roster"),
@@ -126,8 +115,8 @@ def test_a_deactivated_users_tokens_stop_working(app, client, instructor):
     assert {(r.status_code, r.json["code"]) for r in responses} == {(401, "account_deactivated")}
 
 
-def test_deactivation_is_revealed_only_with_the_right_password(app, client, instructor):
-    deactivate_user(app, instructor)
+def test_deactivation_is_revealed_only_with_the_right_password(admin, client, instructor):
+    deactivate_user(admin, instructor)
 
     assert log_in(client, instructor.user["email"]).json["code"] == "account_deactivated"
     assert log_in(client, instructor.user["email"], "wrong").json["code"] == "invalid_credentials"

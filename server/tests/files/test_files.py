@@ -17,7 +17,9 @@ JPEG_SIGNATURE = b"\xff\xd8\xff"
 
 
 def put_bytes(client, content):
-    return client.put(f"/files/{hashlib.sha256(content).hexdigest()}", data=content)
+    path = f"/files/{hashlib.sha256(content).hexdigest()}"
+    # gunicorn sets this key, which changes how Werkzeug limits the body.
+    return client.put(path, data=content, environ_overrides={"wsgi.input_terminated": True})
 
 
 def put_new_image(client):

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.companies import list_certifications
 from tests.support.records import build_correction
+from tests.support.roster import get_last_audit_entry
 
 
 @pytest.fixture
@@ -115,7 +116,7 @@ def test_voiding_withdraws_the_certification(admin, original):
 def test_voiding_is_audited(admin, original):
     void_record(admin, original)
 
-    entry = admin.get("/audit-entries").json["items"][0]
+    entry = get_last_audit_entry(admin)
 
     assert (entry["action"], entry["subjectId"]) == ("session.voided", original["id"])
 

@@ -4,6 +4,7 @@ from rangeseal.database import db
 from rangeseal.guards.models import ErasedGuard, Guard
 from rangeseal.sessions.erasure import erase_guard_sessions
 from tests.support.records import build_correction, list_file_hashes, seal_record
+from tests.support.storage import get_stored_path
 
 
 @pytest.fixture
@@ -42,6 +43,17 @@ def test_a_late_record_of_an_erased_guard_answers_410(company, instructor, recor
     response = instructor.upload_record(late_record)
 
     assert (response.status_code, response.json["code"]) == (410, "guard_erased")
+
+
+def test_the_files_of_a_late_record_are_deleted(company, instructor, record):
+    late_record = company.build_record(record["guard"])
+    erase_guard(company, record)
+
+    instructor.upload_record(late_record)
+
+    assert not any(
+        get_stored_path(company, sha256).exists() for sha256 in list_file_hashes(late_record)
+    )
 
 
 def test_erasure_deletes_files_and_thumbnails(app, company, admin, record):
