@@ -1,4 +1,4 @@
-export interface Fault<Operation> {
+interface Fault<Operation> {
   /** Every operation, when omitted. */
   operation?: Operation;
   /** A substring of the key or path; every one, when omitted. */

@@ -29,7 +29,7 @@ export function readStorage(phone: Phone): Promise<Record<string, string>> {
 
 const FAULT_KEY = 'storage-fault';
 
-export interface StorageFault {
+interface StorageFault {
   operation: 'getItem' | 'setItem';
   /** A substring of the keys for which `operation` throws. */
   keyPart: string;

@@ -1,4 +1,4 @@
-export type ApiFailure =
+type ApiFailure =
   /** No connection, or no response within the timeout. */
   | { type: 'unreachable' | 'timeout' }
   /** A response that the API did not write, such as a Wi-Fi sign-in page. */

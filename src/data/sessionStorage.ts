@@ -18,16 +18,16 @@ import { parseJson } from './json';
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 /** Android accepts a write of a row over about 2 MB, and then fails every read of it. */
-export const MAX_VALUE_SIZE_BYTES = 1_000_000;
+const MAX_VALUE_SIZE_BYTES = 1_000_000;
 
 // Listing the files throws when a photo names a sheet that the course lacks, which no screen can show.
 const storedDraftSchema = draftSchema.refine((draft) => listDraftFileHashes(draft));
-export const sealedRecordSchema = z
+const sealedRecordSchema = z
   .object({ record: sessionRecordSchema, sealHash: sha256Schema })
   .refine(({ record }) => listRecordFiles(record));
 
 /** The parts of a summary's key. With `sealedAt` in it, the newest are found without reading all. */
-export type SummaryKey = Pick<RecordSummary, 'id' | 'sealedAt'>;
+type SummaryKey = Pick<RecordSummary, 'id' | 'sealedAt'>;
 
 export interface StorageIndex {
   draftIds: string[];

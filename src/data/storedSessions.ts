@@ -4,12 +4,12 @@ import type { SessionStorage, StorageIndex } from './sessionStorage';
 
 import { summarizeRecord } from '@/domain/recordSummary';
 
-export interface StoredDrafts {
+interface StoredDrafts {
   drafts: Draft[];
   damagedIds: string[];
 }
 
-export interface StoredSummaries {
+interface StoredSummaries {
   summaries: RecordSummary[];
   /** The summaries that were missing or corrupt, and are not written yet. */
   rebuiltSummaries: RecordSummary[];

@@ -53,7 +53,7 @@ export const recordSummarySchema = z.object({
   details: recordDetailsSchema.nullable(),
 });
 
-export type RecordDetails = z.infer<typeof recordDetailsSchema>;
+type RecordDetails = z.infer<typeof recordDetailsSchema>;
 export type RecordSummary = z.infer<typeof recordSummarySchema>;
 
 function createCertification(record: SessionRecord): Certification | null {

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from './store';
 
 export type Unresolved = { status: 'loading' } | { status: 'unavailable'; retry: () => void };
 
-export type ThunkResult<Value> = Unresolved | { status: 'ready'; value: Value };
+type ThunkResult<Value> = Unresolved | { status: 'ready'; value: Value };
 
 /**
  * Dispatches `createThunk(key)` and returns its result. After a failure it tries again on `retry`

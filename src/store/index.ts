@@ -29,7 +29,6 @@ export {
   releaseEvidence,
 } from './thunks/evidence';
 export {
-  downloadRecordFiles,
   loadRecord,
   removeErasedRecord,
   removeSyncedRecords,

@@ -4,7 +4,7 @@ import { findDueEntry, getNextAttemptAtMs } from './queue';
 
 const PROBE_INTERVAL_MS = 30_000;
 
-export interface SchedulerOptions {
+interface SchedulerOptions {
   /** Returns the queue, oldest first. */
   getEntries: () => QueueEntry[];
   /** Returns false while the device is offline or the instructor must sign in again. */

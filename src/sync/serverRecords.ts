@@ -7,7 +7,7 @@ import { fetchRecordList } from '@/data/services/sessions';
 /** Keeps a request line under the 4 kB that gunicorn accepts. */
 const MAX_IDS_PER_REQUEST = 80;
 
-export interface ServerRecords extends RecordList {
+interface ServerRecords extends RecordList {
   /** Synced records that the server lacks, as after its restore from a backup. */
   missingIds: string[];
 }

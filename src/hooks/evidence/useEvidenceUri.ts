@@ -4,7 +4,7 @@ import { loadEvidenceUri } from '@/store';
 
 import { useThunkResult } from '../useThunkResult';
 
-export type EvidenceUri = Unresolved | { status: 'ready'; uri: string };
+type EvidenceUri = Unresolved | { status: 'ready'; uri: string };
 
 /** Returns the URI of the file with this hash, which is downloaded when the phone lacks it. */
 export function useEvidenceUri(hash: string): EvidenceUri {

@@ -12,8 +12,8 @@ import {
   signedOut,
 } from './actions';
 
-export const draftAdapter = createEntityAdapter({ selectId: (draft: Draft) => draft.content.id });
-export const recordAdapter = createEntityAdapter<RecordSummary>();
+const draftAdapter = createEntityAdapter({ selectId: (draft: Draft) => draft.content.id });
+const recordAdapter = createEntityAdapter<RecordSummary>();
 
 const initialState = {
   drafts: draftAdapter.getInitialState(),

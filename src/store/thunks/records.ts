@@ -53,15 +53,7 @@ export function loadRecord(id: string): AppThunk<Promise<SealedRecord | null>> {
   return withAccount((account) => readOrDownloadRecord(account, id));
 }
 
-/** Resolves once the phone has every file of the record. */
-export function downloadRecordFiles(id: string): AppThunk {
-  return withAccount(async (account) => {
-    const sealed = await readOrDownloadRecord(account, id);
-    if (sealed) await downloadMissingFiles(account, sealed);
-  });
-}
-
-/** Rejects when the record came from the server and its files cannot be downloaded. */
+/** First downloads the files of a record that came from the server, and rejects when it cannot. */
 export function verifyStoredRecord(id: string): AppThunk<Promise<Verification>> {
   return withAccount(async (account): Promise<Verification> => {
     const sealed = await readOrDownloadRecord(account, id);
