@@ -12,10 +12,9 @@ import {
   selectRefusalCode,
 } from '@/store';
 
-/** Belongs beside the button, where the keyboard does not hide it. */
 export function SubmitNotice({ submitError }: { submitError?: string }) {
   const isOnline = useAppSelector(selectIsOnline);
-  if (!isOnline) return <Notice icon={WifiOff} title={FIRST_SIGN_IN_MESSAGE} tone="neutral" />;
+  if (!isOnline) return <Notice icon={WifiOff} title={FIRST_SIGN_IN_MESSAGE} />;
   return submitError ? <Notice title={submitError} tone="error" /> : null;
 }
 

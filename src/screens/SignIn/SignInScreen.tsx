@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';
-import { Button, Column, IconButton, Logo, Text } from '@/components/atoms';
+import { Button, Card, Column, IconButton, Logo, Text } from '@/components/atoms';
 import { FormField } from '@/components/molecules';
 import { ScreenFrame } from '@/components/templates';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
@@ -19,58 +19,59 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   return (
-    <ScreenFrame
-      footer={
-        <>
-          <SubmitNotice submitError={submitError} />
-          <Button isLoading={isSubmitting} label="Sign in" onPress={submitForm} />
-        </>
-      }
-    >
-      <Column align="center" gap={spacing.small} justify="center" style={styles.brand}>
-        <Logo size={88} />
-        <Text role="heading" variant="headline">
-          RangeSeal
-        </Text>
-        <Text align="center" color="textSecondary">
-          Firearms qualifications,{'\n'}sealed at the range.
-        </Text>
-      </Column>
-      <RefusalNotice />
-      <WaitingRecordsNotice />
-      <FormField
-        {...EMAIL_FIELD_PROPS}
-        control={form.control}
-        name="email"
-        onSubmitEditing={() => form.setFocus('password')}
-        returnKeyType="next"
-        submitBehavior="submit"
-      />
-      <FormField
-        autoCapitalize="none"
-        autoComplete="current-password"
-        autoCorrect={false}
-        control={form.control}
-        label="Password"
-        name="password"
-        onSubmitEditing={isSubmitting ? undefined : () => void submitForm()}
-        returnKeyType="go"
-        secureTextEntry={!isPasswordVisible}
-        trailing={
-          <IconButton
-            color="textSecondary"
-            icon={isPasswordVisible ? EyeOff : Eye}
-            label={isPasswordVisible ? 'Hide password' : 'Show password'}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+    <ScreenFrame>
+      <Column justify="center" style={styles.content}>
+        <Column align="center" gap={spacing.small} style={styles.brand}>
+          <Logo size={88} />
+          <Text role="heading" variant="headline">
+            RangeSeal
+          </Text>
+          <Text align="center" color="textSecondary">
+            Qualification records, sealed at the range
+          </Text>
+        </Column>
+        <RefusalNotice />
+        <WaitingRecordsNotice />
+        <Card>
+          <FormField
+            {...EMAIL_FIELD_PROPS}
+            control={form.control}
+            name="email"
+            onSubmitEditing={() => form.setFocus('password')}
+            returnKeyType="next"
+            submitBehavior="submit"
           />
-        }
-      />
-      <Column align="center" gap={0} style={styles.help}>
-        <Button
-          label="Forgot password?"
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-          variant="link"
-        />
+          <FormField
+            autoCapitalize="none"
+            autoComplete="current-password"
+            autoCorrect={false}
+            control={form.control}
+            label="Password"
+            name="password"
+            onSubmitEditing={isSubmitting ? undefined : () => void submitForm()}
+            returnKeyType="go"
+            secureTextEntry={!isPasswordVisible}
+            trailing={
+              <IconButton
+                color="textSecondary"
+                icon={isPasswordVisible ? EyeOff : Eye}
+                label={isPasswordVisible ? 'Hide password' : 'Show password'}
+                onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+              />
+            }
+          />
+          <SubmitNotice submitError={submitError} />
+          <Column gap={spacing.tight}>
+            <Button isLoading={isSubmitting} label="Sign in" onPress={submitForm} />
+            <Button
+              label="Forgot password?"
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+              }
+              variant="link"
+            />
+          </Column>
+        </Card>
         <Text align="center" color="textSecondary" variant="caption">
           No account? Ask your company’s admin.
         </Text>
@@ -80,6 +81,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, paddingVertical: spacing.card },
-  help: { flexGrow: 1 },
+  content: { flexGrow: 1 },
+  brand: { paddingVertical: spacing.card },
 });
