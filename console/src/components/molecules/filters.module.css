@@ -9,6 +9,6 @@
 @media (width >= 48em) {
   .select,
   .date {
-    max-width: 16rem;
+    max-width: 17.5rem;
   }
 }

@@ -24,6 +24,11 @@
     overflow-wrap: break-word;
   }
 
+  /* Keeps one long name from squeezing the other columns. */
+  td:first-child {
+    max-width: 18rem;
+  }
+
   td[data-actions] {
     width: 1%;
     padding-block: 0;
@@ -94,6 +99,10 @@
       padding: var(--mantine-spacing-sm) 0.5rem;
     }
 
+    thead:not(:has([aria-sort])) + tbody tr:first-child {
+      background-image: none;
+    }
+
     td {
       padding: 0;
     }
@@ -105,6 +114,7 @@
     td:first-child,
     td:last-child:nth-child(even) {
       grid-column: 1 / -1;
+      max-width: none;
     }
 
     tr:has([data-actions] [aria-haspopup]) td:first-child {
