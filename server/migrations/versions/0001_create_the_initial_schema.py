@@ -435,7 +435,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_license_terms")),
     )
     op.create_index(
-        op.f("ix_license_terms_license_id"), "license_terms", ["license_id"], unique=False
+        op.f("ix_license_terms_license_id_replaced_on"),
+        "license_terms",
+        ["license_id", "replaced_on"],
+        unique=False,
     )
 
     op.create_table(
