@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { useColors } from '@/hooks/theme/useColors';
 
@@ -23,8 +22,21 @@ export function SwitchRow({ title, subtitle, value, onChange }: Props) {
       subtitle={subtitle}
       title={title}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch color={colors.primary} focusable={false} value={value} />
+        <View
+          style={[
+            styles.track,
+            {
+              alignItems: value ? 'flex-end' : 'flex-start',
+              backgroundColor: value ? colors.primary : colors.border,
+            },
+          ]}
+        >
+          <View
+            style={[
+              styles.thumb,
+              { backgroundColor: value ? colors.onPrimary : colors.textSecondary },
+            ]}
+          />
         </View>
       }
     />
@@ -32,5 +44,6 @@ export function SwitchRow({ title, subtitle, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: { borderRadius: 16, padding: 4, width: 52 },
+  thumb: { borderRadius: 12, height: 24, width: 24 },
 });
