@@ -48,10 +48,18 @@ def build_list_schema(item_schema: type[Schema]) -> type[Schema]:
     return type(name, (ResponseSchema,), list_fields)
 
 
+def _get_offset(query: PageQuery) -> int:
+    return (query["page"] - 1) * query["page_size"]
+
+
+def limit_to_page(statement: Select[*Columns], query: PageQuery) -> Select[*Columns]:
+    return statement.limit(query["page_size"]).offset(_get_offset(query))
+
+
 def paginate_rows(statement: Select[*Columns], query: PageQuery) -> Page[Row[*Columns]]:
     """Return one page of `statement`, which must have a total order."""
-    offset = (query["page"] - 1) * query["page_size"]
-    rows = db.session.execute(statement.limit(query["page_size"]).offset(offset)).all()
+    offset = _get_offset(query)
+    rows = db.session.execute(limit_to_page(statement, query)).all()
     is_last_page = len(rows) < query["page_size"] and (bool(rows) or offset == 0)
     if is_last_page:
         return Page(rows, offset + len(rows))

@@ -15,11 +15,10 @@ class LicenseTerm(Model):
     """A term that a renewal replaced."""
 
     __tablename__ = "license_terms"
+    __table_args__ = (Index(None, "license_id", "replaced_on"),)
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    license_id: Mapped[str] = mapped_column(
-        ForeignKey("licenses.id", ondelete="CASCADE"), index=True
-    )
+    license_id: Mapped[str] = mapped_column(ForeignKey("licenses.id", ondelete="CASCADE"))
     license_number: Mapped[str | None]
     expires_on: Mapped[date | None]
     firearm_types: Mapped[list[FirearmType]] = mapped_column(JSON)

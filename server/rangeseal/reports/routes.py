@@ -86,8 +86,7 @@ def export_compliance(query: dict[str, Any]) -> Response:
 @blueprint.response(200, schemas.DeadlineListSchema)
 def list_deadlines(query: PageQuery) -> Page[Any]:
     """List the requalifications and license expiries of the next `dayCount` days."""
-    statement = upcoming.select_deadlines(_build_scope(upcoming.UpcomingScope, query))
-    return paginate_rows(statement, query)
+    return upcoming.paginate_deadlines(_build_scope(upcoming.UpcomingScope, query), query)
 
 
 @blueprint.get("/reports/upcoming/export")

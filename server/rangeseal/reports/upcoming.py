@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy import Select, func, literal, null, select, union_all
 
+from rangeseal.api.paging import Page, PageQuery, limit_to_page
 from rangeseal.compliance.requirements import build_coverage_condition, select_requirements
 from rangeseal.csv_export import build_csv
 from rangeseal.database import db
@@ -78,11 +79,25 @@ def select_deadlines(scope: UpcomingScope) -> Select[*tuple[Any, ...]]:
             build_coverage_condition(License.firearm_types, scope.firearm_type)
         )
 
-    deadlines = union_all(requalifications, expiries).subquery()
+    deadlines = union_all(requalifications, expiries).cte().prefix_with("MATERIALIZED")
     statement = select(deadlines).order_by(
         *deadlines.c["due_on", "search_text", "guard_id", "kind", "state", "firearm_type"]
     )
     return statement.where(deadlines.c.kind == scope.kind) if scope.kind else statement
+
+
+def paginate_deadlines(scope: UpcomingScope, query: PageQuery) -> Page[Any]:
+    """Count in the page's own statement, so that the deadlines are computed only once."""
+    statement = select_deadlines(scope)
+    total_count = statement.with_only_columns(func.count(), maintain_column_froms=True).order_by(
+        None
+    )
+    rows = db.session.execute(
+        limit_to_page(
+            statement.add_columns(total_count.correlate(None).label("total_count")), query
+        )
+    ).all()
+    return Page(rows, rows[0].total_count if rows else db.session.execute(total_count).scalar_one())
 
 
 def _select_guards(scope: UpcomingScope, kind: DeadlineKind) -> Select[*tuple[Any, ...]]:

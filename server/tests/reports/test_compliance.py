@@ -142,6 +142,15 @@ def test_the_pdf_prints_accented_names(company, admin):
     assert "Đức Nguyễn-Łoś" in page
 
 
+def test_the_pdf_says_when_its_font_lacks_a_character(company, admin):
+    company.add_guard(fullName="王伟")
+
+    [page] = read_pdf_pages(admin.get("/reports/compliance/export?format=pdf"))
+
+    assert "□□" in page
+    assert "The CSV has the full text." in page
+
+
 def test_the_pdf_has_every_guard_and_a_header_on_every_page(admin):
     import_rows(admin, build_csv(*(f"Person {index},{index},FL,," for index in range(70))))
 

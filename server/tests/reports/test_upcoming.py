@@ -42,6 +42,13 @@ def test_applies_each_filter(company, admin, query, expected_count):
     assert len(list_deadlines(admin, **query)) == expected_count
 
 
+@pytest.mark.parametrize("page", [1, 3])
+def test_every_page_has_the_total_count(company, admin, page):
+    add_guard_due_on(company, "2027-06-20", licenseExpiry="2027-06-10")
+
+    assert admin.get(f"/reports/upcoming?pageSize=1&page={page}").json["totalCount"] == 2
+
+
 def test_leaves_out_inactive_guards(company, admin):
     deactivate_guard(admin, add_guard_due_on(company, "2027-06-20", licenseExpiry="2027-06-10"))
 

@@ -1,31 +1,18 @@
 """A canvas that is filled from top to bottom, with a header and a footer on every page."""
 
 import io
-import unicodedata
 
-from reportlab.lib.textsplit import wordSplit
-from reportlab.lib.utils import simpleSplit
-from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 
 from rangeseal.reports.pdf import styles
 from rangeseal.reports.pdf.styles import BOLD_FONT, COLORS, MARGIN, REGULAR_FONT
+from rangeseal.reports.pdf.text import wrap_text
 
 _STATEMENT = (
     "This is the employer’s training record. It is not a state license and does not issue one."
 )
 _PAGE_COUNT_FORM = "page_count"
 _RIGHT_EDGE = styles.PAGE_WIDTH - MARGIN
-
-
-def wrap_text(text: str, font_size: float, width: float) -> list[str]:
-    """Break at spaces, and inside a word that is wider than `width`."""
-    # The font has composed letters, and ReportLab does not position combining marks.
-    text = unicodedata.normalize("NFC", text)
-    if stringWidth(text, REGULAR_FONT, font_size) <= width:
-        return [text]
-    lines = simpleSplit(text, REGULAR_FONT, font_size, width)
-    return [part for line in lines for _, part in wordSplit(line, width, REGULAR_FONT, font_size)]
 
 
 class Pages:

@@ -6,8 +6,13 @@ from rangeseal.reports.pdf.chart import add_chart
 from rangeseal.reports.pdf.pages import Pages
 from rangeseal.reports.pdf.styles import COLORS, CONTENT_WIDTH, GAP, MARGIN
 from rangeseal.reports.pdf.tables import add_table
+from rangeseal.reports.pdf.text import MISSING_GLYPH, convert_to_printable
 
 FIGURE_HEIGHT = 52
+
+_MISSING_GLYPH_NOTE = (
+    "A box stands for a character that can’t be printed. The CSV has the full text."
+)
 
 # ReportLab's fonts are global, and subsetting one moves its shared read position.
 _FONT_LOCK = Lock()
@@ -19,6 +24,9 @@ def render_pdf(document: Document, company_name: str, byline: str) -> bytes:
     pages.add_paragraph(document.subtitle, 10, "secondary")
     _add_figures(pages, document.figures)
     pages.add_paragraph(document.note, 7.5, "secondary")
+    table_text = "".join("".join(row) for table in document.tables for row in table.rows)
+    if MISSING_GLYPH in convert_to_printable(table_text):
+        pages.add_paragraph(_MISSING_GLYPH_NOTE, 7.5, "secondary")
     if any(bar.pass_count or bar.fail_count for bar in document.chart):
         add_chart(pages, document.chart)
     for table in document.tables:

@@ -35,7 +35,9 @@ COLORS = {
 # Compressed streams stay binary; ASCII85 would cost time and add a quarter to their size.
 rl_config.useA85 = 0
 
-for _font_name in (REGULAR_FONT, BOLD_FONT):
-    pdfmetrics.registerFont(
-        TTFont(_font_name, Path(__file__).parent / "fonts" / f"{_font_name}.ttf")
-    )
+FONTS = {
+    name: TTFont(name, Path(__file__).parent / "fonts" / f"{name}.ttf")
+    for name in (REGULAR_FONT, BOLD_FONT)
+}
+for _font in FONTS.values():
+    pdfmetrics.registerFont(_font)

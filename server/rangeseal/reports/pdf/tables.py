@@ -8,8 +8,9 @@ from functools import cache
 from itertools import accumulate
 
 from rangeseal.reports.document import Table
-from rangeseal.reports.pdf.pages import Pages, wrap_text
+from rangeseal.reports.pdf.pages import Pages
 from rangeseal.reports.pdf.styles import COLORS, CONTENT_WIDTH, GAP, MARGIN, REGULAR_FONT
+from rangeseal.reports.pdf.text import wrap_text
 
 FONT_SIZE = 8
 LINE_HEIGHT = 11
