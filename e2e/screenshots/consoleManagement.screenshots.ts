@@ -13,6 +13,7 @@ import {
   openTemplate,
   publishTemplate,
   ROSTER_HEADER,
+  showIntegrityCheck,
 } from '../support/rosterFlow';
 import { captureBothWidths, captureConsole, captureDialog } from './capture';
 
@@ -115,6 +116,10 @@ test('a company at work', async ({ adminPage: page, company }) => {
   await openPage(page, 'guards');
   await getButton(page, 'Add guard').click();
   await captureDialog(page, 'guard-new');
+
+  await showIntegrityCheck(page, { modifiedCount: 2 });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureConsole(page, 'overview-modified-records');
 });
 
 test('roster import', async ({ adminPage: page, company }) => {

@@ -29,6 +29,13 @@ export function ScoringFields({ control, stageIndex }: StageProps): ReactElement
   });
   const isScored = fields.length > 0;
   const hasSeveralSheets = fields.length > 1;
+  const isEditable = hasEditableHitCounts(firearmType, fields.length);
+
+  function removeSheet(index: number): void {
+    // An only sheet has no name field, so it goes back to the default name.
+    if (fields.length === 2) replace([SINGLE_SHEET]);
+    else remove(index);
+  }
 
   return (
     <>
@@ -45,7 +52,7 @@ export function ScoringFields({ control, stageIndex }: StageProps): ReactElement
         }}
       />
       {isScored && <RingValueFields control={control} stageIndex={stageIndex} />}
-      {hasEditableHitCounts(firearmType, fields.length) &&
+      {isEditable &&
         fields.map(({ id }, index) => (
           <Group
             key={id}
@@ -74,13 +81,16 @@ export function ScoringFields({ control, stageIndex }: StageProps): ReactElement
               <RemoveButton
                 label={`Remove target ${index + 1}`}
                 onClick={() => {
-                  remove(index);
+                  removeSheet(index);
                 }}
               />
             )}
           </Group>
         ))}
       {isScored && firearmType === 'shotgun' && <Detail>Count each pellet as one hit.</Detail>}
+      {!isEditable && roundCount > 0 && (
+        <ListError control={control} name={`${name}.0.maxHitCount`} />
+      )}
       <ListError control={control} name={name} />
       {isScored && fields.length < MAX_SHEET_COUNT && (
         <Button
