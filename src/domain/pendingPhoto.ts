@@ -1,10 +1,9 @@
+import type { z } from 'zod';
 import type { Draft } from './draft';
 import type { EditorState } from './editorState';
 import type { SessionContent } from './record';
 import type { SheetReference } from './sheets';
 import type { TargetImage } from './target';
-
-import { z } from 'zod';
 
 import { editorStateSchema } from './editorState';
 import { INTERRUPTION_TYPE_LABELS } from './formatting';

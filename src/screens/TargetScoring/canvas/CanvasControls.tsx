@@ -30,9 +30,15 @@ function describeRings({ state }: ScoringEditor): ComponentProps<typeof Pill> {
   }
 }
 
-function formatSameSheetStatus({ matchContext, sheet }: ScoringTask, holeCount: number): string {
+function formatSameSheetStatus(
+  { matchContext, sheet }: ScoringTask,
+  { state }: ScoringEditor,
+): string {
+  const holeCount = filterHoles(state.holes, 'matched').length;
   const { sources } = matchContext;
-  if (holeCount === 0) return 'New paper';
+  // Without detected holes there is nothing to recognize the paper by.
+  const isUndecided = state.manual && state.sameSheetMode === 'automatic';
+  if (holeCount === 0) return isUndecided ? 'Same paper as before?' : 'New paper';
   if (sources.some(({ target }) => isSameSheet(target, sheet))) {
     return formatCount(holeCount, 'earlier hole');
   }
@@ -76,7 +82,7 @@ export function CanvasControls({ task, editor, onReviewNext, onOpenSameSheet }: 
         <Row style={[styles.row, styles.bottomRow]}>
           <PillButton
             icon={CircleDashed}
-            label={formatSameSheetStatus(task, filterHoles(holes, 'matched').length)}
+            label={formatSameSheetStatus(task, editor)}
             onPress={onOpenSameSheet}
           />
         </Row>
