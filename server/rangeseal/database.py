@@ -1,7 +1,9 @@
 """The SQLAlchemy extension, the declarative base and the column types that models share."""
 
 import sqlite3
+from contextlib import AbstractContextManager, nullcontext
 from datetime import UTC, datetime
+from threading import Lock
 from typing import Annotated
 from uuid import uuid4
 
@@ -50,6 +52,17 @@ CompanyId = Annotated[str, mapped_column(ForeignKey("companies.id"))]
 CreatedAt = Annotated[datetime, mapped_column(default=get_now)]
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+_sqlite_write_lock = Lock()
+
+
+def serialize_writes() -> AbstractContextManager[object]:
+    """Return a context that queues this process's frequent write transactions.
+
+    SQLite admits one writer, and the others poll with sleeps of up to 100 ms, in no order.
+    """
+    db.session.connection()  # A holder of the lock must not wait for the connection pool.
+    return _sqlite_write_lock if db.engine.dialect.name == "sqlite" else nullcontext()
 
 
 def configure_sqlite_connection(connection: sqlite3.Connection, _pool_entry: object) -> None:

@@ -20,7 +20,7 @@ def normalize_search_text(*parts: str) -> str:
 
 
 def build_search_condition(
-    search_text: SQLColumnExpression[str], query: str
+    search_text: SQLColumnExpression[str | None], query: str
 ) -> ColumnElement[bool]:
     """Match the rows whose normalized `search_text` contains every word of `query`."""
     words = normalize_search_text(query).split()

@@ -11,7 +11,7 @@ from werkzeug.exceptions import RequestEntityTooLarge
 
 from rangeseal.api.errors import ApiError
 from rangeseal.clock import get_now
-from rangeseal.database import db
+from rangeseal.database import db, serialize_writes
 from rangeseal.files.models import StoredFile
 from rangeseal.files.store import get_file_path, move_into_place, reserve_staging_path
 from rangeseal.files.thumbnails import delete_thumbnails
@@ -33,14 +33,15 @@ def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
         if _write_stream(stream, staging_path) != sha256:
             raise ApiError(422, "hash_mismatch", "The file does not match its hash.")
         try:
-            is_new = _register_file(company_id, sha256, staging_path)
+            with serialize_writes():
+                is_new = _register_file(company_id, sha256, staging_path)
+                # The row is locked now, so the removal of unclaimed files cannot delete the bytes.
+                move_into_place(staging_path, get_file_path(company_id, sha256))
+                db.session.commit()
         except IntegrityError:
             # A concurrent upload of the same bytes has committed.
             db.session.rollback()
             return False
-        # The row is locked now, so the removal of unclaimed files cannot delete these bytes.
-        move_into_place(staging_path, get_file_path(company_id, sha256))
-    db.session.commit()
     if not is_new:
         delete_thumbnails(company_id, sha256)
     return is_new

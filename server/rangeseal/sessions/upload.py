@@ -7,11 +7,11 @@ from sqlalchemy.exc import IntegrityError
 
 from rangeseal.certifications.service import add_session_certification, remove_session_certification
 from rangeseal.changes import notify_change
-from rangeseal.database import db
+from rangeseal.database import db, serialize_writes
 from rangeseal.files.models import StoredFile
 from rangeseal.files.removal import delete_unreferenced_files
 from rangeseal.records.files import index_file_labels
-from rangeseal.records.format import SealedRecord
+from rangeseal.records.format import SealedRecord, SessionRecord
 from rangeseal.records.seal import hash_bytes, serialize_record
 from rangeseal.sessions import validation
 from rangeseal.sessions.models import SealedSession, SessionContent, SessionFile
@@ -36,32 +36,34 @@ def store_record(sealed: SealedRecord, user: User) -> None:
     validation.check_content(record)
     file_hashes = list(index_file_labels(record))
 
-    _check_stored_state(sealed, file_hashes)
+    _check_references(record, file_hashes)
+    validation.check_file_bytes(record.company.id, file_hashes)
     try:
-        _insert_record(sealed, canonical_json, file_hashes)
-        update_last_sync(user)
-        notify_change(record.company.id, "sessions")
-        db.session.commit()
+        with serialize_writes():
+            _insert_record(sealed, canonical_json, file_hashes)
+            update_last_sync(user)
+            notify_change(record.company.id, "sessions")
+            db.session.commit()
     except IntegrityError:
-        # A concurrent request changed what was checked. Checking again names the conflict.
+        # Constraints catch duplicates and races. These checks name the one that was violated.
         db.session.rollback()
-        _check_stored_state(sealed, file_hashes)
+        _check_references(record, file_hashes)
+        validation.check_not_stored(record, sealed.seal_hash)
+        validation.check_file_rows(record.company.id, file_hashes)
         raise
 
 
-def _check_stored_state(sealed: SealedRecord, file_hashes: Collection[str]) -> None:
+def _check_references(record: SessionRecord, file_hashes: Collection[str]) -> None:
     try:
-        validation.check_guard(sealed.record)
+        validation.check_guard(record)
     except validation.GuardErasedError:
         # The phone uploaded the erased guard's photos and signature ahead of this record.
         delete_unreferenced_files(
-            StoredFile.company_id == sealed.record.company.id, StoredFile.sha256.in_(file_hashes)
+            StoredFile.company_id == record.company.id, StoredFile.sha256.in_(file_hashes)
         )
         db.session.commit()
         raise
-    validation.check_correction(sealed.record)
-    validation.check_not_stored(sealed.record, sealed.seal_hash)
-    validation.check_files(sealed.record.company.id, file_hashes)
+    validation.check_correction(record)
 
 
 def _insert_record(

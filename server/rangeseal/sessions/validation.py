@@ -18,17 +18,11 @@ from rangeseal.records.seal_blockers import list_seal_blockers
 from rangeseal.sessions.models import SealedSession
 from rangeseal.users.models import User
 
-_IS_GUARD = {"id": bindparam("id"), "company_id": bindparam("company_id")}
-
 # Building a statement costs more than running it, so those that every upload runs are built once.
-_SELECT_GUARD = select(Guard.id).filter_by(**_IS_GUARD)
-_SELECT_ERASED_GUARD = select(ErasedGuard.id).filter_by(**_IS_GUARD)
-_SELECT_SEAL_HASH = select(SealedSession.seal_hash).filter_by(id=bindparam("id"))
+_SELECT_GUARD = select(Guard.id).filter_by(id=bindparam("id"), company_id=bindparam("company_id"))
+
 _SELECT_COURSE = select(CourseVersion.snapshot).filter_by(
     course_id=bindparam("id"), version=bindparam("version"), company_id=bindparam("company_id")
-)
-_SELECT_FILE_HASHES = select(StoredFile.sha256).where(
-    StoredFile.company_id == bindparam("company_id"), StoredFile.sha256.in_(bindparam("hashes"))
 )
 
 
@@ -53,13 +47,13 @@ def check_guard(record: SessionRecord) -> None:
     guard_key = {"id": record.guard.id, "company_id": record.company.id}
     if db.session.connection().scalar(_SELECT_GUARD, guard_key):
         return
-    if db.session.connection().scalar(_SELECT_ERASED_GUARD, guard_key):
+    if db.session.scalar(select(ErasedGuard.id).filter_by(**guard_key)):
         raise GuardErasedError
     raise RecordRefusedError("unknown_guard", "This guard is not on the company's roster.")
 
 
 def check_not_stored(record: SessionRecord, seal_hash: str) -> None:
-    stored_hash = db.session.connection().scalar(_SELECT_SEAL_HASH, {"id": record.id})
+    stored_hash = db.session.scalar(select(SealedSession.seal_hash).filter_by(id=record.id))
     if stored_hash == seal_hash:
         raise ApiError(
             409, "already_stored", "The server has this record.", {"sealHash": seal_hash}
@@ -114,13 +108,23 @@ def check_correction(record: SessionRecord) -> None:
         raise RecordRefusedError("already_corrected", message)
 
 
-def check_files(company_id: str, file_hashes: Collection[str]) -> None:
-    stored_hashes = db.session.connection().scalars(
-        _SELECT_FILE_HASHES, {"company_id": company_id, "hashes": file_hashes}
+def check_file_bytes(company_id: str, file_hashes: Collection[str]) -> None:
+    _refuse_missing_files(
+        {sha256 for sha256 in file_hashes if not get_file_path(company_id, sha256).exists()}
     )
-    present_hashes = (
-        sha256 for sha256 in stored_hashes if get_file_path(company_id, sha256).exists()
+
+
+def check_file_rows(company_id: str, file_hashes: Collection[str]) -> None:
+    """Bytes have no row when the server stopped just before it committed their upload."""
+    stored_hashes = db.session.scalars(
+        select(StoredFile.sha256).where(
+            StoredFile.company_id == company_id, StoredFile.sha256.in_(file_hashes)
+        )
     )
-    if missing_hashes := sorted(set(file_hashes).difference(present_hashes)):
+    _refuse_missing_files(set(file_hashes).difference(stored_hashes))
+
+
+def _refuse_missing_files(missing_hashes: set[str]) -> None:
+    if missing_hashes:
         message = "Some of the record's images have not been uploaded."
-        raise ApiError(422, "missing_files", message, {"missingHashes": missing_hashes})
+        raise ApiError(422, "missing_files", message, {"missingHashes": sorted(missing_hashes)})

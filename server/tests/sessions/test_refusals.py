@@ -1,8 +1,10 @@
 import pytest
+from sqlalchemy import delete
 
+from rangeseal.files.models import StoredFile
 from tests.support.builders import build_stage_draft
 from tests.support.records import build_target, list_file_hashes, seal_record
-from tests.support.storage import get_stored_path
+from tests.support.storage import execute_statement, get_stored_path
 
 SHOT_AT = "2026-01-15T15:00:00.000Z"
 
@@ -97,6 +99,17 @@ def test_a_file_lost_from_the_disk_counts_as_missing(company, instructor):
     response = instructor.post("/sessions", json=seal_record(record))
 
     assert response.json["missingHashes"] == [lost_hash]
+
+
+def test_a_file_whose_upload_never_committed_counts_as_missing(company, instructor):
+    record = company.build_record()
+    instructor.upload_files(record)
+    uncommitted_hash = record["targetImages"][0]["rawHash"]
+    execute_statement(company, delete(StoredFile).filter_by(sha256=uncommitted_hash))
+
+    response = instructor.post("/sessions", json=seal_record(record))
+
+    assert response.json["missingHashes"] == [uncommitted_hash]
 
 
 def test_a_known_id_with_another_hash_is_refused(company, instructor):
