@@ -10,4 +10,5 @@ export * from './LivePill';
 export * from './QueryState';
 export * from './ScopeFilters';
 export * from './Sidebar';
+export * from './StateField';
 export * from './UnsavedChangesGuard';

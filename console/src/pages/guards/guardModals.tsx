@@ -5,8 +5,8 @@ import { Divider, SimpleGrid } from '@mantine/core';
 import { useNavigate } from 'react-router';
 import { z } from 'zod';
 
-import { CheckboxGroupField, DateField, SelectField, TextField } from '~/components/molecules';
-import { FormModal } from '~/components/organisms';
+import { CheckboxGroupField, DateField, TextField } from '~/components/molecules';
+import { FormModal, StateField } from '~/components/organisms';
 import { createGuard, deactivateGuard, updateGuard } from '~/data/services/guards';
 import { optionalLineSchema } from '~/hooks/forms/fieldSchemas';
 import {
@@ -15,7 +15,6 @@ import {
   nullableDateSchema,
   nullableLineSchema,
   requiredDateSchema,
-  STATE_OPTIONS,
   stateSchema,
 } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
@@ -70,14 +69,7 @@ export function NewGuardModal({ onClose }: { onClose: () => void }): ReactElemen
         <DateField control={control} name="hiredOn" label="Hired (optional)" />
       </SimpleGrid>
       <Divider />
-      <SelectField
-        control={control}
-        name="licenseState"
-        label="License state"
-        data={STATE_OPTIONS}
-        searchable
-        autoSelectOnBlur
-      />
+      <StateField control={control} name="licenseState" label="License state" />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextField
           control={control}

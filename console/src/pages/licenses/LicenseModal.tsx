@@ -4,21 +4,14 @@ import type { License } from '~/data/services/licenses';
 import { SimpleGrid } from '@mantine/core';
 import { z } from 'zod';
 
-import {
-  CheckboxGroupField,
-  DateField,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '~/components/molecules';
-import { FormModal, GuardField } from '~/components/organisms';
+import { CheckboxGroupField, DateField, SwitchField, TextField } from '~/components/molecules';
+import { FormModal, GuardField, StateField } from '~/components/organisms';
 import { createLicense, updateLicense } from '~/data/services/licenses';
 import {
   FIREARM_TYPE_OPTIONS,
   firearmTypesSchema,
   nullableDateSchema,
   nullableLineSchema,
-  STATE_OPTIONS,
   stateSchema,
 } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
@@ -75,13 +68,10 @@ export function LicenseModal({ guardId = '', license, onClose }: LicenseModalPro
     >
       {!guardId && <GuardField control={control} name="guardId" />}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <SelectField
+        <StateField
           control={control}
           name="state"
-          label="State"
-          data={STATE_OPTIONS}
-          searchable
-          autoSelectOnBlur
+
           openOnFocus={false}
           data-autofocus
         />

@@ -2,18 +2,14 @@ import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { SessionSummary } from '~/data/services/sessions';
 
-import { FileCheck } from 'lucide-react';
-
 import { getLocalDate } from '@/domain/calendar';
 import { formatShortDate, formatTime } from '@/domain/formatting';
-import { TextLink } from '~/components/atoms';
-import { Card, EmptyState } from '~/components/molecules';
-import { QueryState, Table } from '~/components/organisms';
 import { fetchSessions } from '~/data/services/sessions';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useToday } from '~/hooks/useToday';
-import { getRecordLink, RECORD_COLUMNS } from '~/pages/records/recordColumns';
+import { RECORD_COLUMNS } from '~/pages/records/recordColumns';
+import { RecordsPreview } from '~/pages/records/RecordsPreview';
 
 const RECORD_COUNT = 5;
 
@@ -47,29 +43,12 @@ export function LatestRecordsCard(): ReactElement {
   const query = useListQuery('sessions', fetchSessions, { pageSize: RECORD_COUNT });
 
   return (
-    <Card
+    <RecordsPreview
       title="Latest records"
-      action={Boolean(query.data?.totalCount) && <TextLink to="/records">View all</TextLink>}
-    >
-      <QueryState query={query} isInsideCard>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={FileCheck}
-              title="No records yet"
-              description="A record appears here the moment an instructor’s phone syncs it."
-            />
-          ) : (
-            <Table
-              label="Latest records"
-              columns={columns}
-              rows={items}
-              getRowKey={({ id }) => id}
-              getRowLink={getRecordLink}
-            />
-          )
-        }
-      </QueryState>
-    </Card>
+      query={query}
+      columns={columns}
+      rowCount={RECORD_COUNT}
+      listLink="/records"
+    />
   );
 }

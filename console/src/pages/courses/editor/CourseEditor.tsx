@@ -15,8 +15,8 @@ import {
   TextareaField,
   TextField,
 } from '~/components/molecules';
-import { UnsavedChangesGuard } from '~/components/organisms';
-import { buildOptions, FIREARM_TYPE_OPTIONS, STATE_OPTIONS } from '~/hooks/forms/rosterFields';
+import { StateField, UnsavedChangesGuard } from '~/components/organisms';
+import { buildOptions, FIREARM_TYPE_OPTIONS } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 
 import { getCourseLink } from '../courseFacts';
@@ -58,14 +58,7 @@ function CourseFields({ control }: { control: CourseControl }): ReactElement {
     <Card title="Course">
       <TextField control={control} name="name" label="Name" />
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
-        <SelectField
-          control={control}
-          name="state"
-          label="State"
-          data={STATE_OPTIONS}
-          searchable
-          autoSelectOnBlur
-        />
+        <StateField control={control} name="state" />
         <SelectField
           control={control}
           name="firearmType"
