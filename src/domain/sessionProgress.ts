@@ -10,7 +10,7 @@ import { computeOutcome } from './scoring';
 import { listSealBlockers } from './sealBlockers';
 import { findCountedTarget, findSupersedingRefire, isSameSheet, listSheets } from './sheets';
 
-export type SheetStatus = 'needs_photo' | 'needs_refire_photo' | 'needs_score' | 'scored';
+type SheetStatus = 'needs_photo' | 'needs_refire_photo' | 'needs_score' | 'scored';
 
 /** What a session needs next. */
 export type SessionStep = 'photo' | 'score' | 'details' | 'signatures' | 'seal';

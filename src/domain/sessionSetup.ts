@@ -54,7 +54,7 @@ export const setupSchema = z.object({
 
 export type Setup = z.infer<typeof setupSchema>;
 
-export function findLicense(licenses: License[], guard: Guard, state: string): License | undefined {
+function findLicense(licenses: License[], guard: Guard, state: string): License | undefined {
   return licenses.find((license) => license.guardId === guard.id && license.state === state);
 }
 
@@ -105,7 +105,7 @@ export function findLastFirearm(
   return { make, model, serial, caliber };
 }
 
-export interface LocationUse {
+interface LocationUse {
   location: string;
   date: string;
 }
@@ -151,7 +151,7 @@ export function createGuardSnapshot(
   };
 }
 
-export interface SetupContext {
+interface SetupContext {
   profile: Profile;
   course: Course;
   licenses: License[];
