@@ -8,9 +8,9 @@ namespace rangeseal {
 namespace {
 
 // The wide median outvotes a tight group of holes; the narrow one follows creases and glare.
-constexpr MedianWindow kWideWindow{3, 4};
+constexpr MedianWindow kWideWindow{2, 6};
 constexpr MedianWindow kNarrowWindow{3, 1};
-constexpr std::uint8_t kMinWideSampleCount = 3;
+constexpr std::uint8_t kMinWideSampleCount = 5;
 constexpr std::uint8_t kMinNarrowSampleCount = 6;
 constexpr int kMinTilePixelCount = 10;
 // A tile this far from the wide median is a hole if a sharp step is near, and light otherwise.
@@ -111,6 +111,26 @@ ByteGrid excludeHoles(const Sheet& sheet, const TileMeans& means, const Channels
   return sampleGroups;
 }
 
+ColorRange findRange(const Background& background, const PrintMap& print, Cell tile,
+                     int zoneIndex) {
+  const Color* darkest = &print.zones[zoneIndex].color;
+  const Color* brightest = darkest;
+  float minLuma = INFINITY;
+  float maxLuma = -INFINITY;
+  for (int y = std::max(tile.y - 1, 0); y < std::min(tile.y + 2, background.colors.height); ++y) {
+    for (int x = std::max(tile.x - 1, 0); x < std::min(tile.x + 2, background.colors.width); ++x) {
+      if (background.zoneIndices.at(x, y) != zoneIndex) continue;
+      const Color* color = &background.colors.at(x, y);
+      const float luma = color->getLuma();
+      darkest = luma < minLuma ? color : darkest;
+      brightest = luma > maxLuma ? color : brightest;
+      minLuma = std::min(minLuma, luma);
+      maxLuma = std::max(maxLuma, luma);
+    }
+  }
+  return {*darkest, *brightest - *darkest};
+}
+
 }  // namespace
 
 Background estimateBackground(const Sheet& sheet, const PrintMap& print) {
@@ -123,25 +143,24 @@ Background estimateBackground(const Sheet& sheet, const PrintMap& print) {
   means.sampleGroups = excludeHoles(sheet, means, wide);
   const Channels narrow = filterChannels(means, wide, kNarrowWindow, kMinNarrowSampleCount);
 
-  Background background{means.zoneIndices, {blank.width, blank.height}};
+  Background background{
+      means.zoneIndices, {blank.width, blank.height}, {blank.width, blank.height}};
   for (int y = 0; y < blank.height; ++y) {
     for (int x = 0; x < blank.width; ++x) background.colors.at(x, y) = getColor(narrow, {x, y});
+  }
+  for (int y = 0; y < blank.height; ++y) {
+    for (int x = 0; x < blank.width; ++x) {
+      background.ranges.at(x, y) = findRange(background, print, {x, y}, means.zoneIndices.at(x, y));
+    }
   }
   return background;
 }
 
 ColorRange getBackgroundRange(const Background& background, const PrintMap& print, Cell tile,
                               int zoneIndex) {
-  const Color* darkest = nullptr;
-  const Color* brightest = nullptr;
-  visitDisc(background.colors, tile.getCenter(), 1.5F, [&](Cell neighbor) {
-    if (background.zoneIndices.at(neighbor) != zoneIndex) return;
-    const Color* color = &background.colors.at(neighbor);
-    if (!darkest || color->getLuma() < darkest->getLuma()) darkest = color;
-    if (!brightest || color->getLuma() > brightest->getLuma()) brightest = color;
-  });
-  if (!darkest) return {print.zones[zoneIndex].color, {}};
-  return {*darkest, *brightest - *darkest};
+  return background.zoneIndices.at(tile) == zoneIndex
+             ? background.ranges.at(tile)
+             : findRange(background, print, tile, zoneIndex);
 }
 
 }  // namespace rangeseal

@@ -5,21 +5,23 @@
 
 namespace rangeseal {
 
-struct Background {
-  // One entry for each tile of the sheet.
-  ByteGrid zoneIndices;
-  Grid<Color> colors;
-};
-
-Background estimateBackground(const Sheet& sheet, const PrintMap& print);
-
 // The colors from `darkest` to `darkest + span` are all paper.
 struct ColorRange {
   Color darkest;
   Color span;
 };
 
-// Returns the range of the background of zone `zoneIndex` in and around `tile`.
+// One entry for each tile of the sheet.
+struct Background {
+  ByteGrid zoneIndices;
+  Grid<Color> colors;
+  // The range of `colors` in and around the tile, within the tile's zone.
+  Grid<ColorRange> ranges;
+};
+
+Background estimateBackground(const Sheet& sheet, const PrintMap& print);
+
+// Returns the range for the pixels of `tile` that belong to the zone `zoneIndex`.
 ColorRange getBackgroundRange(const Background& background, const PrintMap& print, Cell tile,
                               int zoneIndex);
 

@@ -11,7 +11,9 @@ constexpr int kJoinRadiusPx = 2;
 // A line or a digit can cut a hole in two.
 constexpr int kPrintBridgeRadiusPx = 5;
 constexpr int kMinMarkCount = 10;
-constexpr float kMinCoreRadiusPx = 2;
+constexpr int kMinBlobAreaPx = 16;
+constexpr float kMinCoreRadiusPx = 2.1F;
+constexpr float kMinSolidShare = 0.78F;
 constexpr float kMaxGapRadiusRadii = 0.1F;
 // A larger group is mostly the edge of the sheet, a crease or a table.
 constexpr float kMaxGroupSideRadii = 0.7F;
@@ -21,7 +23,7 @@ constexpr float kRayStepPx = 0.5F;
 // Returns the marks of each group of nearby marks.
 std::vector<std::vector<Cell>> groupMarks(const ByteGrid& marks, const ByteGrid& printed) {
   ByteGrid reach = dilateSquare(marks, kJoinRadiusPx);
-  const ByteGrid bridges = dilateSquare(reach, kPrintBridgeRadiusPx - kJoinRadiusPx);
+  const ByteGrid bridges = dilateSquare(marks, kPrintBridgeRadiusPx);
   std::uint8_t* output = reach.values.data();
   const std::uint8_t* isNear = bridges.values.data();
   const std::uint8_t* isPrinted = printed.values.data();
@@ -71,23 +73,47 @@ std::vector<std::vector<Cell>> splitLargeGroups(std::vector<std::vector<Cell>> g
   return groups;
 }
 
-Blob createBlob(const std::vector<Cell>& marks, const ByteGrid& printed, int maxGapArea) {
-  Patch patch = createPatch(marks, kPrintBridgeRadiusPx + 1);
-  ByteGrid& mask = patch.mask;
-  visitMarkedCells(closeMask(mask, kPrintBridgeRadiusPx),
-                   [&](Cell cell) { mask.at(cell) |= printed.getOrDefault(patch.corner + cell); });
-
+// Closing also fills the notches between tears, so a blob that is solid without it stays open.
+Blob createBlob(const Patch& closed, const ByteGrid& unclosed, const ByteGrid& printed,
+                int maxGapArea) {
   Blob blob;
-  blob.origin = patch.corner.getCenter() - Vec2{0.5F, 0.5F};
-  blob.mask = fillEnclosedGaps(closeMask(mask, kClosingRadiusPx), maxGapArea);
+  blob.origin = closed.corner.getCenter() - Vec2{0.5F, 0.5F};
+  blob.hidden = cropMask(printed, closed);
+  blob.mask = closed.mask;
   measureBlob(blob);
-  return blob;
+
+  Blob open = blob;
+  open.mask = fillEnclosedGaps(unclosed, maxGapArea);
+  std::ranges::transform(open.mask.values, closed.mask.values, open.mask.values.begin(),
+                         std::bit_and{});
+  measureBlob(open);
+  const bool isSolid = open.core.radius > kMinSolidShare * blob.core.radius &&
+                       open.areaPx > kMinSolidShare * blob.areaPx;
+  return isSolid ? open : blob;
+}
+
+void appendBlobs(const std::vector<Cell>& marks, const ByteGrid& printed, int maxGapArea,
+                 std::vector<Blob>& blobs) {
+  Patch group = createPatch(marks, kPrintBridgeRadiusPx + 1);
+  const ByteGrid lines = cropMask(printed, group);
+  visitMarkedCells(closeMask(group.mask, kPrintBridgeRadiusPx),
+                   [&](Cell cell) { group.mask.at(cell) |= lines.at(cell); });
+
+  for (const std::vector<Cell>& part :
+       findComponents(fillEnclosedGaps(closeMask(group.mask, kClosingRadiusPx), maxGapArea))) {
+    if (getCount(part) < kMinBlobAreaPx) continue;
+    Patch closed = createPatch(part, 2);
+    const ByteGrid unclosed = cropMask(group.mask, closed);
+    closed.corner = closed.corner + group.corner;
+    Blob blob = createBlob(closed, unclosed, printed, maxGapArea);
+    if (blob.core.radius >= kMinCoreRadiusPx) blobs.push_back(std::move(blob));
+  }
 }
 
 }  // namespace
 
 void measureBlob(Blob& blob) {
-  blob.depths = computeDistances(blob.mask, 0);
+  blob.depths = computeDepths(blob.mask);
   blob.core = {};
   blob.areaPx = 0;
   visitMarkedCells(blob.mask, [&](Cell cell) {
@@ -108,8 +134,7 @@ std::vector<Blob> findBlobs(const Sheet& sheet, const Evidence& evidence) {
   std::vector<Blob> blobs;
   for (const std::vector<Cell>& group :
        splitLargeGroups(groupMarks(evidence.marks, evidence.printed), sheet, evidence)) {
-    Blob blob = createBlob(group, evidence.printed, static_cast<int>(maxGap.getArea()));
-    if (blob.core.radius >= kMinCoreRadiusPx) blobs.push_back(std::move(blob));
+    appendBlobs(group, evidence.printed, static_cast<int>(maxGap.getArea()), blobs);
   }
   return blobs;
 }

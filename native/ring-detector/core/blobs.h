@@ -15,9 +15,11 @@ struct Disc {
 };
 
 struct Blob {
-  // The sheet position of the top-left corner of `mask` and `depths`.
+  // The sheet position of the top-left corner of the grids.
   Vec2 origin;
   ByteGrid mask;
+  // Where print hides the true outline.
+  ByteGrid hidden;
   // The distance from each pixel to the outline.
   Grid<float> depths;
   // The largest disc inside the blob, in sheet coordinates.
@@ -26,6 +28,9 @@ struct Blob {
 
   bool contains(Vec2 point) const {
     return mask.getOrDefault(Cell::fromPoint(point - origin)) != 0;
+  }
+  bool isHidden(Vec2 point) const {
+    return hidden.getOrDefault(Cell::fromPoint(point - origin)) != 0;
   }
   // The distance from `start`, inside the blob, to its outline along the unit vector `direction`.
   float castRay(Vec2 start, Vec2 direction, float maxLength) const;

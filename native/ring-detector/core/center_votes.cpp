@@ -7,7 +7,7 @@ namespace rangeseal {
 namespace {
 
 constexpr int kDirectionBinCount = 120;
-constexpr int kMaxArcsPerBin = 60;
+constexpr int kMaxArcsPerBin = 48;
 constexpr float kMinArcRadiusPx = 10;
 constexpr float kMaxArcRadiusPx = 600;
 constexpr float kMinFacingCosine = 0.85F;
@@ -18,7 +18,8 @@ constexpr float kCellSizePx = 4;
 constexpr int kMaxCandidateCount = 5;
 constexpr float kMinVoteCount = 12;
 constexpr float kMinVoteShareOfBest = 0.15F;
-constexpr float kSuppressionRadiusCells = 8;
+constexpr float kMinCellVoteCount = 2;
+constexpr float kSuppressionRadiusPx = 32;
 
 struct Arc {
   Vec2 position;
@@ -65,31 +66,51 @@ Grid<Tally> collectVotes(const EdgeMap& edges) {
         if (!isFacing(arc, toMidpoint, reachPx) || !isFacing(opposite, toMidpoint * -1, reachPx)) {
           continue;
         }
-        // A vote counts in the neighboring cells too, which smooths the tallies.
-        visitDisc(tallies, (arc.position + toMidpoint) * (1 / kCellSizePx), 1.5F, [&](Cell cell) {
-          tallies.at(cell).voteCount += 1;
-          tallies.at(cell).reachSumPx += reachPx;
-        });
+        Tally& tally = tallies.at(Cell::fromPoint((arc.position + toMidpoint) * (1 / kCellSizePx)));
+        tally.voteCount += 1;
+        tally.reachSumPx += reachPx;
       }
     }
   }
   return tallies;
 }
 
+struct Peak {
+  Vec2 position;
+  Tally tally;
+};
+
+// Returns the cells that have votes, each with the sum of its neighborhood.
+std::vector<Peak> listPeaks(const Grid<Tally>& tallies) {
+  std::vector<Peak> peaks;
+  for (int y = 1; y + 1 < tallies.height; ++y) {
+    for (int x = 1; x + 1 < tallies.width; ++x) {
+      const Cell cell{x, y};
+      Tally sum = tallies.at(cell);
+      if (sum.voteCount < kMinCellVoteCount) continue;
+      for (const Cell step : kNeighborSteps) {
+        sum.voteCount += tallies.at(cell + step).voteCount;
+        sum.reachSumPx += tallies.at(cell + step).reachSumPx;
+      }
+      if (sum.voteCount >= kMinVoteCount) peaks.push_back({cell.getCenter() * kCellSizePx, sum});
+    }
+  }
+  return peaks;
+}
+
 }  // namespace
 
 std::vector<CenterCandidate> findCenterCandidates(const EdgeMap& edges) {
-  Grid<Tally> tallies = collectVotes(edges);
+  std::vector<Peak> peaks = listPeaks(collectVotes(edges));
   std::vector<CenterCandidate> candidates;
-  float minVoteCount = kMinVoteCount;
-  while (getCount(candidates) < kMaxCandidateCount) {
-    const auto best = std::ranges::max_element(tallies.values, {}, &Tally::voteCount);
-    if (best->voteCount < minVoteCount) break;
-    minVoteCount = std::max(minVoteCount, kMinVoteShareOfBest * best->voteCount);
-    const int index = static_cast<int>(best - tallies.values.begin());
-    const Vec2 peak = Cell{index % tallies.width, index / tallies.width}.getCenter();
-    candidates.push_back({peak * kCellSizePx, best->reachSumPx / best->voteCount});
-    visitDisc(tallies, peak, kSuppressionRadiusCells, [&](Cell cell) { tallies.at(cell) = {}; });
+  while (!peaks.empty() && getCount(candidates) < kMaxCandidateCount) {
+    const Peak best =
+        std::ranges::max(peaks, {}, [](const Peak& peak) { return peak.tally.voteCount; });
+    candidates.push_back({best.position, best.tally.reachSumPx / best.tally.voteCount});
+    std::erase_if(peaks, [&](const Peak& peak) {
+      return peak.tally.voteCount < kMinVoteShareOfBest * best.tally.voteCount ||
+             getDistance(peak.position, best.position) < kSuppressionRadiusPx;
+    });
   }
   return candidates;
 }

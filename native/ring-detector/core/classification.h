@@ -30,7 +30,9 @@ float ratePaster(const Disc& core, const HoleFeatures& features);
 // Rates whether two colors can be one material under different light.
 float rateSameColor(Color first, Color second);
 
-// Lowers the confidence of the candidates that differ from the sheet's clearest holes.
-void rateConsistency(const Sheet& sheet, std::vector<Candidate>& candidates);
+bool isOutsideRings(const Sheet& sheet, Vec2 point);
+
+// Rates how much a disc has the place and the color of a printed digit.
+float rateLabel(const SheetAnalysis& analysis, const Disc& disc, const HoleFeatures& features);
 
 }  // namespace rangeseal

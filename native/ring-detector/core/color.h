@@ -28,8 +28,10 @@ struct Color {
 
   // Returns the multiple of `direction`, between the two bounds, that is closest to this color.
   float projectOnto(Color direction, float minMultiple, float maxMultiple) const {
-    const float multiple = dot(direction) / (direction.dot(direction) + 1e-3F);
-    return std::min(std::max(multiple, minMultiple), maxMultiple);
+    const float multiple = dot(direction) * (1 / (direction.dot(direction) + 1e-3F));
+    // Written without std::clamp, whose references keep GCC from vectorizing the caller.
+    const float atLeastMin = multiple > minMultiple ? multiple : minMultiple;
+    return atLeastMin < maxMultiple ? atLeastMin : maxMultiple;
   }
 };
 

@@ -5,7 +5,6 @@
 
 #include "edges.h"
 #include "holes.h"
-#include "labels.h"
 #include "orientation.h"
 #include "ring_fit.h"
 #include "ring_order.h"
@@ -49,17 +48,6 @@ Rings describeRings(const Homography& toImage, const std::vector<Ring>& rings,
     description.halfHeights.push_back(ring.shape.getHalfHeight());
   }
   return description;
-}
-
-SheetAnalysis analyzeSheet(const ImageView& image, const RingModel& model, TargetType targetType) {
-  SheetAnalysis analysis;
-  auto& [sheet, print, background, evidence, labelAxis] = analysis;
-  sheet = rectifySheet(image, model, targetType);
-  print = mapPrint(sheet);
-  background = estimateBackground(sheet, print);
-  evidence = findEvidence(sheet, print, background);
-  labelAxis = eraseLabels(sheet, print, background, evidence);
-  return analysis;
 }
 
 }  // namespace

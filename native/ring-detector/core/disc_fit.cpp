@@ -5,6 +5,8 @@ namespace {
 
 constexpr int kAreaProbeCount = 48;
 constexpr int kRefinementCount = 4;
+constexpr int kMinRayCount = 6;
+constexpr float kOutlineReachPx = 0.6F;
 // An outline point further than this share of the radius from the circle is a tear or a neighbor.
 constexpr float kOutlineTolerance = 0.3F;
 // These are shares of one disc's radius or area.
@@ -38,7 +40,9 @@ Vec2 refineCenter(const Blob& blob, const Disc& disc, const std::vector<Vec2>& o
     const float error = (length - disc.radius) / tolerance;
     const Vec2 end = disc.center + direction * length;
     const auto isCloser = [&](Vec2 other) { return getDistance(other, end) < length - 0.01F; };
-    if (std::abs(error) >= 1 || std::ranges::any_of(others, isCloser)) continue;
+    if (std::abs(error) >= 1 || blob.isHidden(end + direction * kOutlineReachPx) ||
+        std::ranges::any_of(others, isCloser))
+      continue;
     const float weight = 1 - error * error;
     pull = pull + direction * (weight * (length - disc.radius));
     weightSum += weight;
@@ -108,18 +112,20 @@ Disc fitCoreDisc(const Blob& blob) {
     std::vector<float> lengths;
     for (const Vec2 direction : getRayDirections()) {
       const float length = blob.castRay(disc.center, direction, 2 * blob.core.radius);
-      if (length < (1 + 2 * kOutlineTolerance) * blob.core.radius) lengths.push_back(length);
+      if (length < (1 + 2 * kOutlineTolerance) * blob.core.radius &&
+          !blob.isHidden(disc.center + direction * (length + kOutlineReachPx)))
+        lengths.push_back(length);
     }
-    disc.radius = std::max(getMedian(lengths), 1.0F);
+    if (getCount(lengths) >= kMinRayCount) disc.radius = std::max(getMedian(lengths), 1.0F);
     disc.center = refineCenter(blob, disc, {});
   }
   return disc;
 }
 
-std::vector<Vec2> splitBlob(const Blob& blob, float radius) {
+std::vector<Vec2> splitBlob(const Blob& blob, const Disc& core, float radius) {
   std::vector<Vec2> centers;
   if (blob.areaPx > kMaxSingleArea * Disc{{}, radius}.getArea()) centers = coverBlob(blob, radius);
-  if (getCount(centers) < 2) return {fitCoreDisc(blob).center};
+  if (getCount(centers) < 2) centers = {core.center};
   for (int iteration = 0; iteration < kRefinementCount; ++iteration) {
     for (Vec2& center : centers) center = refineCenter(blob, {center, radius}, centers);
   }

@@ -11,6 +11,6 @@ namespace rangeseal {
 Disc fitCoreDisc(const Blob& blob);
 
 // Returns the centers of the fewest discs of `radius` that explain the blob; at least one.
-std::vector<Vec2> splitBlob(const Blob& blob, float radius);
+std::vector<Vec2> splitBlob(const Blob& blob, const Disc& core, float radius);
 
 }  // namespace rangeseal

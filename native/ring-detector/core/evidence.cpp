@@ -1,7 +1,5 @@
 #include "evidence.h"
 
-#include "morphology.h"
-
 namespace rangeseal {
 namespace {
 
@@ -16,12 +14,15 @@ constexpr float kChromaGain = 1.8F;
 constexpr float kMinLineMultiple = -0.2F;
 constexpr float kMaxLineMultiple = 1.7F;
 constexpr float kLineColorToleranceShare = 0.12F;
-constexpr float kPrintColorToleranceShare = 0.2F;
+
 // Blur widens a strong mark, so its outline is drawn at this share of the nearby peak.
-constexpr int kOutlinePercent = 40;
+constexpr int kOutlinePercent = 45;
 constexpr int kPeakSearchRadiusPx = 2;
+constexpr int kPeakSearchSidePx = 2 * kPeakSearchRadiusPx + 1;
 // Faint rims are found from strengths below the threshold of a mark.
 constexpr int kMinRecordedStrength = kUnitStrength * 5 / 8;
+// A tile is skipped unless a channel exceeds the least recorded contrast by this factor.
+constexpr float kPlainMargin = 1.25F;
 constexpr int kTilePixelCount = kTileSizePx * kTileSizePx;
 
 Color subtractRange(Color color, const ColorRange& range) {
@@ -52,8 +53,25 @@ float getStrengthPerLevel(const ColorRange& range, float noiseLevels) {
   return kUnitStrength / std::sqrt(paperLevels * paperLevels + noiseThreshold * noiseThreshold);
 }
 
-std::uint8_t toStrength(float value) {
-  return static_cast<std::uint8_t>(static_cast<int>(std::min(std::max(value, 0.0F), 255.0F)));
+// A fast test, on bytes, that no pixel is further than about `maxLevels` from a narrow `range`.
+bool isPlain(const std::array<std::uint32_t, kTilePixelCount>& pixels, const ColorRange& range,
+             float maxLevels) {
+  const Color middle = range.darkest + range.span * 0.5F;
+  const auto middleWord = std::bit_cast<std::uint32_t>(
+      Pixel{static_cast<std::uint8_t>(middle.red), static_cast<std::uint8_t>(middle.green),
+            static_cast<std::uint8_t>(middle.blue), 255});
+  std::array<std::uint32_t, kTilePixelCount> expected;
+  for (int index = 0; index < kTilePixelCount; ++index)
+    expected[index] = pixels[index] == 0 ? 0 : middleWord;
+  const auto* actualBytes = reinterpret_cast<const std::uint8_t*>(pixels.data());
+  const auto* expectedBytes = reinterpret_cast<const std::uint8_t*>(expected.data());
+  std::uint8_t peak = 0;
+  for (int index = 0; index < 4 * kTilePixelCount; ++index) {
+    const std::uint8_t actual = actualBytes[index];
+    const std::uint8_t level = expectedBytes[index];
+    peak = std::max<std::uint8_t>(peak, std::max(actual, level) - std::min(actual, level));
+  }
+  return peak < kPlainMargin * maxLevels;
 }
 
 // Rates the tile's pixels of zone `zoneIndex`.
@@ -61,51 +79,59 @@ void rateTile(const Sheet& sheet, const PrintMap& print, Cell corner, int zoneIn
               const ColorRange range, float noiseLevels, Evidence& evidence) {
   const float strengthPerLevel = getStrengthPerLevel(range, noiseLevels);
   std::array<std::uint32_t, kTilePixelCount> pixels;
-  std::array<std::uint8_t, kTilePixelCount> strengths;
   for (int y = 0; y < kTileSizePx; ++y) {
     std::memcpy(&pixels[y * kTileSizePx], &sheet.pixels.at(corner.x, corner.y + y),
                 kTileSizePx * sizeof(Pixel));
   }
-  std::uint8_t peak = 0;
+  if (isPlain(pixels, range, kMinRecordedStrength / strengthPerLevel)) return;
+
+  std::array<int, kTilePixelCount> strengths;
   for (int index = 0; index < kTilePixelCount; ++index) {
     const auto getChannel = [&](int shift) {
       return static_cast<float>(static_cast<int>(pixels[index] >> shift & 0xFF));
     };
     const Color contrast = subtractRange({getChannel(0), getChannel(8), getChannel(16)}, range);
-    strengths[index] =
-        toStrength(std::min(measureContrast(contrast) * strengthPerLevel, getChannel(24)));
-    peak = std::max(peak, strengths[index]);
+    const float strength = measureContrast(contrast) * strengthPerLevel;
+    // The alpha is 255 or 0, so it both saturates the strength and clears it outside the photo.
+    const float alpha = getChannel(24);
+    strengths[index] = static_cast<int>(strength < alpha ? strength : alpha);
   }
-  if (peak < kMinRecordedStrength) return;
 
+  const float lineToleranceLevels =
+      kUnitStrength / strengthPerLevel +
+      kLineColorToleranceShare * print.zones[zoneIndex].printContrast.getMagnitude();
   for (int index = 0; index < kTilePixelCount; ++index) {
+    if (strengths[index] < kMinRecordedStrength) continue;
     const Cell cell{corner.x + index % kTileSizePx, corner.y + index / kTileSizePx};
-    if (strengths[index] < kMinRecordedStrength || print.zoneIndices.at(cell) != zoneIndex)
-      continue;
-    if (print.lineIndices.at(cell) != 0) {
-      const Color contrast = subtractRange(sheet.pixels.at(cell).getColor(), range);
-      const Color line = print.lineContrasts[print.lineIndices.at(cell)];
+    if (print.zoneIndices.at(cell) != zoneIndex) continue;
+    if (const int lineIndex = print.lineIndices.at(cell); lineIndex != 0) {
+      const Color contrast = sheet.pixels.at(cell).getColor() - (range.darkest + range.span * 0.5F);
+      const Color line = print.lineContrasts[lineIndex];
       const Color explained = line * contrast.projectOnto(line, kMinLineMultiple, kMaxLineMultiple);
-      const float levels = measureContrast(contrast - explained) -
-                           kLineColorToleranceShare * explained.getMagnitude();
-      if (levels * strengthPerLevel < kUnitStrength) {
+      if (measureContrast(contrast - explained) < lineToleranceLevels) {
         evidence.printed.at(cell) = strengths[index] >= kUnitStrength;
         continue;
       }
     }
     evidence.strengths.at(cell) = strengths[index];
+    evidence.marks.at(cell) = strengths[index] >= kUnitStrength;
   }
 }
 
-ByteGrid markOutlines(const ByteGrid& strengths) {
-  ByteGrid marks = dilateSquare(strengths, kPeakSearchRadiusPx);
-  std::ranges::transform(strengths.values, marks.values, marks.values.begin(),
-                         [](std::uint16_t strength, std::uint16_t peak) {
-                           return (strength >= kUnitStrength) &
-                                  (static_cast<std::uint16_t>(100 * strength) >
-                                   static_cast<std::uint16_t>(kOutlinePercent * peak));
-                         });
-  return marks;
+void unmarkHalos(Evidence& evidence) {
+  const ByteGrid& strengths = evidence.strengths;
+  visitMarkedCells(evidence.marks, [&](Cell cell) {
+    const int left =
+        std::clamp(cell.x - kPeakSearchRadiusPx, 0, strengths.width - kPeakSearchSidePx);
+    const int top =
+        std::clamp(cell.y - kPeakSearchRadiusPx, 0, strengths.height - kPeakSearchSidePx);
+    int peak = 0;
+    for (int y = top; y < top + kPeakSearchSidePx; ++y) {
+      const std::uint8_t* row = &strengths.at(left, y);
+      for (int x = 0; x < kPeakSearchSidePx; ++x) peak = std::max<int>(peak, row[x]);
+    }
+    evidence.marks.at(cell) = 100 * strengths.at(cell) > kOutlinePercent * peak;
+  });
 }
 
 }  // namespace
@@ -117,17 +143,17 @@ Color getContrast(const Sheet& sheet, const PrintMap& print, const Background& b
                        getBackgroundRange(background, print, tile, print.zoneIndices.at(cell)));
 }
 
-bool isPrintColor(Color contrast, Color printContrast) {
+bool isPrintColor(Color contrast, Color printContrast, float toleranceShare) {
   const Color explained = printContrast * contrast.projectOnto(printContrast, 0, INFINITY);
   return (contrast - explained).getMagnitude() <
-         kBaseThresholdLevels / 2 + kPrintColorToleranceShare * explained.getMagnitude();
+         kBaseThresholdLevels / 2 + toleranceShare * explained.getMagnitude();
 }
 
 Evidence findEvidence(const Sheet& sheet, const PrintMap& print, const Background& background) {
   const float noiseLevels = estimateNoise(sheet, print, background);
   const int width = sheet.pixels.width;
   const int height = sheet.pixels.height;
-  Evidence evidence{{width, height}, {}, {width, height}};
+  Evidence evidence{{width, height}, {width, height}, {width, height}, noiseLevels};
   for (int y = 0; y < height; y += kTileSizePx) {
     for (int x = 0; x < width; x += kTileSizePx) {
       // Zones are nested, so a tile's corners bound the zones within it.
@@ -143,7 +169,7 @@ Evidence findEvidence(const Sheet& sheet, const PrintMap& print, const Backgroun
       }
     }
   }
-  evidence.marks = markOutlines(evidence.strengths);
+  unmarkHalos(evidence);
   return evidence;
 }
 

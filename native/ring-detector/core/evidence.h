@@ -17,6 +17,8 @@ struct Evidence {
   ByteGrid marks;
   // 1 for a pixel that looks like the print there, which a hole can look like too.
   ByteGrid printed;
+  // The median contrast of plain paper.
+  float noiseLevels = 0;
 };
 
 Evidence findEvidence(const Sheet& sheet, const PrintMap& print, const Background& background);
@@ -26,6 +28,6 @@ Color getContrast(const Sheet& sheet, const PrintMap& print, const Background& b
                   Cell cell);
 
 // True when `contrast` is a blend of the background with print of `printContrast`.
-bool isPrintColor(Color contrast, Color printContrast);
+bool isPrintColor(Color contrast, Color printContrast, float toleranceShare = 0.2F);
 
 }  // namespace rangeseal

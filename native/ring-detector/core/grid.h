@@ -73,7 +73,7 @@ void visitMarkedCells(const ByteGrid& mask, Visitor visit) {
   for (int y = 0; y < mask.height; ++y) {
     const std::uint8_t* row = mask.getRow(y);
     for (int x = 0; x < mask.width; ++x) {
-      const void* next = std::memchr(row + x, 1, mask.width - x);
+      const void* next = row[x] == 1 ? row + x : std::memchr(row + x, 1, mask.width - x);
       if (next == nullptr) break;
       x = static_cast<int>(static_cast<const std::uint8_t*>(next) - row);
       visit(Cell{x, y});

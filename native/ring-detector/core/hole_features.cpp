@@ -4,15 +4,17 @@ namespace rangeseal {
 namespace {
 
 constexpr float kOutlineHalfWidthPx = 1.5F;
+constexpr float kRimReachShare = 0.4F;
 constexpr float kRoundnessTolerancePx = 0.4F;
 constexpr float kRegularityTolerancePx = 0.8F;
-constexpr float kStepQuantile = 0.6F;
+constexpr float kStepQuantile = 0.35F;
 constexpr float kMinUnevenLevels = 12;
 constexpr float kUnevenLevelsPerLuma = 0.12F;
 // These are multiples of the disc's radius.
 constexpr float kInteriorRadius = 0.7F;
 constexpr float kRoundnessTolerance = 0.14F;
 constexpr std::array<float, 2> kSurroundRadii{1.7F, 2.3F};
+constexpr float kFreeRadius = 1.1F;
 constexpr float kSiblingRadius = 1.35F;
 
 float getShare(float count, float total) {
@@ -40,6 +42,7 @@ float measureInterior(const SheetAnalysis& analysis, const Blob& blob, const Dis
     if (evidence.printed.at(cell) == 0 &&
         getDistance(cell.getCenter(), disc.center) < kInteriorRadius * disc.radius) {
       colors.push_back(sheet.pixels.at(cell).getColor());
+      features.coreMarkedShare += evidence.marks.at(cell);
     }
     if (evidence.marks.at(cell) == 0) return;
     const Color contrast = getContrast(sheet, print, background, cell);
@@ -54,6 +57,7 @@ float measureInterior(const SheetAnalysis& analysis, const Blob& blob, const Dis
   features.markedShare = getShare(markCount, pixelCount - printedCount);
   features.strength = getShare(features.strength, markCount) / kUnitStrength;
   features.printShare = getShare(features.printShare, markCount);
+  features.coreMarkedShare = getShare(features.coreMarkedShare, static_cast<float>(colors.size()));
   features.color = getMedianColor(colors);
   for (const Color color : colors) features.texture += (color - features.color).getMagnitude();
   features.texture = getShare(features.texture, contrastLevels * static_cast<float>(colors.size()));
@@ -72,8 +76,9 @@ void measureSurround(const SheetAnalysis& analysis, const Disc& disc,
           analysis.evidence.printed.getOrDefault(cell) != 0) {
         continue;
       }
-      features.clutter += analysis.evidence.marks.getOrDefault(cell) / kProbeCount;
-      colors.push_back(analysis.sheet.pixels.getOrDefault(cell).getColor());
+      const Pixel pixel = analysis.sheet.pixels.getOrDefault(cell);
+      features.clutter += (pixel.alpha == 0 || analysis.evidence.marks.at(cell) != 0) / kProbeCount;
+      colors.push_back(pixel.getColor());
     }
   }
   features.surroundColor = getMedianColor(colors);
@@ -124,7 +129,11 @@ float measureOutline(const SheetAnalysis& analysis, const Blob& blob, const Disc
     const float length = blob.castRay(disc.center, direction, 2 * disc.radius);
     lengths[index] = length;
     const Vec2 end = disc.center + direction * length;
-    if (isNearAny(siblings, disc.center + direction * (1.1F * disc.radius), 1.09F * disc.radius))
+    if (isNearAny(siblings, disc.center + direction * (kFreeRadius * disc.radius),
+                  0.99F * kFreeRadius * disc.radius))
+      continue;
+    if (length < (1 + kRoundnessTolerance) * disc.radius &&
+        blob.isHidden(end + direction * kRoundnessTolerancePx))
       continue;
     freeCount += 1;
     features.roundness +=
@@ -132,10 +141,13 @@ float measureOutline(const SheetAnalysis& analysis, const Blob& blob, const Disc
     const Vec2 reach = direction * (kOutlineHalfWidthPx * sheet.blurPx);
     if (sheet.pixels.contains(Cell::fromPoint(end + reach)) &&
         analysis.print.lineIndices.at(Cell::fromPoint(end + reach)) == 0) {
-      steps.push_back((getColor(end - reach) - getColor(end + reach)).getMagnitude());
+      // A thin rim lies between the outline and the inner sample.
+      const Color outside = getColor(end + reach);
+      steps.push_back(std::max((getColor(end - reach) - outside).getMagnitude(),
+                               (getColor(end - reach * kRimReachShare) - outside).getMagnitude()));
     }
   }
-  features.roundness = freeCount > 0 ? features.roundness / freeCount : 1;
+  features.roundness = (features.roundness + 1) / (freeCount + 2);
   features.regularity = measureRegularity(lengths);
   return steps.empty() ? INFINITY : getQuantile(steps, kStepQuantile);
 }

@@ -13,6 +13,8 @@ struct HoleFeatures {
   float fill = 0;
   // The share of the disc, apart from print, that was marked before gaps were closed.
   float markedShare = 0;
+  // The same share near the center, where a digit has gaps.
+  float coreMarkedShare = 0;
   // The mean contrast of the marks, in multiples of the visibility threshold.
   float strength = 0;
   // The share of the marks' contrast that is gained within the outline's width. Shading is gradual.
@@ -25,7 +27,8 @@ struct HoleFeatures {
   float roundness = 0;
   // The share of the outline that lies on an exact circle or square, as a paster's does.
   float regularity = 0;
-  // The shares of the surroundings that are marked, and that differ from their median color.
+  // The shares of the surroundings that are marked or unseen, and that differ from their median
+  // color.
   float clutter = 0;
   float unevenness = 0;
   Color color;

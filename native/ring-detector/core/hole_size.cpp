@@ -9,7 +9,15 @@ namespace {
 constexpr float kFullAgreement = 0.05F;
 constexpr float kNoAgreement = 0.3F;
 constexpr float kMaxSnapDifference = 0.17F;
+// One clear hole of the smallest caliber weighs more than this; staples and creases weigh less.
+constexpr float kMinSupport = 0.7F;
 constexpr float kExpectedRadiusBonus = 2;
+// These are multiples of the outline's radius.
+constexpr float kMinCrestRadius = 0.7F;
+constexpr float kPaperRadius = 1.4F;
+constexpr float kProfileStep = 0.02F;
+constexpr float kMinCrestLevels = 3;
+constexpr int kMaxProfileHoleCount = 12;
 
 float getDifference(float first, float second) {
   return std::abs(std::log(first / second));
@@ -29,7 +37,7 @@ std::vector<float> listCaliberRadii(const Sheet& sheet, float caliberInches) {
 std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
                                       const std::vector<float>& expectedRadii) {
   std::optional<float> bestRadius;
-  float bestSupport = 0;
+  float bestSupport = kMinSupport;
   for (const RadiusVote& vote : votes) {
     float support = 0;
     float radiusSum = 0;
@@ -46,6 +54,34 @@ std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
     bestRadius = radiusSum / support;
   }
   return bestRadius;
+}
+
+float measureBulletRadius(const Sheet& sheet, const std::vector<Candidate>& holes,
+                          float outlineRadiusPx) {
+  const std::vector<Candidate> samples = selectEvenly(holes, kMaxProfileHoleCount);
+  const auto sumLuma = [&](float radiusPx) {
+    float sum = 0;
+    for (const Candidate& hole : samples) {
+      for (const Vec2 direction : getRayDirections()) {
+        sum += sheet.pixels.getOrDefault(Cell::fromPoint(hole.disc.center + direction * radiusPx))
+                   .getColor()
+                   .getLuma();
+      }
+    }
+    return sum;
+  };
+  const float minRise = kMinCrestLevels * static_cast<float>(samples.size() * kRayCount);
+  float crestSum = std::max(sumLuma(kMinCrestRadius * outlineRadiusPx),
+                            sumLuma(kPaperRadius * outlineRadiusPx)) +
+                   minRise;
+  float crestRadiusPx = outlineRadiusPx;
+  for (float share = kMinCrestRadius; share < 1; share += kProfileStep) {
+    const float sum = sumLuma(share * outlineRadiusPx);
+    if (sum <= crestSum) continue;
+    crestSum = sum;
+    crestRadiusPx = share * outlineRadiusPx;
+  }
+  return crestRadiusPx;
 }
 
 float snapRadius(float radiusPx, const std::vector<float>& expectedRadii) {

@@ -4,7 +4,7 @@
 #include <optional>
 #include <vector>
 
-#include "rectification.h"
+#include "classification.h"
 
 namespace rangeseal {
 
@@ -19,6 +19,11 @@ std::vector<float> listCaliberRadii(const Sheet& sheet, float caliberInches);
 // Returns the radius that the most weight agrees on, preferring those near `expectedRadii`.
 std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
                                       const std::vector<float>& expectedRadii);
+
+// Returns the middle of the light rim of torn fibers around `holes`, whose outline has the radius
+// `outlineRadiusPx`, or that radius when they have no such rim.
+float measureBulletRadius(const Sheet& sheet, const std::vector<Candidate>& holes,
+                          float outlineRadiusPx);
 
 // Returns the expected radius that `radiusPx` is a measurement of, or else `radiusPx`.
 float snapRadius(float radiusPx, const std::vector<float>& expectedRadii);

@@ -1,81 +1,97 @@
 #include "holes.h"
 
-#include "classification.h"
-#include "disc_fit.h"
-#include "hole_size.h"
+#include "candidates.h"
+#include "population.h"
 #include "rims.h"
 
 namespace rangeseal {
 namespace {
 
-constexpr float kMinConfidence = 0.35F;
+constexpr float kMinConfidence = 0.3F;
+// A rim this close to a hole, in hole radii, is that hole.
+constexpr float kSameHoleRadii = 0.8F;
+constexpr float kFragmentRadii = 1.8F;
+constexpr float kMaxFragmentCoreRatio = 0.62F;
 
-struct MeasuredBlob {
-  Blob blob;
-  Disc core;
-  HoleFeatures features;
-};
+// The summed confidence below which the blobs may have missed the holes altogether.
+constexpr float kMinConvincingConfidence = 3.5F;
+constexpr float kMinRimAdvantage = 1.5F;
 
-MeasuredBlob measureCore(const SheetAnalysis& analysis, Blob blob) {
-  const Disc core = fitCoreDisc(blob);
-  const HoleFeatures features = measureFeatures(analysis, blob, core, {});
-  return {std::move(blob), core, features};
-}
+constexpr float kMinOpeningRadiusPx = 2.5F;
+constexpr float kMaxOpeningAreaRatio = 1.8F;
+constexpr float kMinOpeningRoundness = 0.55F;
+constexpr float kMaxOpeningLumaRatio = 0.6F;
+// Low, so that the editor marks the hole for a second look.
+constexpr float kMaxOpeningConfidence = 0.5F;
 
-RadiusVote castVote(const SheetAnalysis& analysis, const MeasuredBlob& measured) {
-  const auto& [blob, core, features] = measured;
-  float weight = rateAppearance(analysis, core, features) * (1 - 0.9F * ratePaster(core, features));
-  weight *= getRamp(core.radius, 2, 5) * std::sqrt(core.radius) *
-            getRamp(core.radius / analysis.sheet.model.getOuterRadius(), 0.14F, 0.1F);
-  weight *= std::clamp(core.getArea() / blob.areaPx, 0.3F, 0.8F);
-  if (getOutsideRadii(analysis.sheet, core.center) > 0) weight *= 0.2F;
-  return {core.radius, weight};
-}
-
-// Cuts the pasters out of a blob, which leaves the holes that touch them.
-void removePasters(const SheetAnalysis& analysis, MeasuredBlob& measured, float radius) {
-  while (measured.core.radius > 1.35F * radius &&
-         ratePaster(measured.core, measured.features) > 0.3F) {
-    Blob& blob = measured.blob;
-    const Disc core = measured.core;
-    visitDisc(blob.mask, core.center - blob.origin, 1.45F * core.radius, [&](Cell cell) {
-      const Vec2 point = blob.origin + cell.getCenter();
-      const Color color = analysis.sheet.pixels.getOrDefault(Cell::fromPoint(point)).getColor();
-      if (getDistance(point, core.center) < core.radius + 1 ||
-          (color - measured.features.color).getMagnitude() < 15) {
-        blob.mask.at(cell) = 0;
-      }
-    });
-    measureBlob(blob);
-    if (blob.core.radius < 0.65F * radius) {
-      measured.core.radius = 0;
-      return;
+// Among scraps of every color and size, only a dark, round opening is surely a hole.
+std::vector<Hole> findDarkOpenings(const SheetAnalysis& analysis,
+                                   const std::vector<MeasuredBlob>& blobs) {
+  std::vector<Hole> holes;
+  for (const auto& [blob, core, features] : blobs) {
+    if (core.radius > kMinOpeningRadiusPx && blob.areaPx < kMaxOpeningAreaRatio * core.getArea() &&
+        features.roundness > kMinOpeningRoundness &&
+        features.color.getLuma() < kMaxOpeningLumaRatio * features.surroundColor.getLuma()) {
+      holes.push_back({core, kMaxOpeningConfidence * rateAppearance(analysis, core, features)});
     }
-    measured = measureCore(analysis, std::move(blob));
+  }
+  return holes;
+}
+
+void appendRims(const SheetAnalysis& analysis, const Population& population, float radiusPx,
+                std::vector<Hole>& holes) {
+  for (const Rim& rim : findRims(analysis, radiusPx)) {
+    const auto isSame = [&](const Hole& hole) {
+      return hole.confidence >= kMinConfidence &&
+             getDistance(hole.disc.center, rim.center) < kSameHoleRadii * radiusPx;
+    };
+    if (std::ranges::none_of(holes, isSame) && isRimExpected(analysis, population, rim.center)) {
+      holes.push_back({{rim.center, radiusPx}, rim.confidence});
+    }
   }
 }
 
-void appendCandidates(const SheetAnalysis& analysis, const MeasuredBlob& measured, float radius,
-                      std::vector<Candidate>& candidates) {
-  const float coreRatio = measured.core.radius / radius;
-  if (coreRatio < 0.3F) return;
-  const std::vector<Vec2> centers = splitBlob(measured.blob, radius);
-  for (const Vec2 center : centers) {
-    const Disc disc{center, radius};
-    const HoleFeatures features = measureFeatures(analysis, measured.blob, disc, centers);
-    float confidence =
-        rateAppearance(analysis, disc, features) * getRamp(features.fill, 0.2F, 0.65F);
-    candidates.push_back({disc, features, getCount(centers), coreRatio, confidence});
+std::vector<Hole> findHolesOfRadius(const SheetAnalysis& analysis,
+                                    const std::vector<MeasuredBlob>& blobs, float radiusPx) {
+  std::vector<Candidate> candidates;
+  for (const MeasuredBlob& blob : blobs) {
+    std::ranges::move(findCandidates(analysis, blob, radiusPx), std::back_inserter(candidates));
   }
+  const Population population = describePopulation(analysis, candidates);
+  if (population.isPatched) return findDarkOpenings(analysis, blobs);
+
+  std::vector<Hole> holes;
+  for (const Candidate& candidate : candidates) {
+    holes.push_back({candidate.disc,
+                     candidate.confidence * rateMembership(analysis, population, candidate),
+                     candidate.coreRatio < kMaxFragmentCoreRatio});
+  }
+
+  if (population.isHollow) appendRims(analysis, population, radiusPx, holes);
+  const float bulletRadiusPx = measureBulletRadius(analysis.sheet, population.members, radiusPx);
+  for (Hole& hole : holes) hole.disc.radius = bulletRadiusPx;
+  return holes;
 }
 
-bool areHollow(const std::vector<Candidate>& candidates) {
-  return std::ranges::any_of(candidates, [](const Candidate& candidate) {
-    const HoleFeatures& features = candidate.features;
-    return features.fill > 1.75F && features.markedShare < 0.75F && features.roundness > 0.5F &&
-           candidate.confidence > 0.2F &&
-           (features.color - features.surroundColor).getMagnitude() < 30;
-  });
+// Sorts by confidence, and drops the torn-off fragments of a clearer hole.
+std::vector<Hole> suppressFragments(std::vector<Hole> holes) {
+  std::ranges::stable_sort(holes, std::greater{}, &Hole::confidence);
+  std::vector<Hole> kept;
+  for (const Hole& hole : holes) {
+    const float minDistancePx =
+        (hole.isFragment ? kFragmentRadii : kSameHoleRadii) * hole.disc.radius;
+    const auto isNear = [&](const Hole& other) {
+      return getDistance(other.disc.center, hole.disc.center) < minDistancePx;
+    };
+    if (std::ranges::none_of(kept, isNear)) kept.push_back(hole);
+  }
+  return kept;
+}
+
+float sumConfidence(const std::vector<Hole>& holes) {
+  float sum = 0;
+  for (const Hole& hole : holes) sum += hole.confidence >= kMinConfidence ? hole.confidence : 0;
+  return sum;
 }
 
 }  // namespace
@@ -85,39 +101,30 @@ std::vector<Hole> findHoles(const SheetAnalysis& analysis, const DetectionOption
   std::vector<RadiusVote> votes;
   for (Blob& blob : findBlobs(analysis.sheet, analysis.evidence)) {
     blobs.push_back(measureCore(analysis, std::move(blob)));
-    votes.push_back(castVote(analysis, blobs.back()));
+    votes.push_back(castRadiusVote(analysis, blobs.back()));
   }
-  const std::vector<float> expectedRadii =
-      options.caliberInches
-          ? listCaliberRadii(analysis.sheet, static_cast<float>(*options.caliberInches))
-          : std::vector<float>{};
-  const std::optional<float> radius = findCommonRadius(votes, expectedRadii);
-  if (!radius) return {};
+  std::vector<float> expectedRadii;
+  if (options.caliberInches)
+    expectedRadii = listCaliberRadii(analysis.sheet, static_cast<float>(*options.caliberInches));
 
-  std::vector<Candidate> candidates;
-  for (MeasuredBlob& measured : blobs) {
-    removePasters(analysis, measured, *radius);
-    appendCandidates(analysis, measured, *radius, candidates);
-  }
-  rateConsistency(analysis.sheet, candidates);
-
-  const float bulletRadius = snapRadius(*radius, expectedRadii);
   std::vector<Hole> holes;
-  for (const Candidate& c : candidates) {
-    if (c.confidence > kMinConfidence)
-      holes.push_back({{c.disc.center, bulletRadius}, c.confidence});
+  if (const std::optional<float> radiusPx = findCommonRadius(votes, expectedRadii)) {
+    holes = findHolesOfRadius(analysis, blobs, *radiusPx);
   }
-  if (areHollow(candidates)) {
-    for (const Rim& rim : findRims(analysis.evidence, *radius)) {
-      const auto isKnown = [&](const Hole& hole) {
-        return getDistance(hole.disc.center, rim.center) < 0.9F * *radius;
-      };
-      if (std::ranges::any_of(holes, isKnown)) continue;
-      holes.push_back({{rim.center, bulletRadius}, rim.confidence});
+  // A dark backing behind a black figure can leave only broken rims, which make no good blobs.
+  if (options.targetType == TargetType::silhouette &&
+      sumConfidence(holes) < kMinConvincingConfidence) {
+    if (const std::optional<float> radiusPx = findRimRadius(analysis)) {
+      Population inkColored;
+      inkColored.color = analysis.print.zones[0].color;
+      std::vector<Hole> rims;
+      appendRims(analysis, inkColored, *radiusPx, rims);
+      if (sumConfidence(rims) > sumConfidence(holes) + kMinRimAdvantage) holes = rims;
     }
   }
-  std::ranges::stable_sort(holes, std::greater{}, &Hole::confidence);
-  return holes;
+  std::erase_if(holes, [](const Hole& hole) { return !(hole.confidence >= kMinConfidence); });
+  for (Hole& hole : holes) hole.disc.radius = snapRadius(hole.disc.radius, expectedRadii);
+  return suppressFragments(std::move(holes));
 }
 
 }  // namespace rangeseal

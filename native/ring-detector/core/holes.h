@@ -13,6 +13,8 @@ struct Hole {
   // In sheet coordinates.
   Disc disc;
   float confidence = 0;
+  // Its blob is much smaller than the disc.
+  bool isFragment = false;
 };
 
 // Returns the holes, the most confident first.

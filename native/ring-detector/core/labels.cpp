@@ -5,19 +5,23 @@
 namespace rangeseal {
 namespace {
 
-constexpr float kAxisToleranceRadii = 0.035F;
+constexpr float kAxisToleranceRadii = 0.05F;
 constexpr float kMaxGlyphRadiusRadii = 0.135F;
 constexpr int kMinGlyphAreaPx = 8;
-constexpr float kMinPrintColorShare = 0.8F;
+// JPEG keeps the hue of a thick digit and loses that of a thin line.
+constexpr float kGlyphColorToleranceShare = 0.45F;
+constexpr float kStrokeColorToleranceShare = 0.33F;
 // A disc is as deep as its radius; strokes are shallower.
 constexpr float kMaxStrokeDepthShare = 0.7F;
 // A part that is deeper than the glyph's strokes by this much is a hole over the glyph.
 constexpr float kExtraHoleDepthPx = 1.2F;
+constexpr float kMinRoundDepthShare = 0.87F;
+constexpr float kMaxStrokeDepthRatio = 1.6F;
 constexpr int kMaxProbeCount = 40;
 constexpr int kSearchRadiusPx = 4;
 // The digits of one number are at most twice this far apart.
 constexpr std::array<int, 2> kJoinRadiiPx{1, 3};
-constexpr float kMinMatchShare = 0.8F;
+constexpr float kMinMatchShare = 0.7F;
 constexpr int kMinAxisVoteCount = 6;
 constexpr int kEraseRadiusPx = 1;
 constexpr std::array<Vec2, 4> kQuarterTurns{{{1, 0}, {0, 1}, {-1, 0}, {0, -1}}};
@@ -28,6 +32,7 @@ struct Glyph {
   // From `position` to each pixel.
   std::vector<Vec2> offsets;
   float strokeDepthPx = 0;
+  Color contrast{};
 };
 
 struct Placement {
@@ -46,14 +51,23 @@ struct Scene {
   const PrintMap& print;
   const Background& background;
 
-  bool hasPrintColor(Cell cell) const {
-    return isPrintColor(getContrast(sheet, print, background, cell),
-                        print.zones[print.zoneIndices.at(cell)].printContrast);
-  }
+  Color getContrastAt(Cell cell) const { return getContrast(sheet, print, background, cell); }
 };
 
+// True for a disc or a circle, also one that a printed line cuts.
+bool isRound(const std::vector<Cell>& cells, const ByteGrid& printed) {
+  Patch patch = createPatch(cells, 1);
+  const ByteGrid lines = cropMask(printed, patch);
+  std::ranges::transform(patch.mask.values, lines.values, patch.mask.values.begin(), std::bit_or{});
+  const ByteGrid filled = fillEnclosedGaps(patch.mask, getCount(patch.mask.values));
+  const auto area = static_cast<float>(std::ranges::count(filled.values, 1));
+  return std::ranges::max(computeDepths(filled).values) >
+         kMinRoundDepthShare * std::sqrt(area / kPi);
+}
+
 // Returns the small groups of strokes in the color of the print.
-std::vector<Glyph> findGlyphs(const Scene& scene, const ByteGrid& marks, int joinRadiusPx) {
+std::vector<Glyph> findGlyphs(const Scene& scene, const Evidence& evidence, int joinRadiusPx) {
+  const ByteGrid& marks = evidence.marks;
   const RingModel& model = scene.sheet.model;
   std::vector<Glyph> glyphs;
   for (std::vector<Cell>& cells : findComponents(dilateSquare(marks, joinRadiusPx))) {
@@ -73,14 +87,18 @@ std::vector<Glyph> findGlyphs(const Scene& scene, const ByteGrid& marks, int joi
     const auto area = static_cast<float>(cells.size());
     const float radius = std::sqrt(2 * spread / area);
     if (radius > kMaxGlyphRadiusRadii * model.getOuterRadius()) continue;
-    glyph.strokeDepthPx = std::ranges::max(computeDistances(createPatch(cells, 1).mask, 0).values);
-    if (glyph.strokeDepthPx > kMaxStrokeDepthShare * radius) continue;
-    const std::vector<Cell> probes = selectEvenly(cells, kMaxProbeCount);
-    const auto printCount =
-        std::ranges::count_if(probes, [&](Cell cell) { return scene.hasPrintColor(cell); });
-    if (static_cast<float>(printCount) >= kMinPrintColorShare * static_cast<float>(probes.size())) {
+    glyph.strokeDepthPx = std::ranges::max(computeDepths(createPatch(cells, 1).mask).values);
+    if (glyph.strokeDepthPx > kMaxStrokeDepthShare * radius || isRound(cells, evidence.printed))
+      continue;
+    std::vector<Color> contrasts;
+    for (const Cell cell : selectEvenly(cells, kMaxProbeCount))
+      contrasts.push_back(scene.getContrastAt(cell));
+    glyph.contrast = getMedianColor(contrasts);
+    const Zone& zone = scene.print.zones[scene.print.zoneIndices.at(cells.front())];
+    // The center mark may have a color of its own.
+    const bool isCentered = glyph.position.getLength() < kSearchRadiusPx;
+    if (isCentered || isPrintColor(glyph.contrast, zone.printContrast, kGlyphColorToleranceShare))
       glyphs.push_back(std::move(glyph));
-    }
   }
   return glyphs;
 }
@@ -124,9 +142,12 @@ std::vector<Placement> findCopies(const Sheet& sheet, const ByteGrid& marks, con
   for (int quarter = 1; quarter < 4; ++quarter) {
     const Vec2 turn = kQuarterTurns[quarter];
     const Vec2 position = turnPosition(sheet.model, glyph.position, turn);
-    const Placement upright = alignGlyph(sheet, marks, glyph, {position});
-    const Placement turned = alignGlyph(sheet, marks, glyph, {position, turn});
-    const Placement& best = upright.matchShare >= turned.matchShare ? upright : turned;
+    std::vector<Placement> guesses{{position}, {position, turn}};
+    // The left digit of an upright number is on the left at both ends of the figure.
+    if (quarter == 2 && std::abs(position.y) > std::abs(position.x))
+      guesses.push_back({{glyph.position.x, position.y}});
+    for (Placement& guess : guesses) guess = alignGlyph(sheet, marks, glyph, guess);
+    const Placement best = std::ranges::max(guesses, {}, &Placement::matchShare);
     if (best.matchShare >= kMinMatchShare) copies.push_back(best);
   }
   return copies;
@@ -159,16 +180,12 @@ void appendStrokes(const Scene& scene, const ByteGrid& marks, const Glyph& glyph
   }
   const float holeDepthPx = glyph.strokeDepthPx + kExtraHoleDepthPx;
   const Patch patch = createPatch(cells, static_cast<int>(2 * holeDepthPx));
-  ByteGrid nearbyMarks(patch.mask.width, patch.mask.height);
-  for (int y = 1; y + 1 < nearbyMarks.height; ++y) {
-    for (int x = 1; x + 1 < nearbyMarks.width; ++x) {
-      nearbyMarks.at(x, y) = marks.getOrDefault(patch.corner + Cell{x, y});
-    }
-  }
+  const ByteGrid nearbyMarks = cropMask(marks, patch);
   const ByteGrid holes = openMask(nearbyMarks, holeDepthPx);
   visitMarkedCells(dilateSquare(patch.mask, kEraseRadiusPx), [&](Cell cell) {
     if (nearbyMarks.at(cell) != 0 && holes.at(cell) == 0 &&
-        scene.hasPrintColor(patch.corner + cell)) {
+        isPrintColor(scene.getContrastAt(patch.corner + cell), glyph.contrast,
+                     kStrokeColorToleranceShare)) {
       strokes.push_back(patch.corner + cell);
     }
   });
@@ -186,11 +203,16 @@ std::optional<Vec2> eraseLabels(const Sheet& sheet, const PrintMap& print,
   const Scene scene{sheet, print, background};
   std::vector<Label> labels;
   for (const int joinRadiusPx : kJoinRadiiPx) {
-    for (const Glyph& glyph : findGlyphs(scene, evidence.marks, joinRadiusPx)) {
+    for (const Glyph& glyph : findGlyphs(scene, evidence, joinRadiusPx)) {
       const std::vector<Placement> copies = findCopies(sheet, evidence.marks, glyph);
       if (!copies.empty()) labels.push_back({glyph, copies});
     }
   }
+  // Half a hole can pass for a glyph, but it is thicker than the real ones.
+  std::vector<float> depths;
+  for (const Label& label : labels) depths.push_back(label.glyph.strokeDepthPx);
+  const float maxDepthPx = kMaxStrokeDepthRatio * getMedian(depths) + 1;
+  std::erase_if(labels, [=](const Label& label) { return label.glyph.strokeDepthPx > maxDepthPx; });
   const std::optional<Vec2> axis = findAxis(sheet, labels);
   std::vector<Cell> strokes;
   for (const auto& [glyph, copies] : labels) {

@@ -61,6 +61,7 @@ ByteGrid filterMedian(const ByteGrid& levels, const ByteGrid& sampleGroups, cons
         }
         samples[index] = sample;
       }
+      if (std::ranges::max(counts) < minCount) continue;
       Lanes ranks;
       for (int lane = 0; lane < kLaneCount; ++lane) ranks[lane] = counts[lane] / 2;
       const Lanes result = selectRank(samples, ranks);

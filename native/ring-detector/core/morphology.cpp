@@ -7,18 +7,30 @@ namespace {
 
 constexpr float kFarDistance = 1e6F;
 
-// Clears and returns the cells that `steps` connect to `seed`.
-template <std::size_t kStepCount>
-std::vector<Cell> floodFill(ByteGrid& mask, Cell seed, const std::array<Cell, kStepCount>& steps) {
-  std::vector<Cell> cells{seed};
-  mask.at(seed) = 0;
-  for (std::size_t index = 0; index < cells.size(); ++index) {
-    const Cell cell = cells[index];
-    for (const Cell step : steps) {
-      const Cell neighbor{cell.x + step.x, cell.y + step.y};
-      if (mask.getOrDefault(neighbor) == 0) continue;
-      mask.at(neighbor) = 0;
-      cells.push_back(neighbor);
+// Clears the cells that are connected to `seed`, a row's run at a time, and returns them.
+std::vector<Cell> floodFill(ByteGrid& mask, Cell seed, bool isDiagonalConnected) {
+  std::vector<Cell> cells;
+  std::vector<Cell> pending{seed};
+  while (!pending.empty()) {
+    const Cell start = pending.back();
+    pending.pop_back();
+    std::uint8_t* row = mask.getRow(start.y);
+    if (row[start.x] == 0) continue;
+    int left = start.x;
+    int right = start.x;
+    while (left > 0 && row[left - 1] != 0) --left;
+    while (right + 1 < mask.width && row[right + 1] != 0) ++right;
+    std::fill(row + left, row + right + 1, 0);
+    for (int x = left; x <= right; ++x) cells.push_back({x, start.y});
+
+    left = std::max(left - isDiagonalConnected, 0);
+    right = std::min(right + isDiagonalConnected, mask.width - 1);
+    for (const int y : {start.y - 1, start.y + 1}) {
+      if (!mask.contains(0, y)) continue;
+      const std::uint8_t* next = mask.getRow(y);
+      for (int x = left; x <= right; ++x) {
+        if (next[x] != 0 && (x == left || next[x - 1] == 0)) pending.push_back({x, y});
+      }
     }
   }
   return cells;
@@ -45,69 +57,87 @@ void propagateDistances(Grid<float>& distances, int sign) {
   }
 }
 
-// Sets the cells within `radius` of a cell equal to `value` to that value.
-ByteGrid growValue(ByteGrid mask, std::uint8_t value, float radius) {
-  const Grid<float> distances = computeDistances(mask, value);
-  std::ranges::transform(distances.values, mask.values.begin(),
-                         [=](float distance) { return (distance <= radius) == (value == 1); });
+// Marks a disc around each marked cell. The rows are treated as one sequence, so the
+// result is exact only `radius` or more from the left and right borders.
+ByteGrid dilateDisc(const ByteGrid& mask, float radius) {
+  const int count = getCount(mask.values);
+  const auto accumulateShifted = [count](ByteGrid& output, const ByteGrid& input, int shift) {
+    const int start = std::max(-shift, 0);
+    const int end = count - std::max(shift, 0);
+    std::uint8_t* target = output.values.data();
+    const std::uint8_t* source = input.values.data();
+    for (int index = start; index < end; ++index) target[index] |= source[index + shift];
+  };
+  ByteGrid dilated(mask.width, mask.height);
+  ByteGrid widened = mask;
+  int halfWidth = 0;
+  for (int row = static_cast<int>(radius); row >= 0; --row) {
+    while (static_cast<float>((halfWidth + 1) * (halfWidth + 1) + row * row) <= radius * radius) {
+      ++halfWidth;
+      for (const int shift : {-halfWidth, halfWidth}) accumulateShifted(widened, mask, shift);
+    }
+    for (const int shift : {-row, row}) accumulateShifted(dilated, widened, shift * mask.width);
+  }
+  return dilated;
+}
+
+ByteGrid invertMask(ByteGrid mask) {
+  for (std::uint8_t& cell : mask.values) cell ^= 1;
   return mask;
+}
+
+ByteGrid erodeDisc(ByteGrid mask, float radius) {
+  return invertMask(dilateDisc(invertMask(std::move(mask)), radius));
 }
 
 }  // namespace
 
-ByteGrid dilateSquare(const ByteGrid& levels, int radius) {
-  const int width = levels.width;
-  ByteGrid dilated(width, levels.height);
-  std::vector<std::uint8_t> paddedMaxima(width + 2 * radius);
-  std::uint8_t* maxima = paddedMaxima.data() + radius;
-  const auto accumulateMaxima = [width](std::uint8_t* output, const std::uint8_t* input) {
-    for (int x = 0; x < width; ++x) output[x] = std::max(output[x], input[x]);
-  };
-  for (int y = 0; y < levels.height; ++y) {
-    std::fill_n(maxima, width, 0);
-    for (int row = std::max(y - radius, 0); row <= std::min(y + radius, levels.height - 1); ++row) {
-      accumulateMaxima(maxima, levels.getRow(row));
+ByteGrid dilateSquare(const ByteGrid& mask, int radius) {
+  ByteGrid dilated(mask.width, mask.height);
+  Cell runEnd{0, -1};
+  visitMarkedCells(mask, [&](Cell start) {
+    if (start.y == runEnd.y && start.x < runEnd.x) return;
+    for (runEnd = start; runEnd.x < mask.width && mask.at(runEnd) != 0;) ++runEnd.x;
+    const int left = std::max(start.x - radius, 0);
+    const int length = std::min(runEnd.x + radius, mask.width) - left;
+    for (int y = std::max(start.y - radius, 0); y <= std::min(start.y + radius, mask.height - 1);
+         ++y) {
+      std::fill_n(&dilated.at(left, y), length, 1);
     }
-    for (int shift = -radius; shift <= radius; ++shift) {
-      accumulateMaxima(dilated.getRow(y), maxima + shift);
-    }
-  }
+  });
   return dilated;
 }
 
 std::vector<std::vector<Cell>> findComponents(ByteGrid mask) {
   std::vector<std::vector<Cell>> components;
-  visitMarkedCells(mask,
-                   [&](Cell seed) { components.push_back(floodFill(mask, seed, kNeighborSteps)); });
+  visitMarkedCells(mask, [&](Cell seed) { components.push_back(floodFill(mask, seed, true)); });
   return components;
 }
 
-Grid<float> computeDistances(const ByteGrid& mask, std::uint8_t value) {
+Grid<float> computeDepths(const ByteGrid& mask) {
   Grid<float> distances(mask.width, mask.height);
   std::ranges::transform(mask.values, distances.values.begin(),
-                         [=](std::uint8_t cell) { return cell == value ? 0 : kFarDistance; });
+                         [](std::uint8_t cell) { return kFarDistance * cell; });
   propagateDistances(distances, 1);
   propagateDistances(distances, -1);
   return distances;
 }
 
 ByteGrid closeMask(const ByteGrid& mask, float radius) {
-  return growValue(growValue(mask, 1, radius), 0, radius);
+  return erodeDisc(dilateDisc(mask, radius), radius);
 }
 
 ByteGrid openMask(const ByteGrid& mask, float radius) {
-  return growValue(growValue(mask, 0, radius), 1, radius);
+  return dilateDisc(erodeDisc(mask, radius), radius);
 }
 
 ByteGrid fillEnclosedGaps(ByteGrid mask, int maxArea) {
-  constexpr std::array<Cell, 4> kSideSteps{{{1, 0}, {-1, 0}, {0, 1}, {0, -1}}};
-  ByteGrid gaps = mask;
-  for (std::uint8_t& cell : gaps.values) cell = 1 - cell;
+  ByteGrid gaps = invertMask(mask);
   const auto isOnBorder = [&](Cell cell) {
     return cell.x == 0 || cell.y == 0 || cell.x == mask.width - 1 || cell.y == mask.height - 1;
   };
   visitMarkedCells(gaps, [&](Cell seed) {
-    const std::vector<Cell> gap = floodFill(gaps, seed, kSideSteps);
+    const std::vector<Cell> gap = floodFill(gaps, seed, false);
     if (getCount(gap) > maxArea || std::ranges::any_of(gap, isOnBorder)) return;
     for (const Cell cell : gap) mask.at(cell) = 1;
   });
@@ -121,6 +151,18 @@ Patch createPatch(const std::vector<Cell>& cells, int margin) {
   Patch patch{corner, {right.x - corner.x + margin + 1, bottom.y - corner.y + margin + 1}};
   for (const Cell cell : cells) patch.mask.at(cell - corner) = 1;
   return patch;
+}
+
+ByteGrid cropMask(const ByteGrid& mask, const Patch& patch) {
+  const Cell corner = patch.corner;
+  ByteGrid cropped(patch.mask.width, patch.mask.height);
+  const int left = std::max(1, -corner.x);
+  const int count = std::min(cropped.width - 1, mask.width - corner.x) - left;
+  const int bottom = std::min(cropped.height - 1, mask.height - corner.y);
+  for (int y = std::max(1, -corner.y); y < bottom && count > 0; ++y) {
+    std::copy_n(&mask.at(corner + Cell{left, y}), count, &cropped.at(left, y));
+  }
+  return cropped;
 }
 
 int measureExtent(const std::vector<Cell>& cells) {

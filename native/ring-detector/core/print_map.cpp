@@ -8,6 +8,8 @@ constexpr float kOuterBandWidthRadii = 0.12F;
 constexpr float kMinZoneContrastLevels = 28;
 // A band that shows this much of its neighbor's color is that color, and is largely shot away.
 constexpr float kMinSameColorShare = 0.25F;
+constexpr float kMinAccentRedRatio = 1.7F;
+constexpr float kMinAccentShare = 0.2F;
 constexpr int kMaxProfileReachPx = 12;
 constexpr float kMinLineContrastLevels = 7;
 constexpr float kMinLineContrastShare = 0.12F;
@@ -43,6 +45,19 @@ float getBandWidth(const RingModel& model, int index) {
          (index > 0 ? model.rings[index - 1].shape.halfWidth : 0);
 }
 
+// A center that is printed in red or orange keeps that color even when most of it is shot away.
+Color getCenterColor(std::vector<Color> colors) {
+  const Color median = getMedianColor(colors);
+  const std::size_t count = colors.size();
+  std::erase_if(colors, [](Color color) {
+    return color.red <
+           kMinAccentRedRatio * std::max({color.green, color.blue, kMinZoneContrastLevels});
+  });
+  return static_cast<float>(colors.size()) > kMinAccentShare * static_cast<float>(count)
+             ? getMedianColor(colors)
+             : median;
+}
+
 // Returns the zones, and sets the zone index of each band.
 std::vector<Zone> findZones(const Sheet& sheet, std::vector<int>& zoneOfBand,
                             std::vector<Color>& bandColors) {
@@ -55,7 +70,7 @@ std::vector<Zone> findZones(const Sheet& sheet, std::vector<int>& zoneOfBand,
     const auto isNeighborColor = [&](Color color) {
       return (color - bandColors[band + 1]).getMagnitude() < kMinZoneContrastLevels;
     };
-    bandColors[band] = getMedianColor(colors);
+    bandColors[band] = band == 0 ? getCenterColor(colors) : getMedianColor(colors);
     if (isOuter || static_cast<float>(std::ranges::count_if(colors, isNeighborColor)) <
                        kMinSameColorShare * static_cast<float>(colors.size())) {
       zones.push_back({bandColors[band], {}});

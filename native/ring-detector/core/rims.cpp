@@ -6,16 +6,33 @@ namespace rangeseal {
 namespace {
 
 constexpr float kRimHalfWidthPx = 1;
-// Circles inside and outside the rim must be clear; these are multiples of its radius.
-constexpr float kInnerRadius = 0.35F;
-constexpr float kOuterRadius = 1.3F;
-constexpr float kOuterMarginPx = 1.5F;
+// A rim stands out from the paper this far to either side of it.
+constexpr float kFlankDistancePx = 2.8F;
+constexpr float kBaseRidgeLevels = 3;
+constexpr float kNoiseMultiple = 0.7F;
+// A smaller circle cannot be told from noise.
+constexpr float kMinRadiusPx = 3.5F;
+constexpr float kRidgeLevelsPerLuma = 0.04F;
+// Torn fibers are lighter than ink, and the bullet's wipe is darker than paper.
+constexpr float kMaxInkLuma = 90;
+constexpr float kMinSearchRadiusPx = 5.3F;
+constexpr float kMaxRadiusPx = 22;
+constexpr float kRadiusStep = 1.17F;
+
+constexpr std::size_t kMaxPeakCount = 250;
+constexpr int kSectorRayCount = 4;
+constexpr int kMinSectorCount = 2;
+constexpr int kPrintHaloPx = 1;
+constexpr float kStrayLevelsRatio = 1.5F;
+constexpr float kStrayPenalty = 0.8F;
+// A multiple of the rim's radius.
 constexpr float kMinSeparation = 0.85F;
 // These are shares of the circumference.
-constexpr float kMinVoteShare = 0.2F;
+constexpr float kMinVoteShare = 0.13F;
 constexpr float kMaxHiddenShare = 0.45F;
-constexpr float kRejectedShare = 0.35F;
-constexpr float kCertainShare = 0.8F;
+constexpr float kMinCandidateShare = 0.25F;
+constexpr float kMinRimShare = 0.52F;
+constexpr Ramp kRimShare{0.3F, 0.9F};
 
 // Counts for each pixel the directions in which a faint mark lies at `radiusPx`.
 ByteGrid countVotes(const ByteGrid& faintMarks, float radiusPx) {
@@ -31,54 +48,95 @@ ByteGrid countVotes(const ByteGrid& faintMarks, float radiusPx) {
   return votes;
 }
 
-// `claimed` marks belong to a rim that is already found, and say nothing about this one.
-float rateRim(const Evidence& evidence, const ByteGrid& faintMarks, const ByteGrid& claimed,
-              Vec2 center, float radiusPx) {
-  float rimCount = 0;
+// Returns the cells with the locally most votes, apart from those inside a solid mark.
+std::vector<Cell> findPeaks(const ByteGrid& faintMarks, float radiusPx) {
+  const ByteGrid votes = countVotes(faintMarks, radiusPx);
+  ByteGrid isHigh = votes;
+  for (std::uint8_t& count : isHigh.values)
+    count = count > static_cast<std::uint8_t>(kMinVoteShare * kRayCount);
+  std::vector<Cell> peaks;
+  visitMarkedCells(isHigh, [&](Cell cell) {
+    const auto isHigher = [&](Cell step) {
+      return votes.getOrDefault(cell + step) > votes.at(cell);
+    };
+    const auto isMarked = [&](Cell step) { return faintMarks.getOrDefault(cell + step) != 0; };
+    if (std::ranges::none_of(kNeighborSteps, isHigher) &&
+        !std::ranges::all_of(kNeighborSteps, isMarked))
+      peaks.push_back(cell);
+  });
+  std::ranges::stable_sort(peaks, std::greater{}, [&](Cell cell) { return votes.at(cell); });
+  peaks.resize(std::min(peaks.size(), kMaxPeakCount));
+  return peaks;
+}
+
+// Returns the share of the circle that is a ridge of luma, less the marks that stray
+// around it. `hidden` pixels are print or belong to another rim.
+float measureRimShare(const SheetAnalysis& analysis, const ByteGrid& hidden, Vec2 center,
+                      float radiusPx) {
+  const float paperLuma =
+      analysis.background.colors.at(Cell::fromPoint(center * (1.0F / kTileSizePx))).getLuma();
+  const float polarity = paperLuma < kMaxInkLuma ? 1.0F : -1.0F;
+  const float minLevels = kBaseRidgeLevels + kRidgeLevelsPerLuma * paperLuma +
+                          kNoiseMultiple * analysis.evidence.noiseLevels;
+  const float flankPx = kFlankDistancePx * analysis.sheet.blurPx;
+  const float paperLevel = polarity * paperLuma;
+  float ridgeCount = 0;
   float hiddenCount = 0;
-  float strayCount = 0;
-  for (const Vec2 direction : getRayDirections()) {
-    const auto isSet = [&](const ByteGrid& mask, float distance) {
-      return mask.getOrDefault(Cell::fromPoint(center + direction * distance)) != 0;
+  // Opposite sectors share a count. Two parallel lines leave one of the counts at zero.
+  std::array<int, kRayCount / 2 / kSectorRayCount> sectorCounts{};
+  for (int index = 0; index < kRayCount; ++index) {
+    const Vec2 direction = getRayDirections()[index];
+    int& sectorCount = sectorCounts[index / kSectorRayCount % sectorCounts.size()];
+    const auto getCell = [&](float distance) {
+      return Cell::fromPoint(center + direction * distance);
     };
-    const auto isStray = [&](float distance) {
-      return isSet(faintMarks, distance) && !isSet(claimed, distance);
+    const auto getLevel = [&](float distance) {
+      return polarity * analysis.sheet.pixels.getOrDefault(getCell(distance)).getColor().getLuma();
     };
-    if (isSet(claimed, radiusPx)) {
+    if (hidden.getOrDefault(getCell(radiusPx)) != 0) {
       hiddenCount += 1;
-    } else if (isSet(faintMarks, radiusPx) || isSet(faintMarks, radiusPx - kRimHalfWidthPx) ||
-               isSet(faintMarks, radiusPx + kRimHalfWidthPx)) {
-      rimCount += 1;
-    } else {
-      hiddenCount += isSet(evidence.printed, radiusPx);
+      sectorCount += 1;
+      continue;
     }
-    strayCount += isStray(kOuterRadius * radiusPx + kOuterMarginPx) +
-                  0.5F * isSet(evidence.marks, kInnerRadius * radiusPx);
+    const float crest = std::max({getLevel(radiusPx - kRimHalfWidthPx), getLevel(radiusPx),
+                                  getLevel(radiusPx + kRimHalfWidthPx)});
+    const float outerFlank = getLevel(radiusPx + flankPx);
+    if (crest - std::max({getLevel(radiusPx - flankPx), outerFlank, paperLevel}) > minLevels) {
+      ridgeCount += 1;
+      sectorCount += 1;
+    }
+    const bool isStray = outerFlank - paperLevel > kStrayLevelsRatio * minLevels &&
+                         hidden.getOrDefault(getCell(radiusPx + flankPx)) == 0;
+    ridgeCount -= isStray ? kStrayPenalty : 0;
   }
-  const float share =
-      (rimCount - strayCount) / (kRayCount - std::min(hiddenCount, kMaxHiddenShare * kRayCount));
-  return (share - kRejectedShare) / (kCertainShare - kRejectedShare);
+  if (std::ranges::min(sectorCounts) < kMinSectorCount) return 0;
+  return ridgeCount / (kRayCount - std::min(hiddenCount, kMaxHiddenShare * kRayCount));
 }
 
 }  // namespace
 
-std::vector<Rim> findRims(const Evidence& evidence, float radiusPx) {
+std::vector<Rim> findRims(const SheetAnalysis& analysis, float radiusPx) {
+  if (radiusPx < kMinRadiusPx) return {};
   const float middlePx = radiusPx - kRimHalfWidthPx;
-  ByteGrid faintMarks = evidence.strengths;
-  for (std::uint8_t& strength : faintMarks.values) strength = strength != 0;
-  const ByteGrid votes = countVotes(faintMarks, middlePx);
-  ByteGrid peaks = dilateSquare(votes, 1);
-  std::ranges::transform(
-      votes.values, peaks.values, peaks.values.begin(), [](std::uint8_t count, std::uint8_t peak) {
-        return (count == peak) & (count > static_cast<std::uint8_t>(kMinVoteShare * kRayCount));
-      });
+  ByteGrid hidden = dilateSquare(analysis.evidence.printed, kPrintHaloPx);
+  ByteGrid faintMarks = analysis.evidence.strengths;
+  std::ranges::transform(faintMarks.values, hidden.values, faintMarks.values.begin(),
+                         [](std::uint8_t strength, std::uint8_t isHidden) {
+                           return (strength != 0) & (isHidden == 0);
+                         });
 
-  ByteGrid claimed(votes.width, votes.height);
   std::vector<Rim> candidates;
-  visitMarkedCells(peaks, [&](Cell cell) {
-    const float rating = rateRim(evidence, faintMarks, claimed, cell.getCenter(), middlePx);
-    if (rating > -kRejectedShare) candidates.push_back({cell.getCenter(), rating});
-  });
+  for (const Cell peak : findPeaks(faintMarks, middlePx)) {
+    Rim best{peak.getCenter(), measureRimShare(analysis, hidden, peak.getCenter(), middlePx)};
+    if (best.confidence < kMinCandidateShare) continue;
+    for (const Cell step : kNeighborSteps) {
+      if (!hidden.contains(peak + step)) continue;
+      const Vec2 center = (peak + step).getCenter();
+      const float share = measureRimShare(analysis, hidden, center, middlePx);
+      if (share > best.confidence) best = {center, share};
+    }
+    candidates.push_back(best);
+  }
   std::ranges::stable_sort(candidates, std::greater{}, &Rim::confidence);
 
   std::vector<Rim> rims;
@@ -87,13 +145,28 @@ std::vector<Rim> findRims(const Evidence& evidence, float radiusPx) {
       return getDistance(rim.center, candidate.center) < kMinSeparation * radiusPx;
     };
     if (std::ranges::any_of(rims, isSame)) continue;
-    const float rating = rateRim(evidence, faintMarks, claimed, candidate.center, middlePx);
-    if (rating < kRejectedShare) continue;
-    rims.push_back({candidate.center, std::min(rating, 1.0F)});
-    visitDisc(claimed, candidate.center, radiusPx + kRimHalfWidthPx,
-              [&](Cell cell) { claimed.at(cell) = 1; });
+    const float share = measureRimShare(analysis, hidden, candidate.center, middlePx);
+    if (share < kMinRimShare) continue;
+    rims.push_back({candidate.center, kRimShare.rate(share)});
+    visitDisc(hidden, candidate.center, radiusPx + kRimHalfWidthPx,
+              [&](Cell cell) { hidden.at(cell) = 1; });
   }
   return rims;
+}
+
+std::optional<float> findRimRadius(const SheetAnalysis& analysis) {
+  std::optional<float> bestRadiusPx;
+  float bestScore = 0;
+  for (float radiusPx = kMinSearchRadiusPx; radiusPx < kMaxRadiusPx; radiusPx *= kRadiusStep) {
+    float score = 0;
+    // A small circle fits stray strokes more easily, so a rim counts by its size.
+    for (const Rim& rim : findRims(analysis, radiusPx))
+      score += rim.confidence * rim.confidence * radiusPx;
+    if (score <= bestScore) continue;
+    bestScore = score;
+    bestRadiusPx = radiusPx;
+  }
+  return bestRadiusPx;
 }
 
 }  // namespace rangeseal

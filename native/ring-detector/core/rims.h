@@ -1,9 +1,10 @@
 // Holes that show only as a rim, because the backing has the color of the paper around them.
 #pragma once
 
+#include <optional>
 #include <vector>
 
-#include "blobs.h"
+#include "sheet_analysis.h"
 
 namespace rangeseal {
 
@@ -14,6 +15,9 @@ struct Rim {
 };
 
 // Finds broken circles of faint marks with the outer radius `radiusPx`, the clearest first.
-std::vector<Rim> findRims(const Evidence& evidence, float radiusPx);
+std::vector<Rim> findRims(const SheetAnalysis& analysis, float radiusPx);
+
+// Searches for the radius that gives the most and the clearest rims.
+std::optional<float> findRimRadius(const SheetAnalysis& analysis);
 
 }  // namespace rangeseal

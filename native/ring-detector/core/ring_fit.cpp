@@ -15,6 +15,8 @@ constexpr float kMaxLineWidthPx = 5;
 constexpr float kMaxLineWidthPerOuterRadius = 0.035F;
 // Closer rings are one ring on bent paper.
 constexpr float kMinRingRatio = 1.045F;
+// Wide enough for the X ring of the B-27, which is rounder than the others.
+constexpr float kMaxElongationError = 0.27F;
 constexpr int kMinRingCount = 3;
 constexpr int kMinClearRingCount = 2;
 constexpr float kClearCoverage = 0.6F;
@@ -22,7 +24,7 @@ constexpr float kClearCoverage = 0.6F;
 constexpr float kCertainCoverage = 0.75F;
 constexpr float kMinOuterRadiusPerShortSide = 0.06F;
 constexpr float kBaseWarpPx = 1.5F;
-constexpr float kMaxWarpPerRadius = 0.035F;
+constexpr float kMaxWarpPerRadius = 0.06F;
 constexpr int kMinWarpSampleCount = 6;
 constexpr int kMaxWarpHalfWindowSectors = 8;
 
@@ -119,7 +121,11 @@ std::optional<RingModel> fitRings(const EdgeMap& edges, TargetType targetType) {
     }
     const std::optional<Homography> toPlane = fitPose(edges, center, elongation);
     if (!toPlane) continue;
-    const ContourFit fit = fitContours(edges, *toPlane, elongation);
+    ContourFit fit = fitContours(edges, *toPlane, elongation);
+    std::erase_if(fit.contours, [=](const Contour& contour) {
+      return std::abs(contour.shape.halfStraight / contour.shape.halfWidth - elongation) >
+             kMaxElongationError;
+    });
     const std::vector<Ring> rings = mergeContours(fit.contours);
     const float prominence = rateProminence(rings, center.position, edges);
     if (isConvincing(rings, edges) && prominence > bestProminence) {

@@ -15,4 +15,6 @@ struct SheetAnalysis {
   std::optional<Vec2> labelAxis;
 };
 
+SheetAnalysis analyzeSheet(const ImageView& image, const RingModel& model, TargetType targetType);
+
 }  // namespace rangeseal

@@ -26,6 +26,14 @@ inline float getRamp(float value, float zeroAt, float oneAt) {
   return std::clamp((value - zeroAt) / (oneAt - zeroAt), 0.0F, 1.0F);
 }
 
+// A rating that is 0 at the first value and 1 at the second.
+struct Ramp {
+  float zeroAt;
+  float oneAt;
+
+  float rate(float value) const { return getRamp(value, zeroAt, oneAt); }
+};
+
 template <typename Container>
 int getCount(const Container& container) {
   return static_cast<int>(container.size());

@@ -14,7 +14,7 @@ inline constexpr float kSilhouetteElongation = 4 / 7.8F;
 // The B-27 itself, the B-34 and the B-29.
 inline constexpr std::array<float, 3> kSilhouettePrintScales{1, 0.5F, 0.33F};
 // Half the extent of the figure, with a margin of paper.
-inline constexpr Vec2 kB27HalfExtentInches{11.8F, 21.6F};
+inline constexpr Vec2 kB27HalfExtentInches{11.8F, 22.3F};
 // A miniature figure and a score table stand beyond this corner, on either side of the head.
 inline constexpr Vec2 kB27HeadCornerInches{4.4F, -13.2F};
 
