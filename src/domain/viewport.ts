@@ -5,7 +5,7 @@ import type { Point, Size } from './geometry';
 import { clampNumber } from './geometry';
 
 /** Below 1, so that a ring that the photo crops can still be reached. */
-const MIN_ZOOM = 0.7;
+const MIN_ZOOM = 0.4;
 const MAX_ZOOM = 12;
 /** How far the image can be panned past its edge, in dp, to come clear of controls that lie over it. */
 const OVERSCROLL = 56;

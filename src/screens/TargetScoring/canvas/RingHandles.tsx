@@ -56,18 +56,6 @@ export function RingHandles({ handles, ringValues, scene, transform }: Props) {
 
   return (
     <>
-      {ringValues.map((value, ringIndex) => (
-        <Pin
-          color={evidenceColors.ringOverlay}
-          key={ringIndex}
-          positionKey={ringIndex}
-          positions={labelPositions}
-          radius={BADGE_RADIUS}
-          testID="ring-value"
-        >
-          {String(value)}
-        </Pin>
-      ))}
       {handles.map(describeHandle).map(({ Glyph, name }, index) => (
         <Pin
           color={evidenceColors.selectedMarker}
@@ -78,6 +66,18 @@ export function RingHandles({ handles, ringValues, scene, transform }: Props) {
           testID={`ring-handle-${name}`}
         >
           <Glyph color={evidenceColors.ink} size={16} />
+        </Pin>
+      ))}
+      {ringValues.map((value, ringIndex) => (
+        <Pin
+          color={evidenceColors.ringOverlay}
+          key={ringIndex}
+          positionKey={ringIndex}
+          positions={labelPositions}
+          radius={BADGE_RADIUS}
+          testID="ring-value"
+        >
+          {String(value)}
         </Pin>
       ))}
     </>
