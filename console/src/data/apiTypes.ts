@@ -36,10 +36,7 @@ export type ResponseBody<Method extends HttpMethod, Path extends keyof paths> =
       : undefined
     : never;
 
-export type RequestOptions<
-  Method extends HttpMethod,
-  Path extends keyof paths,
-> = PathOption<Path> & {
+type RequestOptions<Method extends HttpMethod, Path extends keyof paths> = PathOption<Path> & {
   query?: QueryParams<Path, Method>;
   body?: RequestBody<Method, Path>;
   /** Overrides the 15 s default; 0 disables the timeout. */

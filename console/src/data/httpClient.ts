@@ -33,8 +33,7 @@ export function setAccessToken(token: string | null): void {
 }
 
 /** Concurrent callers share one request. */
-export function refreshAccessToken(): Promise<string> {
-  accessToken = null;
+function refreshAccessToken(): Promise<string> {
   pendingRefresh ??= sendAnonymousRequest<{ token: string }>({
     method: 'post',
     url: '/auth/console/refresh',

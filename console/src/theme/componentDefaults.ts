@@ -24,7 +24,7 @@ export const componentDefaults: MantineThemeComponents = {
     classNames: { label: classes.label, description: classes.hint, error: classes.hint },
   },
   Menu: {
-    defaultProps: { position: 'bottom-end', shadow: 'md' },
+    defaultProps: { position: 'bottom-end', shadow: 'md', withInitialFocusPlaceholder: false },
     classNames: { item: classes.option },
   },
   Modal: {

@@ -5,6 +5,9 @@ import { darkColors, ENTRY_DURATION_MS, evidenceColors, lightColors } from '@/as
 
 type CssVariables = Record<`--${string}`, string>;
 
+/** The variables of a theme color that Mantine's components read. `6` is its default shade. */
+const COLOR_SUFFIXES = ['text', 'filled', 'filled-hover', '6'];
+
 /** Names each token `--<prefix>-<kebab-case key>`, such as `--color-text-secondary`. */
 function buildTokenVariables(prefix: string, tokens: Record<string, string>): CssVariables {
   return Object.fromEntries(
@@ -38,11 +41,9 @@ function buildSchemeVariables(colors: Colors): CssVariables {
     '--mantine-color-disabled-border': colors.border,
     '--mantine-primary-color-contrast': colors.onPrimary,
     ...Object.fromEntries(
-      (['primary', 'success', 'warning', 'error'] as const).flatMap((name) => [
-        [`--mantine-color-${name}-text`, colors[name]],
-        [`--mantine-color-${name}-filled`, colors[name]],
-        [`--mantine-color-${name}-filled-hover`, colors[name]],
-      ]),
+      (['primary', 'success', 'warning', 'error'] as const).flatMap((name) =>
+        COLOR_SUFFIXES.map((suffix) => [`--mantine-color-${name}-${suffix}`, colors[name]]),
+      ),
     ),
   };
 }

@@ -9,7 +9,7 @@ from rangeseal.audit.actions import list_actions
 from rangeseal.audit.models import AuditEntry
 from rangeseal.audit.schemas import AuditEntryListSchema, AuditQuery, AuditQuerySchema
 from rangeseal.auth.access import get_current_user, require_admin
-from rangeseal.text import normalize_search_text
+from rangeseal.text import build_search_condition
 
 blueprint = Blueprint("audit", __name__)
 
@@ -26,8 +26,8 @@ def list_audit_entries(query: AuditQuery) -> Page[AuditEntry]:
         return datetime.combine(day, time.min, ZoneInfo(company.time_zone))
 
     conditions = [AuditEntry.company_id == company.id]
-    for word in normalize_search_text(query.get("search", "")).split():
-        conditions.append(AuditEntry.search_text.contains(word, autoescape=True))
+    if "search" in query:
+        conditions.append(build_search_condition(AuditEntry.search_text, query["search"]))
     if "kind" in query:
         conditions.append(AuditEntry.action.in_(list_actions(query["kind"])))
     if "actor_id" in query:

@@ -10,7 +10,7 @@ from rangeseal.clock import get_now
 from rangeseal.database import db
 from rangeseal.mail.models import QueuedMail
 from rangeseal.password_links.models import PasswordLink
-from rangeseal.text import normalize_search_text
+from rangeseal.text import build_search_condition
 from rangeseal.users.models import User
 from rangeseal.users.schemas import UserQuery, UserSort, UserStatus
 
@@ -36,8 +36,8 @@ def list_company_users(company_id: str, query: UserQuery) -> Page[dict[str, obje
         .where(User.company_id == company_id)
         .order_by(_ORDERINGS[query.get("sort", "name")], User.search_text, User.id)
     )
-    for word in normalize_search_text(query.get("search", "")).split():
-        statement = statement.where(User.search_text.contains(word, autoescape=True))
+    if "search" in query:
+        statement = statement.where(build_search_condition(User.search_text, query["search"]))
     if "role" in query:
         statement = statement.where(User.role == query["role"])
     if "status" in query:

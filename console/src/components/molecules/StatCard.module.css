@@ -1,6 +1,7 @@
 .card {
   composes: card from './Card.module.css';
 
+  container-type: inline-size;
   color: inherit;
   text-decoration: none;
   transition: border-color 120ms;
@@ -37,8 +38,8 @@
   line-height: 1.2;
 }
 
-/* Two cards share a row, and a label that wraps must not push its figure out of line. */
-@media (width < 30em) {
+/* A label that wraps must not push its figure out of line. */
+@container (width < 11rem) {
   .label {
     align-items: flex-start;
     min-height: 2lh;

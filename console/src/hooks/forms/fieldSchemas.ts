@@ -9,5 +9,9 @@ function createTextSchema(maxLength: number): z.ZodString {
 export const optionalLineSchema = createTextSchema(MAX_LINE_LENGTH);
 export const optionalParagraphSchema = createTextSchema(MAX_PARAGRAPH_LENGTH);
 
-export const emailSchema = z.string().trim().pipe(z.email('Enter an email address.'));
+/** Looser than the server's rule, so that it refuses no address that has an account. */
+export const emailSchema = z
+  .string()
+  .trim()
+  .regex(/^\S+@\S+$/, 'Enter an email address.');
 export const reasonSchema = optionalParagraphSchema.min(1, 'Enter a reason.');

@@ -4,9 +4,10 @@ import type { z } from 'zod';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { get, useForm } from 'react-hook-form';
+
 import { ApiError, getErrorMessage } from '~/data/apiError';
 import { showSuccess } from '~/notifications';
-import { get, useForm } from 'react-hook-form';
 
 interface ApiFormOptions<Input extends FieldValues, Output extends FieldValues, Result> {
   schema: z.ZodType<Output, Input>;
@@ -24,7 +25,7 @@ export interface FormStatus {
   errorMessage: string | undefined;
 }
 
-export type ApiForm<Input extends FieldValues, Output extends FieldValues = Input> = FormStatus &
+type ApiForm<Input extends FieldValues, Output extends FieldValues = Input> = FormStatus &
   UseFormReturn<Input, unknown, Output>;
 
 /** Validates with `schema`, calls `submit`, and shows the server's `fieldErrors` at their fields. */

@@ -1,8 +1,16 @@
-import type { FormStatus } from '~/hooks/forms/useApiForm';
 import type { ReactElement, ReactNode } from 'react';
+import type { FormStatus } from '~/hooks/forms/useApiForm';
 
 import { Button, Stack } from '@mantine/core';
+
 import { Form } from '~/components/organisms';
+
+export const EMAIL_INPUT_PROPS = {
+  label: 'Email',
+  type: 'email',
+  autoComplete: 'username',
+  autoFocus: true,
+};
 
 interface AuthFormProps {
   form: FormStatus;

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { useState } from 'react';
+import { z } from 'zod';
+
 import { TextLink } from '~/components/atoms';
 import { Notice, TextField } from '~/components/molecules';
 import { AuthLayout } from '~/components/templates';
 import { requestPasswordReset } from '~/data/services/auth';
 import { emailSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { useState } from 'react';
-import { z } from 'zod';
 
-import { AuthForm } from './AuthForm';
+import { AuthForm, EMAIL_INPUT_PROPS } from './AuthForm';
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -43,14 +44,7 @@ export default function ForgotPasswordPage(): ReactElement {
       description="Enter your email, and we’ll send you a link to choose a new one."
     >
       <AuthForm form={form} submitLabel="Send reset link" link={signInLink}>
-        <TextField
-          control={form.control}
-          name="email"
-          label="Email"
-          type="email"
-          autoComplete="username"
-          autoFocus
-        />
+        <TextField control={form.control} name="email" {...EMAIL_INPUT_PROPS} />
       </AuthForm>
     </AuthLayout>
   );

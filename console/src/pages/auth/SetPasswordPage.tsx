@@ -1,17 +1,18 @@
-import type { LinkAccount } from '~/data/services/auth';
 import type { ReactElement } from 'react';
+import type { LinkAccount } from '~/data/services/auth';
 
 import { Button, List, TextInput } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Link, useLocation } from 'react-router';
+import { z } from 'zod';
+
 import { TextLink } from '~/components/atoms';
 import { ErrorState, Notice, PasswordField, SkeletonRows } from '~/components/molecules';
 import { AuthLayout } from '~/components/templates';
 import { hasStatus } from '~/data/apiError';
 import { fetchLinkAccount, setPassword } from '~/data/services/auth';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { useState } from 'react';
-import { Link, useLocation } from 'react-router';
-import { z } from 'zod';
 
 import { AuthForm } from './AuthForm';
 

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
+import { Navigate, useLocation } from 'react-router';
+import { z } from 'zod';
+
 import { TextLink } from '~/components/atoms';
 import { PasswordField, TextField } from '~/components/molecules';
 import { AuthLayout } from '~/components/templates';
@@ -10,10 +13,8 @@ import { signIn } from '~/data/services/auth';
 import { useProfileQuery } from '~/hooks/auth/useProfile';
 import { emailSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { Navigate, useLocation } from 'react-router';
-import { z } from 'zod';
 
-import { AuthForm } from './AuthForm';
+import { AuthForm, EMAIL_INPUT_PROPS } from './AuthForm';
 
 const formSchema = z.object({
   email: emailSchema,
@@ -41,14 +42,7 @@ export default function SignInPage(): ReactElement {
         submitLabel="Sign in"
         link={<TextLink to="/forgot-password">Forgot password?</TextLink>}
       >
-        <TextField
-          control={form.control}
-          name="email"
-          label="Email"
-          type="email"
-          autoComplete="username"
-          autoFocus
-        />
+        <TextField control={form.control} name="email" {...EMAIL_INPUT_PROPS} />
         <PasswordField
           control={form.control}
           name="password"

@@ -3,6 +3,13 @@
   position: relative;
   margin-inline: -0.5rem;
   overflow-x: auto;
+
+  /* The unit of the container query below: a table with many columns stacks at 50rem, not 34rem. */
+  font-size: 1rem;
+
+  &:has(th:nth-child(5)) {
+    font-size: 1.47rem;
+  }
 }
 
 .table {
@@ -68,7 +75,7 @@
   text-decoration: none;
 }
 
-@container (width < 34rem) {
+@container (width < 34em) {
   .table {
     display: block;
 
@@ -94,7 +101,7 @@
     tbody tr {
       position: relative;
       display: grid;
-      grid-template-columns: repeat(2, minmax(0, 1fr));
+      grid-template-columns: repeat(auto-fill, minmax(8rem, 1fr));
       gap: 0.625rem var(--mantine-spacing-sm);
       padding: var(--mantine-spacing-sm) 0.5rem;
     }
@@ -111,8 +118,11 @@
       display: none;
     }
 
-    td:first-child,
     td:last-child:nth-child(even) {
+      grid-column: span 2;
+    }
+
+    td:first-child {
       grid-column: 1 / -1;
       max-width: none;
     }
@@ -130,7 +140,7 @@
       font-weight: 600;
     }
 
-    td[data-actions] {
+    tr > td:last-child[data-actions] {
       grid-column: 1 / -1;
       width: auto;
     }

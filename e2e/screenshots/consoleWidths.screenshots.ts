@@ -1,0 +1,8 @@
+import { ADMIN_PAGES, test } from '../support/consolePages';
+import { captureConsoleWidths } from './capture';
+
+test('every console page at three widths', async ({ openAdminPage }) => {
+  for (const [name, path] of Object.entries(ADMIN_PAGES)) {
+    await captureConsoleWidths(await openAdminPage(path), name);
+  }
+});
