@@ -1,6 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useMutation } from '@tanstack/react-query';
+
 import { showError, showSuccess } from '~/notifications';
 
 /** A mutation that has no form: its failure, and `successMessage`, show as notifications. */

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Center, Loader } from '@mantine/core';
+import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
+
 import { ErrorState } from '~/components/molecules';
 import { AppShell } from '~/components/templates';
 import { ProfileContext, useProfileQuery } from '~/hooks/auth/useProfile';
-import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
 
 export function SplashScreen(): ReactElement {
   return (

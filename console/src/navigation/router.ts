@@ -1,5 +1,6 @@
-import { AdminErrorPage, RootErrorPage } from '~/pages/errors/errorPages';
 import { createBrowserRouter } from 'react-router';
+
+import { AdminErrorPage, RootErrorPage } from '~/pages/errors/errorPages';
 
 import { AdminLayout, SplashScreen } from './AdminLayout';
 import { adminRoutes, publicRoutes } from './routes';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
-import { getErrorMessage } from '~/data/apiError';
 import { CloudAlert, RotateCw } from 'lucide-react';
+
+import { getErrorMessage } from '~/data/apiError';
 
 import { EmptyState } from './EmptyState';
 

@@ -3,11 +3,12 @@ import type { LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 import { Menu, UnstyledButton, useMantineColorScheme } from '@mantine/core';
+import { Check, ChevronsUpDown, LogOut, Monitor, Moon, Sun } from 'lucide-react';
+
 import { clearSignedInState } from '~/data/queryClient';
 import { signOut } from '~/data/services/auth';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useAction } from '~/hooks/useAction';
-import { Check, ChevronsUpDown, LogOut, Monitor, Moon, Sun } from 'lucide-react';
 
 import { PersonLabel } from '../molecules';
 import classes from './Sidebar.module.css';

@@ -2,8 +2,9 @@ import type { ButtonProps } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
-import { useDownload } from '~/hooks/files/useDownload';
 import { Download } from 'lucide-react';
+
+import { useDownload } from '~/hooks/files/useDownload';
 
 interface DownloadButtonProps extends ButtonProps {
   getFile: () => Promise<File>;

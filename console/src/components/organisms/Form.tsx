@@ -1,5 +1,5 @@
-import type { FormStatus } from '~/hooks/forms/useApiForm';
 import type { ReactElement, ReactNode } from 'react';
+import type { FormStatus } from '~/hooks/forms/useApiForm';
 
 import { Stack } from '@mantine/core';
 

@@ -1,8 +1,9 @@
-import type { FormStatus } from '~/hooks/forms/useApiForm';
 import type { ReactElement, ReactNode } from 'react';
+import type { FormStatus } from '~/hooks/forms/useApiForm';
 
 import { Button, Group, Modal, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+
 import { useFocusRestore } from '~/hooks/useFocusRestore';
 
 import { Form } from './Form';

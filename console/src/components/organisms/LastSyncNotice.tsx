@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useProfile } from '~/hooks/auth/useProfile';
-
 import { formatDateTime } from '@/domain/formatting';
+import { useProfile } from '~/hooks/auth/useProfile';
 
 import { Notice } from '../molecules';
 

@@ -1,10 +1,11 @@
-import type { LiveStatus } from '~/hooks/live/useLiveUpdates';
 import type { ReactElement } from 'react';
+import type { LiveStatus } from '~/hooks/live/useLiveUpdates';
 import type { StatusPillProps } from '../atoms';
 
-import { LiveStatusContext } from '~/hooks/live/useLiveUpdates';
 import { Radio, WifiOff } from 'lucide-react';
 import { use } from 'react';
+
+import { LiveStatusContext } from '~/hooks/live/useLiveUpdates';
 
 import { StatusPill } from '../atoms';
 

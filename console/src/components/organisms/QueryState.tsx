@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { hasStatus } from '~/data/apiError';
 import { SearchX } from 'lucide-react';
+
+import { hasStatus } from '~/data/apiError';
 
 import { Card, EmptyState, ErrorState, SkeletonRows } from '../molecules';
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { NAVIGATION_ENTRIES } from '~/navigation/entries';
 import { NavLink } from 'react-router';
+
+import { NAVIGATION_ENTRIES } from '~/navigation/entries';
 
 import { Logo } from '../atoms';
 import { AccountMenu } from './AccountMenu';

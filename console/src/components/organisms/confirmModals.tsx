@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { FormModalProps } from './FormModal';
 
+import { z } from 'zod';
+
 import { reasonSchema } from '~/hooks/forms/fieldSchemas';
 import { useApiForm } from '~/hooks/forms/useApiForm';
-import { z } from 'zod';
 
 import { TextareaField } from '../molecules';
 import { FormModal } from './FormModal';

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ActionIcon, Drawer, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { LiveStatusContext, useLiveUpdates } from '~/hooks/live/useLiveUpdates';
 import { Menu } from 'lucide-react';
+
+import { LiveStatusContext, useLiveUpdates } from '~/hooks/live/useLiveUpdates';
 
 import { Logo } from '../atoms';
 import { LivePill, Sidebar } from '../organisms';

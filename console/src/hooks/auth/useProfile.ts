@@ -2,9 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { Profile } from '~/data/services/auth';
 
 import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
 import { PROFILE_QUERY_KEY } from '~/data/queryClient';
 import { fetchProfile } from '~/data/services/auth';
-import { createContext, use } from 'react';
 
 export const ProfileContext = createContext<Profile | null>(null);
 

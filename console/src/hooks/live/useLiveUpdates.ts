@@ -1,7 +1,8 @@
 import { useThrottledCallback } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
-import { openLiveConnection } from '~/data/liveConnection';
 import { createContext, useEffect, useState } from 'react';
+
+import { openLiveConnection } from '~/data/liveConnection';
 
 /** Bounds the refetch rate while a range full of phones syncs. */
 const REFETCH_INTERVAL_MS = 1000;

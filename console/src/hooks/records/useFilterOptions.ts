@@ -2,6 +2,7 @@ import type { ComboboxItem } from '@mantine/core';
 
 import { useDebouncedValue } from '@mantine/hooks';
 import { skipToken, useQuery } from '@tanstack/react-query';
+
 import { fetchCourses } from '~/data/services/courses';
 import { fetchGuard, fetchGuards } from '~/data/services/guards';
 import { fetchUsers } from '~/data/services/users';

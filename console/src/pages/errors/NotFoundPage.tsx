@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
-import { Card, EmptyState } from '~/components/molecules';
-import { PageLayout } from '~/components/templates';
 import { Crosshair } from 'lucide-react';
 import { Link } from 'react-router';
+
+import { Card, EmptyState } from '~/components/molecules';
+import { PageLayout } from '~/components/templates';
 
 export default function NotFoundPage(): ReactElement {
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Button, Center } from '@mantine/core';
+import { RotateCw, TriangleAlert } from 'lucide-react';
+
 import { Card, EmptyState } from '~/components/molecules';
 import { PageLayout } from '~/components/templates';
-import { RotateCw, TriangleAlert } from 'lucide-react';
 
 /** Reloading also recovers from a page's script being gone after a server upgrade. */
 function ReloadPrompt(): ReactElement {

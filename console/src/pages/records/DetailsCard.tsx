@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import type { SessionRecord } from '@/domain/record';
 
 import { Text } from '@mantine/core';
-import { TextLink } from '~/components/atoms';
-import { Card, DetailList } from '~/components/molecules';
 
 import {
   FIREARM_TYPE_LABELS,
@@ -11,6 +9,8 @@ import {
   formatDateTime,
   formatFirearm,
 } from '@/domain/formatting';
+import { TextLink } from '~/components/atoms';
+import { Card, DetailList } from '~/components/molecules';
 
 import classes from './records.module.css';
 

@@ -1,5 +1,5 @@
-import type { ImageSize } from '~/data/services/files';
 import type { CSSProperties, ReactElement } from 'react';
+import type { ImageSize } from '~/data/services/files';
 
 import { AuthenticatedImage } from '~/components/organisms';
 import { fetchImage } from '~/data/services/files';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { Interruption, SessionRecord } from '@/domain/record';
 
 import { Group, Text } from '@mantine/core';
-import { Detail, StatusPill } from '~/components/atoms';
-import { Card } from '~/components/molecules';
 import { RotateCcw } from 'lucide-react';
 
 import { formatTime, INTERRUPTION_TYPE_LABELS } from '@/domain/formatting';
 import { formatRefire } from '@/domain/interruptions';
+import { Detail, StatusPill } from '~/components/atoms';
+import { Card } from '~/components/molecules';
 
 import { EvidencePhoto } from './EvidencePhoto';
 import classes from './records.module.css';

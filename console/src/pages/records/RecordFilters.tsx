@@ -1,16 +1,16 @@
-import type { RecordListParams } from '~/hooks/records/useRecordListParams';
 import type { ReactElement } from 'react';
+import type { RecordListParams } from '~/hooks/records/useRecordListParams';
 
 import { Group } from '@mantine/core';
+import { useState } from 'react';
+
+import { RESULT_LABELS } from '@/domain/formatting';
 import { FilterDate, FilterSelect, SearchField } from '~/components/molecules';
 import {
   useCourseOptions,
   useGuardOptions,
   useInstructorOptions,
 } from '~/hooks/records/useFilterOptions';
-import { useState } from 'react';
-
-import { RESULT_LABELS } from '@/domain/formatting';
 
 const RESULT_OPTIONS = Object.entries(RESULT_LABELS).map(([value, label]) => ({ value, label }));
 

@@ -1,14 +1,14 @@
-import type { SessionSummary } from '~/data/services/sessions';
 import type { ReactElement, ReactNode } from 'react';
+import type { SessionSummary } from '~/data/services/sessions';
 
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { DownloadButton, ReasonModal } from '~/components/organisms';
-import { PageLayout } from '~/components/templates';
-import { fetchEvidenceArchive, voidSession } from '~/data/services/sessions';
 import { Ban } from 'lucide-react';
 
 import { formatDate } from '@/domain/formatting';
+import { DownloadButton, ReasonModal } from '~/components/organisms';
+import { PageLayout } from '~/components/templates';
+import { fetchEvidenceArchive, voidSession } from '~/data/services/sessions';
 
 import { RecordNotices } from './RecordNotices';
 import { RecordStatusPills } from './recordPills';

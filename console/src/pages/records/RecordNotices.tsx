@@ -1,11 +1,10 @@
-import type { SessionDetail, SessionSummary } from '~/data/services/sessions';
 import type { ReactElement } from 'react';
+import type { SessionDetail, SessionSummary } from '~/data/services/sessions';
 
+import { formatDateTime } from '@/domain/formatting';
 import { TextLink } from '~/components/atoms';
 import { Notice } from '~/components/molecules';
 import { useProfile } from '~/hooks/auth/useProfile';
-
-import { formatDateTime } from '@/domain/formatting';
 
 import { getRecordLink } from './recordColumns';
 import classes from './records.module.css';

@@ -1,15 +1,15 @@
-import type { SessionDetail } from '~/data/services/sessions';
 import type { ReactElement } from 'react';
+import type { SessionDetail } from '~/data/services/sessions';
 
 import { Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+
+import { EMPLOYER_RECORD_STATEMENT } from '@/domain/formatting';
 import { QueryState } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { hasStatus } from '~/data/apiError';
 import { fetchSession } from '~/data/services/sessions';
-import { useParams } from 'react-router';
-
-import { EMPLOYER_RECORD_STATEMENT } from '@/domain/formatting';
 
 import { DetailsCard } from './DetailsCard';
 import { InterruptionsCard } from './InterruptionsCard';

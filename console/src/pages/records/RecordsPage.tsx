@@ -1,9 +1,12 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { SessionFilters, SessionSummary } from '~/data/services/sessions';
-import type { ReactElement } from 'react';
 
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Download, FileCheck } from 'lucide-react';
+
+import { formatCount } from '@/domain/formatting';
 import { Detail } from '~/components/atoms';
 import { EmptyState } from '~/components/molecules';
 import { ConfirmModal, DataTable } from '~/components/organisms';
@@ -13,9 +16,6 @@ import { createExportLink, fetchSessions } from '~/data/services/sessions';
 import { PAGE_SIZE } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useRecordListParams } from '~/hooks/records/useRecordListParams';
-import { Download, FileCheck } from 'lucide-react';
-
-import { formatCount } from '@/domain/formatting';
 
 import { getRecordLink, RECORD_COLUMNS } from './recordColumns';
 import { RecordFilters } from './RecordFilters';

@@ -1,12 +1,12 @@
-import type { SessionDetail } from '~/data/services/sessions';
 import type { ReactElement } from 'react';
+import type { SessionDetail } from '~/data/services/sessions';
 
 import { Box, Group, Progress } from '@mantine/core';
-import { Detail } from '~/components/atoms';
-import { Card, DetailList, Notice } from '~/components/molecules';
 
 import { formatDate, formatPercent, TERMINATION_LABELS } from '@/domain/formatting';
 import { computePassingScore } from '@/domain/scoring';
+import { Detail } from '~/components/atoms';
+import { Card, DetailList, Notice } from '~/components/molecules';
 
 import { ResultPill } from './recordPills';
 import classes from './records.module.css';

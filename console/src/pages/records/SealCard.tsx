@@ -1,14 +1,14 @@
-import type { SessionSummary, SessionVerification } from '~/data/services/sessions';
 import type { ReactElement } from 'react';
+import type { SessionSummary, SessionVerification } from '~/data/services/sessions';
 
 import { Button } from '@mantine/core';
+import { ShieldCheck } from 'lucide-react';
+
+import { formatCount, formatDateTime, splitHash } from '@/domain/formatting';
 import { Card, DetailList, Notice } from '~/components/molecules';
 import { verifySession } from '~/data/services/sessions';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useAction } from '~/hooks/useAction';
-import { ShieldCheck } from 'lucide-react';
-
-import { formatCount, formatDateTime, splitHash } from '@/domain/formatting';
 
 import classes from './records.module.css';
 

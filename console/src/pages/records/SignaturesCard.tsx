@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { SessionRecord, Signer } from '@/domain/record';
 
 import { Text } from '@mantine/core';
-import { Detail } from '~/components/atoms';
-import { Card } from '~/components/molecules';
 
 import { formatDateTime, SIGNER_LABELS } from '@/domain/formatting';
+import { Detail } from '~/components/atoms';
+import { Card } from '~/components/molecules';
 
 import { EvidenceImage } from './EvidenceImage';
 import classes from './records.module.css';

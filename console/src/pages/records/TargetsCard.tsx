@@ -3,11 +3,11 @@ import type { SessionRecord } from '@/domain/record';
 import type { TargetImage } from '@/domain/target';
 
 import { Group, Text, Title } from '@mantine/core';
-import { Detail } from '~/components/atoms';
-import { Card } from '~/components/molecules';
 
 import { findCountedTarget, formatSheetName, getSheet } from '@/domain/sheets';
 import { describeScoring, describeTargetScore, listTargetsBySheet } from '@/domain/targetSummary';
+import { Detail } from '~/components/atoms';
+import { Card } from '~/components/molecules';
 
 import { EvidencePhoto } from './EvidencePhoto';
 import classes from './records.module.css';

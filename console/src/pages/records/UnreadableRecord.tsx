@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
+import { Eraser, FileWarning } from 'lucide-react';
+
+import { formatDate } from '@/domain/formatting';
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState } from '~/components/organisms';
 import { fetchSessions } from '~/data/services/sessions';
 import { useProfile } from '~/hooks/auth/useProfile';
-import { Eraser, FileWarning } from 'lucide-react';
-
-import { formatDate } from '@/domain/formatting';
 
 import { RecordLayout } from './RecordLayout';
 import classes from './records.module.css';

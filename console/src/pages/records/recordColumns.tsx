@@ -1,12 +1,12 @@
+import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { SessionSummary } from '~/data/services/sessions';
-import type { ReactElement } from 'react';
 
 import { Group, Text } from '@mantine/core';
-import { Avatar, Detail } from '~/components/atoms';
 import { Eraser, Target } from 'lucide-react';
 
 import { formatDate, formatPercent, splitHash } from '@/domain/formatting';
+import { Avatar, Detail } from '~/components/atoms';
 
 import { EvidenceImage } from './EvidenceImage';
 import { RecordStatusPills, ResultPill } from './recordPills';

@@ -1,13 +1,12 @@
-import type { SessionDetail, SessionVerification } from '~/data/services/sessions';
 import type { Verification } from '@/domain/verification';
 import type { RecordStatus } from '@/pdf';
-
-import { fetchImage } from '~/data/services/files';
-import { fetchSession, preparePdfExport } from '~/data/services/sessions';
+import type { SessionDetail, SessionVerification } from '~/data/services/sessions';
 
 import { evidenceColors } from '@/assets/theme';
 import { computeRequalDue } from '@/domain/seal';
 import { buildRecordPdf, getRecordPdfFileName } from '@/pdf';
+import { fetchImage } from '~/data/services/files';
+import { fetchSession, preparePdfExport } from '~/data/services/sessions';
 
 const JPEG_QUALITY = 0.75;
 

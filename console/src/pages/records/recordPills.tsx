@@ -1,10 +1,10 @@
-import type { SessionSummary } from '~/data/services/sessions';
 import type { ReactElement, ReactNode } from 'react';
+import type { SessionSummary } from '~/data/services/sessions';
 
-import { StatusPill } from '~/components/atoms';
 import { Ban, Check, ClockAlert, Eraser, Lock, PenLine, ShieldAlert, X } from 'lucide-react';
 
 import { RESULT_LABELS, TERMINATION_LABELS } from '@/domain/formatting';
+import { StatusPill } from '~/components/atoms';
 
 export function ResultPill({ session }: { session: SessionSummary }): ReactNode {
   const { result, terminationType } = session;
