@@ -42,7 +42,7 @@ function ImageViewer({ record, initialHash }: { record: SessionRecord; initialHa
                 { value: target.rawHash, label: 'Raw photo' },
               ]}
               label="Image"
-              onChange={setHash}
+              onChange={(value) => setHash(value)}
               value={hash}
             />
           )}
