@@ -95,3 +95,12 @@ describe('long content', () => {
     expect(text).toMatch(/^Target Distance Hits Points Possible Stage/);
   });
 });
+
+it('fits two portrait targets on the page of their heading', async () => {
+  // The note fills page 2, so that the targets start on a page of their own.
+  const interruptions = [buildInterruption({ note: 'line\n'.repeat(30) })];
+
+  const pageTexts = await exportPageTexts(await buildInput({ interruptions }));
+
+  expect(pageTexts[2]).toMatch(/^Targets Stage 1 .* Stage 2 /);
+});

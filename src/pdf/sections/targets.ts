@@ -14,8 +14,8 @@ import { createBlock, createParagraph, createSection } from '../layout/flow';
 import { GAP, textStyles } from '../layout/styles';
 import { createText } from '../layout/text';
 
-/** Two targets fit on a page. */
-const MAX_PHOTO_HEIGHT = 256;
+/** Two portrait targets fit on a page with the heading. */
+const MAX_PHOTO_HEIGHT = 240;
 const SHEET_NAME_WIDTH = 180;
 
 function createScore(record: SessionRecord, target: TargetImage): Element {
