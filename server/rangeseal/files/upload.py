@@ -2,10 +2,11 @@
 
 import hashlib
 import os
+from collections.abc import Mapping
 from pathlib import Path
 from typing import IO
 
-from sqlalchemy import insert, update
+from sqlalchemy import bindparam, insert, update
 from sqlalchemy.exc import IntegrityError
 from werkzeug.exceptions import RequestEntityTooLarge
 
@@ -21,6 +22,11 @@ MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024
 _CHUNK_SIZE_BYTES = 1024 * 1024
 _MEDIA_TYPES_BY_SIGNATURE = {b"\xff\xd8\xff": "image/jpeg", b"\x89PNG\r\n\x1a\n": "image/png"}
 
+_INSERT_FILE = insert(StoredFile)
+_RENEW_FILE = update(StoredFile).filter_by(
+    company_id=bindparam("owner_id"), sha256=bindparam("hash")
+)
+
 
 def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
     """Store the bytes of `stream`, and return False when the company already had them.
@@ -32,32 +38,36 @@ def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
     with reserve_staging_path() as staging_path:
         if _write_stream(stream, staging_path) != sha256:
             raise ApiError(422, "hash_mismatch", "The file does not match its hash.")
-        try:
-            with serialize_writes():
-                is_new = _register_file(company_id, sha256, staging_path)
-                # The row is locked now, so the removal of unclaimed files cannot delete the bytes.
-                move_into_place(staging_path, get_file_path(company_id, sha256))
-                db.session.commit()
-        except IntegrityError:
-            # A concurrent upload of the same bytes has committed.
-            db.session.rollback()
-            return False
+        columns = {
+            "media_type": _detect_media_type(staging_path),
+            "size_bytes": staging_path.stat().st_size,
+        }
+        move_into_place(staging_path, get_file_path(company_id, sha256))
+    is_new = _commit_file_row(company_id, sha256, columns)
     if not is_new:
         delete_thumbnails(company_id, sha256)
     return is_new
 
 
-def _register_file(company_id: str, sha256: str, path: Path) -> bool:
+def _commit_file_row(company_id: str, sha256: str, columns: Mapping[str, object]) -> bool:
     """Insert the file's row, or renew it and return False."""
-    media_type = _detect_media_type(path)
-    key = {"company_id": company_id, "sha256": sha256}
-    connection = db.session.connection()
-    if connection.execute(update(StoredFile).filter_by(**key), {"uploaded_at": get_now()}).rowcount:
+    try:
+        with serialize_writes():
+            connection = db.session.connection()
+            renewal = {"owner_id": company_id, "hash": sha256, "uploaded_at": get_now()}
+            is_new = connection.execute(_RENEW_FILE, renewal).rowcount == 0
+            if is_new:
+                connection.execute(
+                    _INSERT_FILE, {"company_id": company_id, "sha256": sha256, **columns}
+                )
+            # A removal can delete the bytes until the row is locked. Raising makes the phone retry.
+            get_file_path(company_id, sha256).stat()
+            db.session.commit()
+    except IntegrityError:
+        # A concurrent upload of the same bytes has committed.
+        db.session.rollback()
         return False
-    connection.execute(
-        insert(StoredFile), {**key, "media_type": media_type, "size_bytes": path.stat().st_size}
-    )
-    return True
+    return is_new
 
 
 def _write_stream(stream: IO[bytes], path: Path) -> str:
