@@ -1,4 +1,4 @@
-"""A company's roster in memory. Plain values and bulk statements take a third of the ORM's time."""
+"""A company's roster in memory. Plain values and bulk statements take half the ORM's time."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass, fields

@@ -24,7 +24,9 @@ function describeString({ roundCount, timeLimitSec, repeatCount }: TimedString):
 }
 
 function describeScoring({ targetSheets, ringValues, silhouetteValue }: Stage): string {
-  const labels = targetSheets.map(({ label }) => label.toLowerCase()).join(', ');
+  const labels = new Intl.ListFormat('en-US').format(
+    targetSheets.map(({ label }) => label.toLowerCase()),
+  );
   const figure = silhouetteValue > 0 ? `; figure ${silhouetteValue}` : '';
   return `Then score the ${labels}. Points from the center: ${ringValues.join(', ')}${figure}.`;
 }
