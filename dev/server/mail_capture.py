@@ -55,7 +55,7 @@ class Mailbox:
     def list_mails(self) -> Response | str:
         """Newest first: a page for a browser, else JSON. `?to=` selects one recipient."""
         mails = [mail for mail in self.mails[::-1] if request.args.get("to") in {None, mail.to}]
-        if request.accept_mimetypes.best == "text/html":
+        if request.accept_mimetypes.best_match(["application/json", "text/html"]) == "text/html":
             return render_template_string(_PAGE_TEMPLATE, mails=mails)
         return jsonify([asdict(mail) for mail in mails])
 
