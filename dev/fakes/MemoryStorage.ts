@@ -15,6 +15,12 @@ export class MemoryStorage extends FaultInjector<keyof KeyValueStorage> implemen
     this.values.set(key, value);
   }
 
+  /** A `setItem` fault on any of the keys fails the whole write. */
+  async setMany(entries: Record<string, string>): Promise<void> {
+    for (const key of Object.keys(entries)) await this.applyFault('setItem', key);
+    for (const [key, value] of Object.entries(entries)) this.values.set(key, value);
+  }
+
   async removeItem(key: string): Promise<void> {
     await this.applyFault('removeItem', key);
     this.values.delete(key);

@@ -36,6 +36,14 @@ export interface StorageIndex {
   hasDeletionRequest: boolean;
 }
 
+function serializeValue(value: object): string {
+  const text = JSON.stringify(value);
+  if (new TextEncoder().encode(text).length > MAX_VALUE_SIZE_BYTES) {
+    throw new UserFacingError('This session is too large to save. Seal it or start a new one.');
+  }
+  return text;
+}
+
 function listKeySuffixes(keys: string[], prefix: string): string[] {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
@@ -68,9 +76,13 @@ export class SessionStorage {
     return this.readValue(`draft/${id}`, storedDraftSchema);
   }
 
-  /** Rejects without writing when `draft` could not be read back. */
-  async writeDraft(draft: Draft): Promise<void> {
-    await this.writeValue(`draft/${draft.content.id}`, storedDraftSchema.parse(draft));
+  /** Writes all of `drafts` or none. Rejects without writing when one could not be read back. */
+  async writeDrafts(drafts: Draft[]): Promise<void> {
+    const entries = drafts.map((draft) => [
+      `${this.prefix}draft/${draft.content.id}`,
+      serializeValue(storedDraftSchema.parse(draft)),
+    ]);
+    await this.storage.setMany(Object.fromEntries(entries));
   }
 
   removeDraft(id: string): Promise<void> {
@@ -115,11 +127,7 @@ export class SessionStorage {
   }
 
   private async writeValue(key: string, value: object): Promise<void> {
-    const text = JSON.stringify(value);
-    if (new TextEncoder().encode(text).length > MAX_VALUE_SIZE_BYTES) {
-      throw new UserFacingError('This session is too large to save. Seal it or start a new one.');
-    }
-    await this.storage.setItem(this.prefix + key, text);
+    await this.storage.setItem(this.prefix + key, serializeValue(value));
   }
 
   private removeValue(key: string): Promise<void> {

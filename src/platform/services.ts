@@ -5,6 +5,8 @@ import type { Detection, DetectionOptions } from '@/domain/detection';
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  /** Writes all of `entries` or none, also when the app is killed. */
+  setMany(entries: Record<string, string>): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }

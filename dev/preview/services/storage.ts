@@ -5,6 +5,9 @@ const REFRESH_TOKEN_KEY = 'preview-keychain';
 export const storage: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
+  async setMany(entries) {
+    for (const [key, value] of Object.entries(entries)) localStorage.setItem(key, value);
+  },
   removeItem: async (key) => localStorage.removeItem(key),
   getAllKeys: async () => Object.keys(localStorage),
 };

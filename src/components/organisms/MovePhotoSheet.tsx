@@ -48,7 +48,6 @@ export function MovePhotoSheet({ draft, onClose }: { draft: Draft; onClose(): vo
     });
     if (!isConfirmed) return;
     onClose();
-    // The destination is written first, so that a kill in between cannot lose the moved photo.
     if (await saveTogether([destination, draft], (pair) => exchangePhotos(pair, sheet))) {
       showToast(`Photo moved to lane ${laneNumber}`, 'success');
     }

@@ -29,14 +29,7 @@ export function createDrafts(drafts: Draft[]): AppThunk {
       const newDrafts = drafts.filter(
         ({ content: { id } }) => !selectDraft(state, id) && !selectRecordSummary(state, id),
       );
-      try {
-        for (const draft of newDrafts) await account.sessions.writeDraft(draft);
-      } catch (error) {
-        await Promise.allSettled(
-          newDrafts.map((draft) => account.sessions.removeDraft(draft.content.id)),
-        );
-        throw error;
-      }
+      await account.sessions.writeDrafts(newDrafts);
       account.dispatch(draftsSaved(newDrafts));
     }),
   );
@@ -53,12 +46,7 @@ export function updateDrafts(ids: string[], update: (drafts: Draft[]) => Draft[]
       const next = update(previous).map((draft) =>
         clearOutdatedSignatures(getOpenDraft(account, draft.content.id), draft),
       );
-      try {
-        for (const draft of next) await account.sessions.writeDraft(draft);
-      } catch (error) {
-        await Promise.allSettled(previous.map((draft) => account.sessions.writeDraft(draft)));
-        throw error;
-      }
+      await account.sessions.writeDrafts(next);
       account.dispatch(draftsSaved(next));
 
       const previousHashes = new Set(previous.flatMap((draft) => listDraftFileHashes(draft)));
