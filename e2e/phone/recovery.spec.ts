@@ -113,6 +113,21 @@ test('the app is killed while the camera is open, and resumes at that stage', as
   await expect(phone.getButton('Collect signatures')).toBeVisible();
 });
 
+test('the app is killed while an interruption’s camera is open, and resumes with its note', async ({
+  company,
+  phone,
+}) => {
+  await startOfflineSession(company, phone, 1);
+  await phone.pressButton('Log interruption');
+  await phone.getField('Note').fill('Magazine base plate came off.');
+  await phone.pressButton('Add a photo');
+  await expect(phone.frame.getByRole('dialog', { name: 'Camera' })).toBeVisible();
+
+  await killAndResume(phone, 'stage 1 of 1');
+
+  await expect(phone.getField('Note')).toHaveValue('Magazine base plate came off.');
+});
+
 test('a failed read shows recovery, changes nothing, and can be tried again', async ({
   company,
   phone,

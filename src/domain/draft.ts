@@ -4,6 +4,7 @@ import { canonicalize } from 'json-canonicalize';
 import { z } from 'zod';
 
 import { idSchema } from './fields';
+import { unloggedInterruptionSchema } from './interruptionInput';
 import { pendingPhotoSchema } from './pendingPhoto';
 import { sessionContentSchema } from './record';
 import { listRecordFiles } from './recordFiles';
@@ -16,6 +17,7 @@ export const draftSchema = z.strictObject({
   currentStringNumber: z.int().positive(),
   /** At most one for each sheet. */
   pendingPhotos: z.array(pendingPhotoSchema),
+  unloggedInterruption: unloggedInterruptionSchema.nullable(),
   /** Shared by the sessions of one firing line; null for a guard who shoots alone. */
   lineId: idSchema.nullable(),
   /** Every session that started on the line, so that the sealed ones can still be listed. */
@@ -54,6 +56,7 @@ export function createDraft(start: SessionStart): Draft {
     currentStageOrder: 1,
     currentStringNumber: 1,
     pendingPhotos: [],
+    unloggedInterruption: null,
     lineId: null,
     lineLanes: [],
   };

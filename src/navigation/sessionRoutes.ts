@@ -22,6 +22,11 @@ export function resumeSession(navigation: Pick<Navigation, 'navigate'>, drafts: 
   } else {
     navigation.navigate('LineSummary', { lanes: draft.lineLanes });
   }
+  const unlogged = drafts.find((member) => member.unloggedInterruption)?.unloggedInterruption;
+  if (unlogged) {
+    const { sessionIds, stageOrder, stringNumber } = unlogged;
+    navigation.navigate('InterruptionLog', { sessionIds, stageOrder, stringNumber });
+  }
 }
 
 /** Opens scoring for `sheet`, which starts with the camera when the sheet has no usable photo. */

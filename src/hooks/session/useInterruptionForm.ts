@@ -1,14 +1,15 @@
 import type { Draft } from '@/domain/draft';
+import type { UnloggedInterruption } from '@/domain/interruptionInput';
 import type { CaptureFailure } from '@/hooks/capture/usePhotoCapture';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { interruptionFieldsSchema } from '@/domain/interruptionInput';
 import { addInterruption } from '@/domain/interruptions';
-import { INTERRUPTION_TYPES } from '@/domain/record';
 import { optionalTextSchema } from '@/domain/sessionSetup';
 import { isCaptureFailure, usePhotoCapture } from '@/hooks/capture/usePhotoCapture';
 import { useLeaveConfirmation } from '@/hooks/feedback/useLeaveConfirmation';
@@ -20,15 +21,8 @@ import { useDraftEditor } from './useDraftEditor';
 
 export const ALL_LANES = 'all';
 
-const interruptionInputSchema = z
-  .object({
-    /** A session id, or `ALL_LANES`. */
-    lane: z.string().min(1, 'Choose a lane, or all lanes.'),
-    type: z.enum(INTERRUPTION_TYPES),
-    note: optionalTextSchema,
-    refire: z.boolean(),
-    roundCount: z.int().positive(),
-  })
+const interruptionInputSchema = interruptionFieldsSchema
+  .extend({ lane: z.string().min(1, 'Choose a lane, or all lanes.'), note: optionalTextSchema })
   .refine(({ type, note }) => type !== 'other' || note !== '', {
     message: 'Say what happened.',
     path: ['note'],
@@ -43,15 +37,16 @@ export function useInterruptionForm(drafts: Draft[], stageOrder: number, stringN
   const { crypto } = useServices();
   const { saveEach } = useDraftEditor();
   const capturePhoto = usePhotoCapture();
+  const [restored] = useState(drafts[0]?.unloggedInterruption);
   // The interruption happened when the screen opened, not when the note was finished.
-  const [at] = useState(() => new Date().toISOString());
+  const [at] = useState(() => restored?.at ?? new Date().toISOString());
   const [photoHash, setPhotoHash] = useState<string | null>(null);
   const [captureFailure, setCaptureFailure] = useState<CaptureFailure | null>(null);
   const [isCapturing, setIsCapturing] = useState(false);
   const isSaved = useRef(false);
 
   const form = useForm<InterruptionInput, unknown, InterruptionInput>({
-    defaultValues: {
+    defaultValues: restored?.input ?? {
       lane: drafts.length > 1 ? '' : ALL_LANES,
       type: 'malfunction',
       note: '',
@@ -61,7 +56,8 @@ export function useInterruptionForm(drafts: Draft[], stageOrder: number, stringN
     resolver: zodResolver(interruptionInputSchema),
   });
 
-  const allowLeaving = useLeaveConfirmation(form.formState.isDirty || photoHash !== null, {
+  const hasInput = form.formState.isDirty || photoHash !== null || Boolean(restored);
+  const allowLeaving = useLeaveConfirmation(hasInput, {
     title: 'Leave without logging it?',
     message: 'The note and the photo will be lost.',
     confirmLabel: 'Leave',
@@ -76,10 +72,22 @@ export function useInterruptionForm(drafts: Draft[], stageOrder: number, stringN
     [dispatch, photoHash],
   );
 
+  const storeUnlogged = (unloggedInterruption: UnloggedInterruption | null): Promise<boolean> =>
+    saveEach(drafts, (draft) => ({ ...draft, unloggedInterruption }));
+
+  // Once the form holds the restored input, the stored copy must not reopen it.
+  const clearRestored = useEffectEvent(() => {
+    if (restored) void storeUnlogged(null);
+  });
+  useEffect(() => clearRestored(), []);
+
   async function takePhoto(): Promise<void> {
     setCaptureFailure(null);
     setIsCapturing(true);
+    const sessionIds = drafts.map(({ content }) => content.id);
+    await storeUnlogged({ sessionIds, stageOrder, stringNumber, at, input: form.getValues() });
     const outcome = await capturePhoto();
+    await storeUnlogged(null);
     setIsCapturing(false);
     if (outcome.status === 'captured') setPhotoHash(outcome.photo.rawHash);
     else if (isCaptureFailure(outcome)) setCaptureFailure(outcome);
