@@ -47,6 +47,13 @@ test('one paper across three stages counts each hole once', async ({ phone }) =>
   }
 });
 
+test('a re-opened stage still shows the earlier holes as gray', async ({ phone }) => {
+  await openNextStage(phone, await photographAgain(20));
+  await saveScore(phone);
+  await phone.pressButton(/^Stage 2/);
+  await expect(phone.getButton('10 holes from earlier stages')).toBeVisible();
+});
+
 test('a fresh paper is not taken for the same one', async ({ phone }) => {
   await openNextStage(phone, await createSilhouette({ seed: 2 }));
   await expect(phone.getButton('New paper')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { CapturedPhoto } from '@/domain/pendingPhoto';
+import type { PhotoResult } from '@/platform/services';
 
 import { useCallback } from 'react';
 
@@ -28,7 +29,7 @@ export function usePhotoCapture(): () => Promise<CaptureOutcome> {
   const dispatch = useAppDispatch();
 
   return useCallback(async () => {
-    let result;
+    let result: PhotoResult;
     try {
       if (!(await camera.requestPermission())) return { status: 'denied' };
       result = await camera.takePhoto();

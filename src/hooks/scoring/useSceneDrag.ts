@@ -16,7 +16,7 @@ import { dragRingHandle, getHandlePosition } from '@/domain/ringHandles';
 import { mapToFrame, mapToImage } from '@/domain/viewport';
 
 /** In dp, from the center of a marker or a handle. */
-export const TOUCH_RADIUS = 24;
+const TOUCH_RADIUS = 24;
 
 type DragSubject = { position: Point } & ({ markerId: number } | { handle: RingHandle });
 

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import type { EditorState } from '@/domain/editorState';
 import type { ScoringTask } from '@/hooks/scoring/scoringTask';
 
@@ -59,7 +60,7 @@ export function EditorStep({ task, uri, initialState }: Props) {
     editor.confirmRings();
   }
 
-  function getPrimaryAction() {
+  function getPrimaryAction(): ComponentProps<typeof Button> {
     if (isAdjustingRings) return { icon: Check, label: 'Use these rings', onPress: confirmRings };
     if (surplusCount <= 0) return { icon: Check, label: 'Save score', onPress: saveScore };
     const label = `Leave out ${formatCount(surplusCount, 'hit')} to save`;

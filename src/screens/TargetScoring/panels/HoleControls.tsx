@@ -50,7 +50,11 @@ function HitControls({ hole, stage, editor }: Props) {
         <Column gap={0} style={styles.heading}>
           <Text variant="bodyStrong">{name}</Text>
           {note && (
-            <Text color={hole.reviewReason ? 'warning' : 'textSecondary'} variant="label">
+            <Text
+              color={hole.reviewReason ? 'warning' : 'textSecondary'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              variant="label"
+            >
               {note}
             </Text>
           )}
