@@ -17,8 +17,11 @@ constexpr float kMinSolidShare = 0.78F;
 constexpr float kMaxGapRadiusRadii = 0.1F;
 // A larger group is mostly the edge of the sheet, a crease or a table.
 constexpr float kMaxGroupSideRadii = 0.7F;
+// The same, in the margin of a bullseye, where no group of shots is expected.
+constexpr float kMaxMarginGroupSideRadii = 0.22F;
 constexpr int kThickPartReachPx = 3;
 constexpr float kRayStepPx = 0.5F;
+constexpr float kDepthMarginPx = 2;
 
 // Returns the marks of each group of nearby marks.
 std::vector<std::vector<Cell>> groupMarks(const ByteGrid& marks, const ByteGrid& printed) {
@@ -55,6 +58,13 @@ std::vector<std::vector<Cell>> splitLargeGroups(std::vector<std::vector<Cell>> g
   const auto isInRings = [&](Cell cell) {
     return model.rings.back().shape.getSignedDistance(cell.getCenter() - sheet.center) < 0;
   };
+  if (sheet.targetType == TargetType::bullseye) {
+    std::erase_if(groups, [&](const std::vector<Cell>& group) {
+      return static_cast<float>(measureExtent(group)) >
+                 kMaxMarginGroupSideRadii * model.getOuterRadius() &&
+             std::ranges::none_of(group, isInRings);
+    });
+  }
   ByteGrid thickParts;
   for (const std::vector<Cell>& group : groups) {
     if (!isLarge(group)) continue;
@@ -124,7 +134,12 @@ void measureBlob(Blob& blob) {
 }
 
 float Blob::castRay(Vec2 start, Vec2 direction, float maxLength) const {
-  float length = kRayStepPx;
+  // The outline is no nearer than the start's depth.
+  const float depth = depths.getOrDefault(Cell::fromPoint(start - origin));
+  float length =
+      kRayStepPx *
+      static_cast<float>(std::max(
+          static_cast<int>((std::min(depth, maxLength) - kDepthMarginPx) / kRayStepPx), 1));
   while (length < maxLength && contains(start + direction * length)) length += kRayStepPx;
   return length - kRayStepPx / 2;
 }

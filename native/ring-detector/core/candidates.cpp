@@ -11,7 +11,7 @@ constexpr Ramp kPlausibleRadiusRadii{0.115F, 0.095F};
 constexpr Ramp kStrongContrast{0.5F, 4.5F};
 constexpr Ramp kCompactAreaShare{-0.3F, 0.8F};
 constexpr float kBaseRoundnessWeight = 0.1F;
-constexpr float kPasterVotePenalty = 0.96F;
+constexpr float kPasterVotePenalty = 0.9F;
 constexpr float kLabelVotePenalty = 0.7F;
 constexpr float kOutsideVoteWeight = 0.2F;
 
@@ -24,9 +24,11 @@ constexpr float kMinPasterRating = 0.3F;
 constexpr float kPasterCornerRadii = 1.45F;
 constexpr float kPasterColorLevels = 15;
 constexpr Ramp kFilledShare{0.1F, 0.55F};
+// The marks of a torn hole may lie in several blobs.
+constexpr float kScatterGain = 1.5F;
 // A large, faint blob is shading.
 constexpr int kMinClusterSize = 3;
-constexpr Ramp kClusterStrength{1.5F, 2.2F};
+constexpr Ramp kClusterStrength{1.6F, 2.4F};
 
 // Clears the core and, for a square paster, the corners of the same color.
 void erasePaster(const Sheet& sheet, MeasuredBlob& measured) {
@@ -84,7 +86,9 @@ std::vector<Candidate> findCandidates(const SheetAnalysis& analysis, MeasuredBlo
   for (const Vec2 center : centers) {
     const Disc disc{center, radiusPx};
     const HoleFeatures features = measureFeatures(analysis, measured.blob, disc, centers);
-    float confidence = rateAppearance(analysis, disc, features) * kFilledShare.rate(features.fill);
+    float confidence =
+        rateAppearance(analysis, disc, features) *
+        kFilledShare.rate(std::max(features.fill, kScatterGain * features.markedShare));
     if (getCount(centers) >= kMinClusterSize)
       confidence *= kClusterStrength.rate(features.strength);
     candidates.push_back({disc, features, getCount(centers), coreRatio, confidence});

@@ -5,7 +5,7 @@
 namespace rangeseal {
 namespace {
 
-constexpr Ramp kVisibleStrength{1.1F, 1.9F};
+constexpr Ramp kVisibleStrength{1.4F, 2.2F};
 // A faint disc still counts when it is solid and round, as shading never is.
 constexpr Ramp kPlainlyRound{0.55F, 0.85F};
 constexpr Ramp kSolidShare{0.6F, 0.85F};
@@ -25,6 +25,7 @@ constexpr Ramp kEvenPaper{0.25F, 0.1F};
 
 constexpr Ramp kFlatTexture{0.2F, 0.1F};
 constexpr Ramp kRegularOutline{0.45F, 0.65F};
+constexpr Ramp kFilledPaster{0.2F, 0.5F};
 constexpr Ramp kPasterRadiusPx{8, 11};
 
 constexpr float kMaxLightRatio = 1.6F;
@@ -73,7 +74,7 @@ float rateAppearance(const SheetAnalysis& analysis, const Disc& disc,
 
 float ratePaster(const Disc& core, const HoleFeatures& features) {
   return kFlatTexture.rate(features.texture) * kRegularOutline.rate(features.regularity) *
-         kPasterRadiusPx.rate(core.radius);
+         kPasterRadiusPx.rate(core.radius) * kFilledPaster.rate(features.coreMarkedShare);
 }
 
 float rateSameColor(Color first, Color second) {

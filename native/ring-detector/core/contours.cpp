@@ -18,7 +18,7 @@ constexpr float kMinCoverage = 0.35F;
 constexpr float kMinVisibleShare = 0.3F;
 constexpr int kVisibilitySampleCount = 48;
 constexpr int kMaxContourCount = 40;
-constexpr int kMaxSampleCount = 1500;
+constexpr int kMaxSampleCount = 1100;
 constexpr int kSearchRoundCount = 2;
 constexpr int kIterationCount = 3;
 

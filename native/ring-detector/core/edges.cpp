@@ -43,33 +43,32 @@ std::int16_t chooseThreshold(const Grid<std::int16_t>& magnitude) {
 // Marks the pixels whose magnitude peaks along the axis that is closer to their gradient.
 ByteGrid markRidges(const Gradient& gradient) {
   const std::int16_t threshold = chooseThreshold(gradient.magnitude);
-  const int width = gradient.x.width;
-  ByteGrid ridges(width, gradient.x.height);
+  const int width = gradient.luma.width;
+  ByteGrid ridges(width, gradient.luma.height);
   for (int y = kBorderPx; y < ridges.height - kBorderPx; ++y) {
     const std::int16_t* row = gradient.magnitude.getRow(y);
-    const std::int16_t* dx = gradient.x.getRow(y);
-    const std::int16_t* dy = gradient.y.getRow(y);
-    std::uint8_t* output = ridges.getRow(y);
+
+    std::uint8_t* __restrict output = ridges.getRow(y);
     for (int x = kBorderPx; x < width - kBorderPx; ++x) {
-      const bool isHorizontal =
-          std::max<std::int16_t>(dx[x], -dx[x]) > std::max<std::int16_t>(dy[x], -dy[x]);
-      const bool isRowPeak = (row[x] > row[x - 1]) & (row[x] >= row[x + 1]);
-      const bool isColumnPeak = (row[x] > row[x - width]) & (row[x] >= row[x + width]);
-      output[x] =
-          (row[x] >= threshold) & ((isHorizontal & isRowPeak) | (!isHorizontal & isColumnPeak));
+      const std::int16_t left = row[x - 1];
+      const std::int16_t right = row[x + 1];
+      const std::int16_t above = row[x - width];
+      const std::int16_t below = row[x + width];
+      const std::int16_t before = (row[x] & 1) != 0 ? left : above;
+      const std::int16_t after = (row[x] & 1) != 0 ? right : below;
+      output[x] = (row[x] >= threshold) & (row[x] > before) & (row[x] >= after);
     }
   }
   return ridges;
 }
 
 Vec2 getNormal(const Gradient& gradient, Cell cell) {
-  return Vec2{static_cast<float>(gradient.x.at(cell)), static_cast<float>(gradient.y.at(cell))}
-      .getUnit();
+  return gradient.getVector(cell).getUnit();
 }
 
 // Interpolates the magnitude's peak with a parabola.
 Vec2 locatePeak(const Gradient& gradient, Cell cell) {
-  const int stepX = std::abs(gradient.x.at(cell)) > std::abs(gradient.y.at(cell)) ? 1 : 0;
+  const int stepX = gradient.magnitude.at(cell) & 1;
   const int stepY = 1 - stepX;
   const float before = gradient.magnitude.at(cell.x - stepX, cell.y - stepY);
   const float after = gradient.magnitude.at(cell.x + stepX, cell.y + stepY);

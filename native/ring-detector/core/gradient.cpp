@@ -31,53 +31,47 @@ ByteGrid computeLuma(const ImageView& image, int reduction) {
   return luma;
 }
 
-// Applies a 3 x 3 binomial filter and keeps the border.
-ByteGrid smoothLuma(const ByteGrid& luma) {
-  ByteGrid smoothed = luma;
+// Applies a 3 x 3 binomial filter in place and keeps the border.
+ByteGrid smoothLuma(ByteGrid luma) {
   const int width = luma.width;
+  std::vector<std::uint8_t> previousRow(luma.getRow(0), luma.getRow(std::min(luma.height, 1)));
   std::vector<std::uint16_t> columnSums(width);
+  const std::uint8_t* above = previousRow.data();
   std::uint16_t* sums = columnSums.data();
   for (int y = 1; y + 1 < luma.height; ++y) {
-    const std::uint8_t* row = luma.getRow(y);
-    std::uint8_t* output = smoothed.getRow(y);
-    for (int x = 0; x < width; ++x) sums[x] = row[x - width] + 2 * row[x] + row[x + width];
+    std::uint8_t* row = luma.getRow(y);
+    for (int x = 0; x < width; ++x) sums[x] = above[x] + 2 * row[x] + row[x + width];
+    std::copy_n(row, width, previousRow.begin());
     for (int x = 1; x + 1 < width; ++x) {
-      output[x] = static_cast<std::uint16_t>(sums[x - 1] + 2 * sums[x] + sums[x + 1] + 8) / 16;
+      row[x] = static_cast<std::uint16_t>(sums[x - 1] + 2 * sums[x] + sums[x + 1] + 8) / 16;
     }
   }
-  return smoothed;
+  return luma;
 }
 
-// Within 4% of the Euclidean length.
-std::int16_t estimateLength(std::int16_t x, std::int16_t y) {
+// Returns the Euclidean length within 4%, with the dominant axis in the lowest bit.
+std::int16_t encodeMagnitude(std::int16_t x, std::int16_t y) {
   const std::int16_t absoluteX = std::max<std::int16_t>(x, -x);
   const std::int16_t absoluteY = std::max<std::int16_t>(y, -y);
   const std::int16_t larger = std::max(absoluteX, absoluteY);
   const std::int16_t smaller = std::min(absoluteX, absoluteY);
-  return std::max<std::int16_t>(larger, larger - (larger >> 3) + (smaller >> 1));
+  const std::int16_t length =
+      std::max<std::int16_t>(larger, larger - (larger >> 3) + (smaller >> 1));
+  return (length & ~1) | (absoluteX > absoluteY);
 }
 
 }  // namespace
 
 Gradient computeGradient(const ImageView& image, int reduction) {
-  const ByteGrid luma = smoothLuma(computeLuma(image, reduction));
-  const int width = luma.width;
-  Gradient gradient{{width, luma.height}, {width, luma.height}, {width, luma.height}};
-  for (int y = 1; y + 1 < luma.height; ++y) {
-    const std::uint8_t* above = luma.getRow(y - 1);
-    const std::uint8_t* row = luma.getRow(y);
-    const std::uint8_t* below = luma.getRow(y + 1);
-    std::int16_t* dx = gradient.x.getRow(y);
-    std::int16_t* dy = gradient.y.getRow(y);
-    std::int16_t* magnitude = gradient.magnitude.getRow(y);
+  Gradient gradient{smoothLuma(computeLuma(image, reduction)), {}};
+  const int width = gradient.luma.width;
+  gradient.magnitude = {width, gradient.luma.height};
+  for (int y = 1; y + 1 < gradient.luma.height; ++y) {
+    const std::uint8_t* __restrict row = gradient.luma.getRow(y);
+    std::int16_t* __restrict magnitude = gradient.magnitude.getRow(y);
     for (int x = 1; x + 1 < width; ++x) {
-      dx[x] =
-          above[x + 1] - above[x - 1] + 2 * (row[x + 1] - row[x - 1]) + below[x + 1] - below[x - 1];
+      magnitude[x] = encodeMagnitude(getSobelX(row + x, width), getSobelY(row + x, width));
     }
-    for (int x = 1; x + 1 < width; ++x) {
-      dy[x] = below[x - 1] - above[x - 1] + 2 * (below[x] - above[x]) + below[x + 1] - above[x + 1];
-    }
-    for (int x = 0; x < width; ++x) magnitude[x] = estimateLength(dx[x], dy[x]);
   }
   return gradient;
 }

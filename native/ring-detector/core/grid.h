@@ -18,8 +18,11 @@ struct Cell {
   Cell operator-(Cell other) const { return {x - other.x, y - other.y}; }
   Vec2 getCenter() const { return {static_cast<float>(x) + 0.5F, static_cast<float>(y) + 0.5F}; }
 
+  // Exact to 0.001 px for coordinates from -4096 to 4096.
   static Cell fromPoint(Vec2 point) {
-    return {static_cast<int>(std::floor(point.x)), static_cast<int>(std::floor(point.y))};
+    // Truncating a positive number rounds down, and is much faster than std::floor on x86-64.
+    constexpr int kBias = 4096;
+    return {static_cast<int>(point.x + kBias) - kBias, static_cast<int>(point.y + kBias) - kBias};
   }
 };
 

@@ -10,7 +10,7 @@ constexpr float kFullAgreement = 0.05F;
 constexpr float kNoAgreement = 0.3F;
 constexpr float kMaxSnapDifference = 0.17F;
 // One clear hole of the smallest caliber weighs more than this; staples and creases weigh less.
-constexpr float kMinSupport = 0.7F;
+constexpr float kMinSupport = 0.45F;
 constexpr float kExpectedRadiusBonus = 2;
 // These are multiples of the outline's radius.
 constexpr float kMinCrestRadius = 0.7F;

@@ -19,7 +19,7 @@ constexpr float kMinRoundDepthShare = 0.87F;
 constexpr float kMaxStrokeDepthRatio = 1.6F;
 constexpr int kMaxProbeCount = 40;
 constexpr int kSearchRadiusPx = 4;
-// The digits of one number are at most twice this far apart.
+// Joins the strokes of one digit, and then the two large digits of a silhouette's "10".
 constexpr std::array<int, 2> kJoinRadiiPx{1, 3};
 constexpr float kMinMatchShare = 0.7F;
 constexpr int kMinAxisVoteCount = 6;
@@ -203,6 +203,7 @@ std::optional<Vec2> eraseLabels(const Sheet& sheet, const PrintMap& print,
   const Scene scene{sheet, print, background};
   std::vector<Label> labels;
   for (const int joinRadiusPx : kJoinRadiiPx) {
+    if (joinRadiusPx > kJoinRadiiPx[0] && sheet.targetType == TargetType::bullseye) break;
     for (const Glyph& glyph : findGlyphs(scene, evidence, joinRadiusPx)) {
       const std::vector<Placement> copies = findCopies(sheet, evidence.marks, glyph);
       if (!copies.empty()) labels.push_back({glyph, copies});

@@ -28,6 +28,8 @@ constexpr Ramp kSimilarRoundness{0.45F, 0.75F};
 constexpr float kMinSolidCoreRatio = 0.9F;
 constexpr float kTwinTolerancePx = 4;
 constexpr Ramp kStrokeShare{0.9F, 0.72F};
+// Where the holes are torn, they have gaps like a digit.
+constexpr Ramp kSolidPopulation{0.2F, 0.88F};
 constexpr Ramp kFlapShare{0.85F, 0.65F};
 constexpr float kShareFloor = 0.1F;
 constexpr Ramp kStrokeRoundness{0.6F, 0.4F};
@@ -163,7 +165,7 @@ Population describePopulation(const SheetAnalysis& analysis,
 
 bool isRimExpected(const SheetAnalysis& analysis, const Population& population, Vec2 point) {
   const Color background =
-      analysis.background.colors.at(Cell::fromPoint(point * (1.0F / kTileSizePx)));
+      analysis.background.colors.getOrDefault(Cell::fromPoint(point * (1.0F / kTileSizePx)));
   const bool isSilhouette = analysis.sheet.targetType == TargetType::silhouette;
   return getOutsideRadii(analysis.sheet, point) < (isSilhouette ? kMaxRimOutsideRadii : 0) &&
          rateSameColor(background, population.color) > 0;
@@ -177,8 +179,10 @@ float rateMembership(const SheetAnalysis& analysis, const Population& population
   const float label = rateLabel(analysis, candidate.disc, features);
   const float coreRatio =
       (features.coreMarkedShare + kShareFloor) / (population.coreMarkedShare + kShareFloor);
-  const float strokes = std::max(kStrokeShare.rate(coreRatio),
-                                 kStrokeRoundness.rate(features.roundness) * population.coherence);
+  const float strokes =
+      std::max(kStrokeShare.rate(coreRatio),
+               kStrokeRoundness.rate(features.roundness) * population.coherence) *
+      (population.members.empty() ? 1 : kSolidPopulation.rate(population.markedShare));
   // Torn flaps between merged holes have gaps too.
   const float flap = candidate.siblingCount > 1
                          ? kFlapShare.rate(coreRatio) * (1 - kRoundShare.rate(features.roundness))

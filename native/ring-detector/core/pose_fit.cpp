@@ -11,7 +11,7 @@ constexpr int kMaxSampleCount = 700;
 constexpr int kRollStepCount = 12;
 constexpr float kMinRadiusPx = 8;
 constexpr float kMinDepth = 0.3F;
-// The ratio of the view's two scale factors at the center; a tilt of 50 degrees gives 1.56.
+// A tilt of 50 degrees gives 1.56.
 constexpr float kMaxForeshortening = 1.6F;
 // A lens with a field of view of 90 degrees stays below this change of depth per long side.
 constexpr float kMaxDepthChange = 1.6F;
@@ -102,18 +102,25 @@ std::vector<EdgePoint> mapEdgePoints(const std::vector<EdgePoint>& points,
   return mapped;
 }
 
-bool isPlausiblePose(const Homography& toPlane, const EdgeMap& edges) {
+float measureForeshortening(const Homography& toPlane) {
   const Vec2 center = toPlane.getInverse().mapPoint({});
   const Vec2 axisX = toPlane.mapDirection(center, {1, 0});
   const Vec2 axisY = toPlane.mapDirection(center, {0, 1});
   const float area = axisX.cross(axisY);
+  if (!(area > 0)) return INFINITY;
+  // For scale factors a and b, the squared norm over the area is a / b + b / a.
+  const float halfSum = (axisX.dot(axisX) + axisY.dot(axisY)) / area / 2;
+  return halfSum + std::sqrt(std::max(halfSum * halfSum - 1, 0.0F));
+}
+
+bool isPlausiblePose(const Homography& toPlane, const EdgeMap& edges) {
+  const Vec2 center = toPlane.getInverse().mapPoint({});
   const float depthChange = Vec2{toPlane.m[6], toPlane.m[7]}.getLength() /
                             std::abs(toPlane.getDepth(center)) *
                             static_cast<float>(std::max(edges.width, edges.height));
-  // For scale factors a and b, the squared norm over the area is a / b + b / a.
   return center.x > 0 && center.y > 0 && center.x < static_cast<float>(edges.width) &&
          center.y < static_cast<float>(edges.height) && depthChange < kMaxDepthChange &&
-         axisX.dot(axisX) + axisY.dot(axisY) < area * (kMaxForeshortening + 1 / kMaxForeshortening);
+         measureForeshortening(toPlane) < kMaxForeshortening;
 }
 
 std::optional<Homography> fitPose(const EdgeMap& edges, const CenterCandidate& center,

@@ -15,6 +15,9 @@ namespace rangeseal {
 std::optional<Homography> fitPose(const EdgeMap& edges, const CenterCandidate& center,
                                   float elongation);
 
+// The ratio of the view's two scale factors at the center; infinite for a mirrored view.
+float measureForeshortening(const Homography& toPlane);
+
 // False for a view that is mirrored, too oblique, or centered outside the image.
 bool isPlausiblePose(const Homography& toPlane, const EdgeMap& edges);
 

@@ -3,7 +3,7 @@
 namespace rangeseal {
 namespace {
 
-constexpr int kPathSampleCount = 61;
+constexpr int kPathSampleCount = 47;
 constexpr float kOuterBandWidthRadii = 0.12F;
 constexpr float kMinZoneContrastLevels = 28;
 // A band that shows this much of its neighbor's color is that color, and is largely shot away.
@@ -23,16 +23,29 @@ struct LineTable {
   int reachPx = 0;
 };
 
-// Returns the colors along the printed ring, moved outward by `offsetPx`.
-std::vector<Color> samplePath(const Sheet& sheet, const Ring& ring, float offsetPx) {
-  std::vector<Color> colors;
-  colors.reserve(kPathSampleCount);
+struct PathPoint {
+  Vec2 position;
+  Vec2 normal;
+};
+
+// Returns points along the printed ring, in sheet coordinates.
+std::vector<PathPoint> tracePath(const Sheet& sheet, const Ring& ring) {
+  std::vector<PathPoint> path;
   for (int index = 0; index < kPathSampleCount; ++index) {
     const Vec2 point = ring.shape.getPoint(static_cast<float>(index) / kPathSampleCount);
     const Vec2 normal = ring.shape.getRadial(point).getUnit();
-    const Vec2 position =
-        sheet.center + point + normal * (offsetPx + ring.getWarp(point.getAngle()));
-    const Pixel pixel = sheet.pixels.getOrDefault(Cell::fromPoint(position));
+    path.push_back({sheet.center + point + normal * ring.getWarp(point.getAngle()), normal});
+  }
+  return path;
+}
+
+// Returns the colors along `path`, moved outward by `offsetPx`.
+std::vector<Color> samplePath(const Sheet& sheet, const std::vector<PathPoint>& path,
+                              float offsetPx) {
+  std::vector<Color> colors;
+  colors.reserve(path.size());
+  for (const auto& [position, normal] : path) {
+    const Pixel pixel = sheet.pixels.getOrDefault(Cell::fromPoint(position + normal * offsetPx));
     if (pixel.alpha != 0) colors.push_back(pixel.getColor());
   }
   return colors;
@@ -66,7 +79,8 @@ std::vector<Zone> findZones(const Sheet& sheet, std::vector<int>& zoneOfBand,
   for (int band = getCount(rings); band >= 0; --band) {
     const bool isOuter = band == getCount(rings);
     const float offsetPx = getBandWidth(sheet.model, band) * (isOuter ? 0.5F : -0.4F);
-    const std::vector<Color> colors = samplePath(sheet, rings[isOuter ? band - 1 : band], offsetPx);
+    const std::vector<Color> colors =
+        samplePath(sheet, tracePath(sheet, rings[isOuter ? band - 1 : band]), offsetPx);
     const auto isNeighborColor = [&](Color color) {
       return (color - bandColors[band + 1]).getMagnitude() < kMinZoneContrastLevels;
     };
@@ -92,11 +106,11 @@ LineTable measureLine(const Sheet& sheet, int index, const std::vector<Color>& b
   const float roomPx =
       std::min(getBandWidth(sheet.model, index), getBandWidth(sheet.model, index + 1));
   const int reachPx = std::clamp(static_cast<int>(roomPx / 2), 2, kMaxProfileReachPx);
+  const std::vector<PathPoint> path = tracePath(sheet, sheet.model.rings[index]);
   std::vector<Color> profile;
   float peakLevels = 0;
   for (int offset = -reachPx; offset < reachPx; ++offset) {
-    profile.push_back(getMedianColor(
-        samplePath(sheet, sheet.model.rings[index], static_cast<float>(offset) + 0.5F)));
+    profile.push_back(getMedianColor(samplePath(sheet, path, static_cast<float>(offset) + 0.5F)));
     peakLevels = std::max(peakLevels, (profile.back() - bandColors[index + 1]).getMagnitude());
   }
   const LineTable table{getCount(map.lineContrasts), reachPx};

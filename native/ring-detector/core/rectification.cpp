@@ -8,7 +8,7 @@ namespace {
 
 // At this radius a .22 hole in a full-size B-27 has a radius of 3.4 px.
 constexpr float kMaxSilhouetteRadiusPx = 240;
-constexpr float kMaxBullseyeRadiusPx = 360;
+constexpr float kMaxBullseyeRadiusPx = 310;
 constexpr float kMaxMagnification = 1.5F;
 constexpr float kBullseyeExtentRadii = 1.25F;
 // Below this magnification, interpolation would skip pixels and break thin lines into dots.

@@ -19,16 +19,17 @@ constexpr float kMinSearchRadiusPx = 5.3F;
 constexpr float kMaxRadiusPx = 22;
 constexpr float kRadiusStep = 1.17F;
 
-constexpr std::size_t kMaxPeakCount = 250;
+constexpr std::size_t kMaxPeakCount = 150;
 constexpr int kSectorRayCount = 4;
 constexpr int kMinSectorCount = 2;
 constexpr int kPrintHaloPx = 1;
 constexpr float kStrayLevelsRatio = 1.5F;
+constexpr float kStrayDistancePx = 4;
 constexpr float kStrayPenalty = 0.8F;
 // A multiple of the rim's radius.
 constexpr float kMinSeparation = 0.85F;
 // These are shares of the circumference.
-constexpr float kMinVoteShare = 0.13F;
+constexpr float kMinVoteShare = 0.16F;
 constexpr float kMaxHiddenShare = 0.45F;
 constexpr float kMinCandidateShare = 0.25F;
 constexpr float kMinRimShare = 0.52F;
@@ -48,9 +49,15 @@ ByteGrid countVotes(const ByteGrid& faintMarks, float radiusPx) {
   return votes;
 }
 
-// Returns the cells with the locally most votes, apart from those inside a solid mark.
+// Returns the cells with the locally most votes.
 std::vector<Cell> findPeaks(const ByteGrid& faintMarks, float radiusPx) {
-  const ByteGrid votes = countVotes(faintMarks, radiusPx);
+  // Marks on a wider circle count against a center, so that areas full of specks do not win.
+  ByteGrid votes = countVotes(faintMarks, radiusPx);
+  const ByteGrid strays = countVotes(faintMarks, radiusPx + kStrayDistancePx);
+  std::ranges::transform(votes.values, strays.values, votes.values.begin(),
+                         [](std::uint8_t count, std::uint8_t strayCount) {
+                           return std::max(count, strayCount) - strayCount;
+                         });
   ByteGrid isHigh = votes;
   for (std::uint8_t& count : isHigh.values)
     count = count > static_cast<std::uint8_t>(kMinVoteShare * kRayCount);
@@ -59,10 +66,8 @@ std::vector<Cell> findPeaks(const ByteGrid& faintMarks, float radiusPx) {
     const auto isHigher = [&](Cell step) {
       return votes.getOrDefault(cell + step) > votes.at(cell);
     };
-    const auto isMarked = [&](Cell step) { return faintMarks.getOrDefault(cell + step) != 0; };
-    if (std::ranges::none_of(kNeighborSteps, isHigher) &&
-        !std::ranges::all_of(kNeighborSteps, isMarked))
-      peaks.push_back(cell);
+
+    if (std::ranges::none_of(kNeighborSteps, isHigher)) peaks.push_back(cell);
   });
   std::ranges::stable_sort(peaks, std::greater{}, [&](Cell cell) { return votes.at(cell); });
   peaks.resize(std::min(peaks.size(), kMaxPeakCount));
@@ -74,7 +79,8 @@ std::vector<Cell> findPeaks(const ByteGrid& faintMarks, float radiusPx) {
 float measureRimShare(const SheetAnalysis& analysis, const ByteGrid& hidden, Vec2 center,
                       float radiusPx) {
   const float paperLuma =
-      analysis.background.colors.at(Cell::fromPoint(center * (1.0F / kTileSizePx))).getLuma();
+      analysis.background.colors.getOrDefault(Cell::fromPoint(center * (1.0F / kTileSizePx)))
+          .getLuma();
   const float polarity = paperLuma < kMaxInkLuma ? 1.0F : -1.0F;
   const float minLevels = kBaseRidgeLevels + kRidgeLevelsPerLuma * paperLuma +
                           kNoiseMultiple * analysis.evidence.noiseLevels;

@@ -17,6 +17,8 @@ constexpr float kMaxLineWidthPerOuterRadius = 0.035F;
 constexpr float kMinRingRatio = 1.045F;
 // Wide enough for the X ring of the B-27, which is rounder than the others.
 constexpr float kMaxElongationError = 0.27F;
+// A stadium seen at a slant resembles a circle, and the reverse, so such a view tries both.
+constexpr float kAmbiguousForeshortening = 1.12F;
 constexpr int kMinRingCount = 3;
 constexpr int kMinClearRingCount = 2;
 constexpr float kClearCoverage = 0.6F;
@@ -107,38 +109,53 @@ void measureWarp(std::vector<Ring>& rings, const ContourFit& fit, const EdgeMap&
   }
 }
 
+struct RingFit {
+  CenterCandidate center;
+  ContourFit contourFit;
+  std::vector<Ring> rings;
+  // Zero unless the rings are convincing.
+  float prominence = 0;
+};
+
+RingFit fitCandidate(const EdgeMap& edges, const CenterCandidate& center, float elongation) {
+  const std::optional<Homography> toPlane = fitPose(edges, center, elongation);
+  if (!toPlane) return {};
+  ContourFit fit = fitContours(edges, *toPlane, elongation);
+  std::erase_if(fit.contours, [=](const Contour& contour) {
+    return std::abs(contour.shape.halfStraight / contour.shape.halfWidth - elongation) >
+           kMaxElongationError;
+  });
+  const std::vector<Ring> rings = mergeContours(fit.contours);
+  return {center, fit, rings,
+          isConvincing(rings, edges) ? rateProminence(rings, center.position, edges) : 0};
+}
+
+bool isSettled(const RingFit& fit, Vec2 point) {
+  return countRings(fit.rings, kCertainCoverage) >= kMinRingCount &&
+         fit.rings.back().shape.getSignedDistance(fit.contourFit.toPlane.mapPoint(point)) < 0;
+}
+
 }  // namespace
 
 std::optional<RingModel> fitRings(const EdgeMap& edges, TargetType targetType) {
   const float elongation = targetType == TargetType::silhouette ? kSilhouetteElongation : 0;
-  ContourFit bestFit;
-  std::vector<Ring> bestRings;
-  float bestProminence = 0;
+  RingFit best;
   for (const CenterCandidate& center : findCenterCandidates(edges)) {
-    if (countRings(bestRings, kCertainCoverage) >= kMinRingCount &&
-        bestRings.back().shape.getSignedDistance(bestFit.toPlane.mapPoint(center.position)) < 0) {
-      continue;
-    }
-    const std::optional<Homography> toPlane = fitPose(edges, center, elongation);
-    if (!toPlane) continue;
-    ContourFit fit = fitContours(edges, *toPlane, elongation);
-    std::erase_if(fit.contours, [=](const Contour& contour) {
-      return std::abs(contour.shape.halfStraight / contour.shape.halfWidth - elongation) >
-             kMaxElongationError;
-    });
-    const std::vector<Ring> rings = mergeContours(fit.contours);
-    const float prominence = rateProminence(rings, center.position, edges);
-    if (isConvincing(rings, edges) && prominence > bestProminence) {
-      bestFit = fit;
-      bestRings = rings;
-      bestProminence = prominence;
-    }
+    if (isSettled(best, center.position)) continue;
+    RingFit fit = fitCandidate(edges, center, elongation);
+    if (fit.prominence > best.prominence) best = std::move(fit);
   }
-  if (bestRings.empty()) return std::nullopt;
+  const Homography& toPlane = best.contourFit.toPlane;
+  if (best.prominence <= 0 ||
+      (measureForeshortening(toPlane) > kAmbiguousForeshortening &&
+       fitCandidate(edges, best.center, kSilhouetteElongation - elongation).prominence >
+           best.prominence)) {
+    return std::nullopt;
+  }
 
-  measureWarp(bestRings, bestFit, edges);
+  measureWarp(best.rings, best.contourFit, edges);
   const auto reduction = static_cast<float>(edges.reduction);
-  RingModel model{Homography::fromScale(reduction) * bestFit.toPlane.getInverse(), bestRings};
+  RingModel model{Homography::fromScale(reduction) * toPlane.getInverse(), best.rings};
   model.scalePlane(reduction);
   return model;
 }
