@@ -9,7 +9,7 @@ import { createBullseyeSheet } from './bullseyeSheet';
 import { createCamera, projectAxes, projectPoint, renderSvg } from './camera';
 import { photographScene } from './photograph';
 import { Random } from './random';
-import { createRectangle, getRingDistance, isInsideOutline } from './shapes';
+import { createRectangle, createStadium, getRingDistance, isInsideOutline } from './shapes';
 import { drawShots, placeShots } from './shots';
 import { createSilhouetteSheet } from './silhouetteSheet';
 import { drawBacker, drawCreases, drawPasters, drawStaples } from './wear';
@@ -79,7 +79,9 @@ function describeHole(camera: Camera, sheet: Sheet, shot: Shot): TrueHole {
     ...projectPoint(camera, shot),
     radius: shot.radius * pixelsPerInch,
     ringIndex: ringIndex === -1 ? null : ringIndex,
-    isOnFigure: ringIndex !== -1 || isInsideOutline(shot, sheet.figure),
+    isOnFigure: createStadium({ halfWidth: shot.radius, halfHeight: shot.radius }).some(
+      ({ x, y }) => isInsideOutline({ x: shot.x + x, y: shot.y + y }, sheet.figure),
+    ),
   };
 }
 
