@@ -38,7 +38,7 @@ test('console record list and details', async ({ adminPage: page, company }) => 
   await page.goto(`/console/records/${refired.record.id}`);
   await page.getByRole('button', { name: 'Verify' }).click();
   await captureWithText(page, 'Intact', 'record');
-  await page.getByRole('button', { name: 'Enlarge Stage 2 scored image' }).click();
+  await page.getByRole('button', { name: 'Enlarge Stage 1 superseded scored image' }).click();
   await captureWithText(page, 'Actual size', 'record-photo');
 
   await page.goto(`/console/records/${terminated.record.id}`);
