@@ -8,7 +8,7 @@ namespace rangeseal {
 namespace {
 
 // The wide median outvotes a tight group of holes; the narrow one follows creases and glare.
-constexpr MedianWindow kWideWindow{2, 6};
+constexpr MedianWindow kWideWindow{3, 5};
 constexpr MedianWindow kNarrowWindow{3, 1};
 constexpr std::uint8_t kMinWideSampleCount = 5;
 constexpr std::uint8_t kMinNarrowSampleCount = 6;
@@ -17,6 +17,9 @@ constexpr int kMinTilePixelCount = 10;
 constexpr float kMinOutlierLevels = 20;
 constexpr float kMinStepShare = 0.5F;
 constexpr float kStepSearchRadiusTiles = 2.5F;
+// Light is rarely this strong, so the search reaches the edge of a large group of holes.
+constexpr float kStrongOutlierLevels = 70;
+constexpr float kStrongStepSearchRadiusTiles = 4.5F;
 
 using Channels = std::array<ByteGrid, 3>;
 
@@ -74,10 +77,13 @@ Channels filterChannels(const TileMeans& means, const Channels& fallback, Median
   return medians;
 }
 
-bool hasStepNearby(const TileMeans& means, Cell tile, float minLevels) {
+bool hasStepNearby(const TileMeans& means, Cell tile, float outlierLevels) {
+  const float minLevels = kMinStepShare * outlierLevels;
+  const float radiusTiles =
+      outlierLevels > kStrongOutlierLevels ? kStrongStepSearchRadiusTiles : kStepSearchRadiusTiles;
   bool hasStep = false;
   const int zone = means.zoneIndices.at(tile);
-  visitDisc(means.sampleGroups, tile.getCenter(), kStepSearchRadiusTiles, [&](Cell first) {
+  visitDisc(means.sampleGroups, tile.getCenter(), radiusTiles, [&](Cell first) {
     for (const Cell second : {Cell{first.x + 1, first.y}, Cell{first.x, first.y + 1}}) {
       hasStep =
           hasStep ||
@@ -103,7 +109,7 @@ ByteGrid excludeHoles(const Sheet& sheet, const TileMeans& means, const Channels
       }
       const float levels =
           (getColor(means.channels, tile) - getColor(wideMedians, tile)).getMagnitude();
-      if (levels > kMinOutlierLevels && hasStepNearby(means, tile, kMinStepShare * levels)) {
+      if (levels > kMinOutlierLevels && hasStepNearby(means, tile, levels)) {
         sampleGroups.at(tile) = kNoGroup;
       }
     }

@@ -26,8 +26,9 @@ constexpr float kPasterColorLevels = 15;
 constexpr Ramp kFilledShare{0.1F, 0.55F};
 // The marks of a torn hole may lie in several blobs.
 constexpr float kScatterGain = 1.5F;
-// A large, faint blob is shading.
+// A large, faint blob is shading, unless its outline is made of arcs.
 constexpr int kMinClusterSize = 3;
+constexpr Ramp kClusterRoundness{0.6F, 0.8F};
 constexpr Ramp kClusterStrength{1.6F, 2.4F};
 
 // Clears the core and, for a square paster, the corners of the same color.
@@ -89,8 +90,10 @@ std::vector<Candidate> findCandidates(const SheetAnalysis& analysis, MeasuredBlo
     float confidence =
         rateAppearance(analysis, disc, features) *
         kFilledShare.rate(std::max(features.fill, kScatterGain * features.markedShare));
-    if (getCount(centers) >= kMinClusterSize)
-      confidence *= kClusterStrength.rate(features.strength);
+    if (getCount(centers) >= kMinClusterSize) {
+      confidence *= std::max(kClusterStrength.rate(features.strength),
+                             kClusterRoundness.rate(features.roundness));
+    }
     candidates.push_back({disc, features, getCount(centers), coreRatio, confidence});
   }
   return candidates;

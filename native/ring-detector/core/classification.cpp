@@ -7,14 +7,16 @@ namespace {
 
 constexpr Ramp kVisibleStrength{1.4F, 2.2F};
 // A faint disc still counts when it is solid and round, as shading never is.
-constexpr Ramp kPlainlyRound{0.55F, 0.85F};
-constexpr Ramp kSolidShare{0.6F, 0.85F};
+constexpr Ramp kPlainlyRound{0.5F, 0.8F};
+constexpr Ramp kSolidShare{0.5F, 0.78F};
 constexpr Ramp kSharpOutline{0.22F, 0.42F};
 constexpr Ramp kBeyondShadingStrength{4, 6};
 constexpr Ramp kVisibleOutline{0.1F, 0.22F};
 constexpr Ramp kTornTexture{0.28F, 0.42F};
 constexpr Ramp kPrintColorShare{0.7F, 0.9F};
 
+// JPEG leaves specks of false color on both sides of a line.
+constexpr Ramp kUnexplainedShare{0.68F, 0.48F};
 constexpr Ramp kLowClutter{0.6F, 0.2F};
 // Beyond the rings stand text, tables, staples and the sheet's edge, so the rules are stricter.
 constexpr float kOutsideRadii = 0.01F;
@@ -61,6 +63,7 @@ float rateAppearance(const SheetAnalysis& analysis, const Disc& disc,
                     kVisibleOutline.rate(features.sharpness)}) *
       (isOutside ? kLowClutterOutside : kLowClutter).rate(features.clutter);
 
+  rating *= kUnexplainedShare.rate(features.explainedShare);
   if (isOutside)
     rating *=
         kRoundOutside.rate(features.roundness) *

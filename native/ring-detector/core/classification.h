@@ -32,7 +32,7 @@ float rateSameColor(Color first, Color second);
 
 bool isOutsideRings(const Sheet& sheet, Vec2 point);
 
-// Rates how much a disc has the place and the color of a printed digit.
+// Rates how much a disc has the position and the color of a printed digit.
 float rateLabel(const SheetAnalysis& analysis, const Disc& disc, const HoleFeatures& features);
 
 }  // namespace rangeseal

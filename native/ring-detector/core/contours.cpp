@@ -13,6 +13,8 @@ constexpr float kBinsPerPx = 2;
 // Paper is never flat, so the tolerance grows with the ring.
 constexpr float kBaseTolerancePx = 1;
 constexpr float kTolerancePerRadius = 0.012F;
+// Edges within this many tolerances of a contour belong to it.
+constexpr float kCaptureTolerances = 2.5F;
 constexpr float kMinSeedCoverage = 0.2F;
 constexpr float kMinCoverage = 0.35F;
 constexpr float kMinVisibleShare = 0.3F;
@@ -76,7 +78,7 @@ std::vector<Contour> findSeeds(const EdgeMap& edges, const Homography& toPlane, 
       const float halfWidth = (static_cast<float>(bin) + 0.5F) / kBinsPerPx;
       const Stadium shape{halfWidth, elongation * halfWidth};
       if (support[bin] < kMinSeedCoverage * kMinVisibleShare * shape.getPerimeter()) continue;
-      const int reach = static_cast<int>(2.5F * getTolerance(halfWidth) * kBinsPerPx);
+      const int reach = static_cast<int>(kCaptureTolerances * getTolerance(halfWidth) * kBinsPerPx);
       const auto peak = std::max_element(support.begin() + std::max(bin - reach, 0),
                                          support.begin() + std::min(bin + reach + 1, binCount));
       if (peak == support.begin() + bin && getCount(seeds) < kMaxContourCount &&
@@ -95,7 +97,7 @@ void refineFit(ContourFit& fit, const std::vector<EdgePoint>& samples) {
     const ContourMatch match = matchContour(point, fit.contours);
     if (match.index < 0) continue;
     const Stadium& shape = fit.contours[match.index].shape;
-    const float offset = match.distancePx / (2.5F * getTolerance(shape.halfWidth));
+    const float offset = match.distancePx / (kCaptureTolerances * getTolerance(shape.halfWidth));
     if (std::abs(offset) >= 1) continue;
     const Vec2 normal = shape.getRadial(point.position).getUnit();
     std::array<float, kPoseParameterCount + 2> row{};

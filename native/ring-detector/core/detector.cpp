@@ -56,7 +56,9 @@ std::optional<Detection> detectRings(const ImageView& image, const DetectionOpti
   validateInput(image, options);
   std::optional<RingModel> model = fitRings(findEdges(image), options.targetType);
   if (!model) return std::nullopt;
-  RingOrder order = completeRings(model->rings, options.targetType);
+  std::optional<RingOrder> completeOrder = completeRings(model->rings, options.targetType);
+  if (!completeOrder) return std::nullopt;
+  RingOrder& order = *completeOrder;
   model->rings = order.rings;
   orientPlane(*model, image, options.targetType);
   order.rings = model->rings;

@@ -26,7 +26,7 @@ struct DetectionOptions {
   // When set, the result has exactly this many rings.
   std::optional<int> ringCount;
   std::optional<double> caliberInches;
-  // A hint only: every hole that is found is returned.
+  // Never limits the result: every hole that is found is returned.
   std::optional<int> maxHitCount;
 };
 

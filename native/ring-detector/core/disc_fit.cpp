@@ -5,6 +5,8 @@ namespace {
 
 constexpr int kAreaProbeCount = 48;
 constexpr int kRefinementCount = 4;
+// A full circle pulls with half of the center's error.
+constexpr float kPullGain = 1.6F;
 constexpr int kMinRayCount = 6;
 constexpr float kOutlineReachPx = 0.6F;
 // An outline point further than this share of the radius from the circle is a tear or a neighbor.
@@ -13,7 +15,7 @@ constexpr float kOutlineTolerance = 0.3F;
 constexpr float kMaxSingleArea = 1.3F;
 constexpr float kMinCenterDepth = 0.68F;
 constexpr float kCenterStride = 0.17F;
-constexpr float kMinNewArea = 0.36F;
+constexpr float kMinNewArea = 0.31F;
 constexpr float kCoveredRadius = 1.08F;
 constexpr float kOutlineProbeRadius = 1.25F;
 constexpr int kMaxDiscCount = 80;
@@ -32,7 +34,7 @@ const std::array<Vec2, kAreaProbeCount> kAreaProbes = [] {
 
 // Moves `disc` toward the part of the outline that lies near its circle and outside `others`.
 Vec2 refineCenter(const Blob& blob, const Disc& disc, const std::vector<Vec2>& others) {
-  const float tolerance = kOutlineTolerance * disc.radius + 0.5F;
+  const float tolerance = kOutlineTolerance * disc.radius + kOutlineReachPx;
   Vec2 pull;
   float weightSum = 1;
   for (const Vec2 direction : getRayDirections()) {
@@ -47,7 +49,7 @@ Vec2 refineCenter(const Blob& blob, const Disc& disc, const std::vector<Vec2>& o
     pull = pull + direction * (weight * (length - disc.radius));
     weightSum += weight;
   }
-  return disc.center + pull * (1.6F / weightSum);
+  return disc.center + pull * (kPullGain / weightSum);
 }
 
 struct Position {

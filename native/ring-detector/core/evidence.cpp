@@ -99,7 +99,7 @@ void rateTile(const Sheet& sheet, const PrintMap& print, Cell corner, int zoneIn
 
   const float lineToleranceLevels =
       kUnitStrength / strengthPerLevel +
-      kLineColorToleranceShare * print.zones[zoneIndex].printContrast.getMagnitude();
+      kLineColorToleranceShare * print.zones[zoneIndex].peakContrast.getMagnitude();
   for (int index = 0; index < kTilePixelCount; ++index) {
     if (strengths[index] < kMinRecordedStrength) continue;
     const Cell cell{corner.x + index % kTileSizePx, corner.y + index / kTileSizePx};

@@ -54,6 +54,7 @@ float measureInterior(const SheetAnalysis& analysis, const Blob& blob, const Dis
   });
   const float contrastLevels = getShare(contrastSum, markCount);
   features.fill = getShare(features.fill, pixelCount);
+  features.explainedShare = getShare(printedCount, pixelCount);
   features.markedShare = getShare(markCount, pixelCount - printedCount);
   features.strength = getShare(features.strength, markCount) / kUnitStrength;
   features.printShare = getShare(features.printShare, markCount);

@@ -13,7 +13,9 @@ struct HoleFeatures {
   float fill = 0;
   // The share of the disc, apart from print, that was marked before gaps were closed.
   float markedShare = 0;
-  // The same share near the center, where a digit has gaps.
+  // The share of the disc that is explained as print.
+  float explainedShare = 0;
+  // The marked share near the center, where a digit has gaps.
   float coreMarkedShare = 0;
   // The mean contrast of the marks, in multiples of the visibility threshold.
   float strength = 0;

@@ -1,7 +1,7 @@
 #include "holes.h"
 
 #include "candidates.h"
-#include "population.h"
+#include "membership.h"
 #include "rims.h"
 
 namespace rangeseal {
@@ -15,7 +15,11 @@ constexpr float kMaxFragmentCoreRatio = 0.62F;
 
 // The summed confidence below which the blobs may have missed the holes altogether.
 constexpr float kMinConvincingConfidence = 3.5F;
+// A .22 hole in a full-size B-27 measures more than this.
+constexpr float kMinBulletRadiusPx = 3;
 constexpr float kMinRimAdvantage = 1.5F;
+// A smaller solid hole takes on the paper's color through blur alone.
+constexpr float kMinBlurredRadiusPx = 5;
 
 constexpr float kMinOpeningRadiusPx = 2.5F;
 constexpr float kMaxOpeningAreaRatio = 1.8F;
@@ -64,10 +68,13 @@ std::vector<Hole> findHolesOfRadius(const SheetAnalysis& analysis,
   for (const Candidate& candidate : candidates) {
     holes.push_back({candidate.disc,
                      candidate.confidence * rateMembership(analysis, population, candidate),
-                     candidate.coreRatio < kMaxFragmentCoreRatio});
+                     candidate.coreRatio < kMaxFragmentCoreRatio, candidate.siblingCount});
   }
 
-  if (population.isHollow) appendRims(analysis, population, radiusPx, holes);
+  if (population.isHollow &&
+      (radiusPx > kMinBlurredRadiusPx || population.markedShare < kMaxHollowMarkedShare)) {
+    appendRims(analysis, population, radiusPx, holes);
+  }
   const float bulletRadiusPx = measureBulletRadius(analysis.sheet, population.members, radiusPx);
   for (Hole& hole : holes) hole.disc.radius = bulletRadiusPx;
   return holes;
@@ -88,9 +95,14 @@ std::vector<Hole> suppressFragments(std::vector<Hole> holes) {
   return kept;
 }
 
+// Counts each blob once, so that cutting blobs into many small discs gains nothing.
 float sumConfidence(const std::vector<Hole>& holes) {
   float sum = 0;
-  for (const Hole& hole : holes) sum += hole.confidence >= kMinConfidence ? hole.confidence : 0;
+  for (const Hole& hole : holes) {
+    if (hole.confidence >= kMinConfidence && !hole.isFragment &&
+        hole.disc.radius > kMinBulletRadiusPx)
+      sum += hole.confidence / static_cast<float>(hole.siblingCount);
+  }
   return sum;
 }
 

@@ -15,6 +15,8 @@ struct Hole {
   float confidence = 0;
   // Its blob is much smaller than the disc.
   bool isFragment = false;
+  // The number of discs in its blob.
+  int siblingCount = 1;
 };
 
 // Returns the holes, the most confident first.

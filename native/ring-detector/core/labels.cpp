@@ -103,7 +103,7 @@ std::vector<Glyph> findGlyphs(const Scene& scene, const Evidence& evidence, int 
   return glyphs;
 }
 
-// Returns the place in the same band, a number of quarter turns away.
+// Returns the position in the same band, a number of quarter turns away.
 Vec2 turnPosition(const RingModel& model, Vec2 position, Vec2 turn) {
   const Stadium& outer = model.rings.back().shape;
   const Vec2 turned = position.rotateBy(turn);

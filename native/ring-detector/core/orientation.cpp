@@ -16,6 +16,8 @@ constexpr float kProbeStepInches = 0.5F;
 constexpr int kMinProbeCount = 6;
 constexpr float kUnseenInkShare = 0.7F;
 constexpr float kMinInkShareDifference = 0.2F;
+// Midway between the two outer rings.
+constexpr float kInkPathRadii = 0.87F;
 constexpr int kInkSampleCount = 64;
 
 void appendColor(std::vector<Color>& colors, const ImageView& image, Vec2 point) {
@@ -45,7 +47,7 @@ float measureInkShare(const RingModel& model, const ImageView& image, Color inkC
 
 bool isUpsideDown(const RingModel& model, const ImageView& image) {
   std::vector<Color> colors;
-  const Stadium path = model.rings.back().shape * 0.87F;
+  const Stadium path = model.rings.back().shape * kInkPathRadii;
   for (int index = 0; index < kInkSampleCount; ++index) {
     const Vec2 point = path.getPoint(static_cast<float>(index) / kInkSampleCount);
     appendColor(colors, image, model.toImage.mapPoint(point));

@@ -8,10 +8,12 @@
 
 namespace rangeseal {
 
+inline constexpr float kMaxHollowMarkedShare = 0.65F;
+
 struct Population {
   // The clear candidates that share the most common color.
   std::vector<Candidate> members;
-  // The centers of the candidates that have the place and the color of a digit.
+  // The centers of the candidates that have the position and the color of a digit.
   std::vector<Vec2> labelCenters;
   // From 0 to 1: how well `members` stand for all clear candidates.
   float coherence = 0;
@@ -27,10 +29,6 @@ struct Population {
 
 Population describePopulation(const SheetAnalysis& analysis,
                               const std::vector<Candidate>& candidates);
-
-// Returns the factor, from 0 to 1, for the candidate's confidence.
-float rateMembership(const SheetAnalysis& analysis, const Population& population,
-                     const Candidate& candidate);
 
 // True when a hole at `point` would show only its rim.
 bool isRimExpected(const SheetAnalysis& analysis, const Population& population, Vec2 point);

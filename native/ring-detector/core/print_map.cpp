@@ -3,7 +3,7 @@
 namespace rangeseal {
 namespace {
 
-constexpr int kPathSampleCount = 47;
+constexpr int kPathSampleCount = 53;
 constexpr float kOuterBandWidthRadii = 0.12F;
 constexpr float kMinZoneContrastLevels = 28;
 // A band that shows this much of its neighbor's color is that color, and is largely shot away.
@@ -15,6 +15,8 @@ constexpr float kMinLineContrastLevels = 7;
 constexpr float kMinLineContrastShare = 0.12F;
 // A line may lie this far from where the ring model puts it.
 constexpr int kAlignmentTolerancePx = 1;
+constexpr float kBandSampleShare = 0.4F;
+constexpr int kFloorBiasPx = 64;
 constexpr float kTileRadiusPx = 0.71F * kTileSizePx;
 
 // Entry `reachPx + d` of lineContrasts, from `firstIndex`, is for the distance d from the ring.
@@ -78,7 +80,8 @@ std::vector<Zone> findZones(const Sheet& sheet, std::vector<int>& zoneOfBand,
   std::vector<Zone> zones;
   for (int band = getCount(rings); band >= 0; --band) {
     const bool isOuter = band == getCount(rings);
-    const float offsetPx = getBandWidth(sheet.model, band) * (isOuter ? 0.5F : -0.4F);
+    const float offsetPx =
+        getBandWidth(sheet.model, band) * (isOuter ? kBandSampleShare : -kBandSampleShare);
     const std::vector<Color> colors =
         samplePath(sheet, tracePath(sheet, rings[isOuter ? band - 1 : band]), offsetPx);
     const auto isNeighborColor = [&](Color color) {
@@ -87,7 +90,7 @@ std::vector<Zone> findZones(const Sheet& sheet, std::vector<int>& zoneOfBand,
     bandColors[band] = band == 0 ? getCenterColor(colors) : getMedianColor(colors);
     if (isOuter || static_cast<float>(std::ranges::count_if(colors, isNeighborColor)) <
                        kMinSameColorShare * static_cast<float>(colors.size())) {
-      zones.push_back({bandColors[band], {}});
+      zones.push_back({bandColors[band], {}, {}});
     } else if (colors.empty() || !isNeighborColor(bandColors[band])) {
       bandColors[band] = bandColors[band + 1];
     }
@@ -151,8 +154,8 @@ void paintTile(const Sheet& sheet, Cell corner, const std::vector<int>& zoneOfBa
       const Vec2 offset{static_cast<float>(pixel % kTileSizePx),
                         static_cast<float>(pixel / kTileSizePx)};
       // The bias makes the truncation round down.
-      entries[pixel] =
-          static_cast<int>(shape.getSignedDistance(origin + offset) + 64) - 64 + reachPx;
+      entries[pixel] = static_cast<int>(shape.getSignedDistance(origin + offset) + kFloorBiasPx) -
+                       kFloorBiasPx + reachPx;
       zones[pixel] = entries[pixel] >= reachPx ? zone : zones[pixel];
     }
     for (int pixel = 0; pixel < getCount(entries); ++pixel) {
@@ -183,9 +186,14 @@ PrintMap mapPrint(const Sheet& sheet) {
     const LineTable table = measureLine(sheet, index, bandColors, map);
     for (int entry = 0; entry < 2 * table.reachPx; ++entry) {
       Zone& zone = map.zones[zoneOfBand[entry < table.reachPx ? index : index + 1]];
-      keepStronger(zone.printContrast, map.lineContrasts[table.firstIndex + entry]);
+      const Color contrast = map.lineContrasts[table.firstIndex + entry];
+      keepStronger(zone.peakContrast, contrast);
+      if (zoneOfBand[index] == zoneOfBand[index + 1]) keepStronger(zone.printContrast, contrast);
     }
     tables.push_back(table);
+  }
+  for (Zone& zone : map.zones) {
+    if (zone.printContrast.getMagnitude() == 0) zone.printContrast = zone.peakContrast;
   }
   for (int y = 0; y < height; y += kTileSizePx) {
     for (int x = 0; x < width; x += kTileSizePx) paintTile(sheet, {x, y}, zoneOfBand, tables, map);

@@ -13,6 +13,8 @@ struct Zone {
   Color color;
   // The color of the lines and digits printed on it, minus `color`.
   Color printContrast;
+  // The strongest contrast of those lines and of its boundaries.
+  Color peakContrast;
 };
 
 struct PrintMap {

@@ -39,7 +39,7 @@ void resampleRun(const ImageView image, const Homography toImage, Cell start, in
     rows[index] = fixedY >> kFractionBitCount;
     taps.weightsX[index] = (fixedX & (kFractionOne - 1)) * 0x01010101U;
     taps.weightsY[index] = (fixedY & (kFractionOne - 1)) * 0x01010101U;
-    taps.alphas[index] = (x == source.x) & (y == source.y) ? 0xFF000000 : 0;
+    taps.alphas[index] = ((x == source.x) & (y == source.y)) ? 0xFF000000 : 0;
   }
   for (int index = 0; index < RowTaps::kCapacity; ++index) {
     const std::uint8_t* upper =

@@ -19,7 +19,7 @@ constexpr float kMinSearchRadiusPx = 5.3F;
 constexpr float kMaxRadiusPx = 22;
 constexpr float kRadiusStep = 1.17F;
 
-constexpr std::size_t kMaxPeakCount = 150;
+constexpr std::size_t kMaxPeakCount = 220;
 constexpr int kSectorRayCount = 4;
 constexpr int kMinSectorCount = 2;
 constexpr int kPrintHaloPx = 1;
@@ -32,7 +32,7 @@ constexpr float kMinSeparation = 0.85F;
 constexpr float kMinVoteShare = 0.16F;
 constexpr float kMaxHiddenShare = 0.45F;
 constexpr float kMinCandidateShare = 0.25F;
-constexpr float kMinRimShare = 0.52F;
+constexpr float kMinRimShare = 0.5F;
 constexpr Ramp kRimShare{0.3F, 0.9F};
 
 // Counts for each pixel the directions in which a faint mark lies at `radiusPx`.

@@ -50,7 +50,8 @@ std::vector<Ring> mergeContours(const std::vector<Contour>& contours) {
                             inner.shape.halfStraight + outer.shape.halfStraight} *
                         0.5F,
                     std::max(inner.coverage, outer.coverage),
-                    std::max(inner.supportLengthPx, outer.supportLengthPx)};
+                    std::max(inner.supportLengthPx, outer.supportLengthPx),
+                    &inner == &outer ? INFINITY : outer.shape.halfWidth - inner.shape.halfWidth};
     if (rings.empty() || ring.shape.halfWidth > kMinRingRatio * rings.back().shape.halfWidth) {
       rings.push_back(ring);
     } else if (ring.coverage > rings.back().coverage) {

@@ -15,6 +15,8 @@ struct Ring {
   // Zero for a ring that is inferred and was not seen.
   float coverage = 0;
   float supportLengthPx = 0;
+  // Including blur; infinite for a boundary between two colors.
+  float lineWidth = 0;
   // How far the printed ring lies outside `shape` in each sector, because the paper is bent.
   std::array<float, kWarpSectorCount> warp{};
 
@@ -34,6 +36,7 @@ struct Ring {
 
   void scaleBy(float factor) {
     shape = shape * factor;
+    lineWidth *= factor;
     for (float& offset : warp) offset *= factor;
   }
 };

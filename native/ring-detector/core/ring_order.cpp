@@ -15,6 +15,9 @@ constexpr int kMinB27MatchCount = 3;
 constexpr int kMinB8MatchCount = 4;
 // A ring that is seen over less of its length takes the layout's proportions.
 constexpr float kMinMeasurableCoverage = 0.5F;
+constexpr float kMaxLineWidthPx = 10;
+constexpr float kMaxLineWidthRadii = 0.032F;
+constexpr int kMinSharpRingCount = 2;
 // A gap this many times as wide as its neighbors hides a ring.
 constexpr float kMissingRingGapRatio = 1.7F;
 // An innermost ring whose radius is this many gaps encloses another.
@@ -88,16 +91,33 @@ RingOrder completeBySpacing(std::vector<Ring> rings) {
   return {rings, !isCenterMissing, false};
 }
 
+RingOrder completeSilhouette(const std::vector<Ring>& fittedRings) {
+  const LayoutMatch match = matchLayout(fittedRings, kB27RingsInches, kB27Tolerance);
+  if (match.matchCount < kMinB27MatchCount) return {fittedRings, false, false};
+  // Three rings among others can fit the layout by chance.
+  const bool isCertain =
+      match.matchCount > kMinB27MatchCount || match.matchCount == getCount(fittedRings);
+  return {match.rings, isCertain, true};
+}
+
+// Blur that widens the lines this much also hides the holes.
+bool hasSharpLines(const std::vector<Ring>& rings) {
+  const auto isSeen = [](const Ring& ring) { return ring.coverage > 0; };
+  const Ring& outerSeen = *std::find_if(rings.rbegin(), rings.rend(), isSeen);
+  const float maxWidthPx =
+      std::max(kMaxLineWidthPx, kMaxLineWidthRadii * outerSeen.shape.halfWidth);
+  return std::ranges::count_if(rings, [=](const Ring& ring) {
+           return ring.coverage > kMinMeasurableCoverage && ring.lineWidth < maxWidthPx;
+         }) >= kMinSharpRingCount;
+}
+
 }  // namespace
 
-RingOrder completeRings(const std::vector<Ring>& fittedRings, TargetType targetType) {
+std::optional<RingOrder> completeRings(const std::vector<Ring>& fittedRings,
+                                       TargetType targetType) {
   if (targetType == TargetType::silhouette) {
-    const LayoutMatch match = matchLayout(fittedRings, kB27RingsInches, kB27Tolerance);
-    if (match.matchCount < kMinB27MatchCount) return {fittedRings, false, false};
-    // Three rings also fit other layouts.
-    return {match.rings,
-            match.matchCount > kMinB27MatchCount || getCount(fittedRings) == kMinB27MatchCount,
-            true};
+    const RingOrder order = completeSilhouette(fittedRings);
+    return hasSharpLines(order.rings) ? std::optional(order) : std::nullopt;
   }
   LayoutMatch match = matchLayout(fittedRings, kB8RingsInches, kB8Tolerance);
   if (match.matchCount < std::max(kMinB8MatchCount, getCount(fittedRings))) {
@@ -105,7 +125,7 @@ RingOrder completeRings(const std::vector<Ring>& fittedRings, TargetType targetT
   }
   // Repair centers print only the inner rings.
   while (match.rings.back().coverage == 0) match.rings.pop_back();
-  return {match.rings, true, true};
+  return RingOrder{match.rings, true, true};
 }
 
 RingOrder selectRings(RingOrder order, TargetType targetType, int ringCount) {

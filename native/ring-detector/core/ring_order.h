@@ -18,8 +18,8 @@ struct RingOrder {
 };
 
 // Drops what is no ring of the layout, and infers the rings that are shot away or cropped.
-// `fittedRings` has at least three rings.
-RingOrder completeRings(const std::vector<Ring>& fittedRings, TargetType targetType);
+// `fittedRings` has at least three rings. Returns nothing for a silhouette that is too blurred.
+std::optional<RingOrder> completeRings(const std::vector<Ring>& fittedRings, TargetType targetType);
 
 // Returns exactly `ringCount` rings, lined up with a stage's ring values.
 RingOrder selectRings(RingOrder order, TargetType targetType, int ringCount);

@@ -8,7 +8,7 @@ namespace {
 RingOrder completeRadii(const std::vector<float>& radii, TargetType targetType) {
   std::vector<Ring> rings;
   for (const float radius : radii) rings.push_back({{radius, 0}, 1});
-  return completeRings(rings, targetType);
+  return completeRings(rings, targetType).value();
 }
 
 std::vector<long> getRadii(const RingOrder& order) {
@@ -24,6 +24,12 @@ TEST(RingOrder, AddsACroppedSevenRing) {
   const RingOrder order = completeRadii({110, 195, 390, 585}, kSilhouette);
   EXPECT_EQ(getRadii(order), (std::vector<long>{110, 195, 390, 585, 780}));
   EXPECT_TRUE(order.isCertain);
+}
+
+TEST(RingOrder, RejectsASilhouetteWithBlurredLines) {
+  std::vector<Ring> rings;
+  for (const float radius : {195.0F, 390.0F, 585.0F}) rings.push_back({{radius, 0}, 1, 0, 30});
+  EXPECT_FALSE(completeRings(rings, kSilhouette));
 }
 
 TEST(RingOrder, DropsTheOutlineOfTheFigure) {
