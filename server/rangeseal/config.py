@@ -23,6 +23,12 @@ def load_config(environment: Mapping[str, str]) -> dict[str, object]:
             f"SECRET_KEY must be set to at least {MIN_SECRET_KEY_LENGTH} characters. "
             "Generate one with `openssl rand -hex 32`."
         )
+    public_url = environment.get("PUBLIC_URL", "").rstrip("/")
+    if not public_url.startswith(("https://", "http://")):
+        raise ConfigError(
+            "PUBLIC_URL must be set to the address that users reach, such as "
+            "https://rangeseal.example.com."
+        )
     data_directory = Path(
         environment.get("RANGESEAL_DATA_DIR", SERVER_DIRECTORY / "instance")
     ).resolve()
@@ -30,7 +36,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, object]:
     return {
         "SECRET_KEY": secret_key,
         "DATA_DIRECTORY": data_directory,
-        "PUBLIC_URL": environment.get("PUBLIC_URL", "http://localhost:8000").rstrip("/"),
+        "PUBLIC_URL": public_url,
         "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": _build_database_url(environment, data_directory),
@@ -38,7 +44,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, object]:
         "SQLALCHEMY_ENGINE_OPTIONS": {"hide_parameters": True, "pool_size": 20},
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=30),
         "JWT_COOKIE_SAMESITE": "Strict",
-        "JWT_COOKIE_SECURE": not environment.get("PUBLIC_URL", "").startswith("http://"),
+        "JWT_COOKIE_SECURE": public_url.startswith("https://"),
         "JWT_REFRESH_COOKIE_PATH": "/auth/console",
         "CONSOLE_DIRECTORY": Path(
             environment.get("CONSOLE_DIRECTORY", SERVER_DIRECTORY.parent / "console" / "dist")

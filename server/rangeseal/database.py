@@ -1,14 +1,15 @@
 """The SQLAlchemy extension, the declarative base and the column types that models share."""
 
 import sqlite3
-from contextlib import AbstractContextManager, nullcontext
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager, nullcontext
 from datetime import UTC, datetime
 from threading import Lock
 from typing import Annotated
 from uuid import uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Dialect, ForeignKey, MetaData, String, TypeDecorator
+from sqlalchemy import Connection, DateTime, Dialect, ForeignKey, MetaData, String, TypeDecorator
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from rangeseal.clock import get_now
@@ -63,6 +64,27 @@ def serialize_writes() -> AbstractContextManager[object]:
     """
     db.session.connection()  # A holder of the lock must not wait for the connection pool.
     return _sqlite_write_lock if db.engine.dialect.name == "sqlite" else nullcontext()
+
+
+@contextmanager
+def begin_unsynced_write() -> Iterator[Connection]:
+    """Yield a serialized transaction whose commit does not wait for SQLite's fsync.
+
+    It survives a crash of the process at once, and a power cut from the next ordinary commit on.
+    """
+    with db.engine.connect() as connection:
+        if connection.dialect.name != "sqlite":
+            yield connection
+            connection.commit()
+            return
+        connection.exec_driver_sql("PRAGMA synchronous = NORMAL")
+        try:
+            with _sqlite_write_lock:
+                yield connection
+                connection.commit()
+        finally:
+            connection.rollback()
+            connection.exec_driver_sql("PRAGMA synchronous = FULL")
 
 
 def configure_sqlite_connection(connection: sqlite3.Connection, _pool_entry: object) -> None:

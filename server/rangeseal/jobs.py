@@ -8,6 +8,7 @@ from celery.schedules import crontab
 from flask import Flask, current_app
 
 TASK_MODULES = [
+    "rangeseal.broker",
     "rangeseal.deletion_requests.tasks",
     "rangeseal.digest.tasks",
     "rangeseal.files.tasks",
@@ -20,6 +21,10 @@ BEAT_SCHEDULE = {
     "delete-unclaimed-uploads": {
         "task": "rangeseal.files.tasks.delete_unclaimed_uploads",
         "schedule": crontab(hour=7, minute=0),
+    },
+    "delete-delivered-messages": {
+        "task": "rangeseal.broker.delete_delivered_messages",
+        "schedule": crontab(hour=7, minute=15),
     },
     "check-integrity": {
         "task": "rangeseal.sessions.tasks.check_integrity",

@@ -12,7 +12,7 @@ from werkzeug.exceptions import RequestEntityTooLarge
 
 from rangeseal.api.errors import ApiError
 from rangeseal.clock import get_now
-from rangeseal.database import db, serialize_writes
+from rangeseal.database import begin_unsynced_write, db
 from rangeseal.files.models import StoredFile
 from rangeseal.files.store import get_file_path, move_into_place, reserve_staging_path
 from rangeseal.files.thumbnails import delete_thumbnails
@@ -50,10 +50,13 @@ def store_upload(company_id: str, sha256: str, stream: IO[bytes]) -> bool:
 
 
 def _commit_file_row(company_id: str, sha256: str, columns: Mapping[str, object]) -> bool:
-    """Insert the file's row, or renew it and return False."""
+    """Insert the file's row, or renew it and return False.
+
+    The commit of the file's record makes the row durable. If a power cut loses the row before
+    that, the record is refused with `missing_files` and the phone sends the file again.
+    """
     try:
-        with serialize_writes():
-            connection = db.session.connection()
+        with begin_unsynced_write() as connection:
             renewal = {"owner_id": company_id, "hash": sha256, "uploaded_at": get_now()}
             is_new = connection.execute(_RENEW_FILE, renewal).rowcount == 0
             if is_new:
@@ -62,10 +65,8 @@ def _commit_file_row(company_id: str, sha256: str, columns: Mapping[str, object]
                 )
             # A removal can delete the bytes until the row is locked. Raising makes the phone retry.
             get_file_path(company_id, sha256).stat()
-            db.session.commit()
     except IntegrityError:
         # A concurrent upload of the same bytes has committed.
-        db.session.rollback()
         return False
     return is_new
 

@@ -6,14 +6,17 @@ from datetime import timedelta
 import pytest
 import time_machine
 from PIL import ExifTags, Image
+from sqlalchemy import text
 
 from rangeseal.clock import get_now
+from rangeseal.database import db
 from rangeseal.files.tasks import delete_unclaimed_uploads
 from rangeseal.files.upload import MAX_FILE_SIZE_BYTES
 from tests.support.records import IMAGES_BY_HASH, create_image
 from tests.support.storage import get_stored_path
 
 JPEG_SIGNATURE = b"\xff\xd8\xff"
+SQLITE_SYNCHRONOUS_FULL = 2
 
 
 def put_bytes(client, content):
@@ -65,6 +68,18 @@ def test_a_second_upload_repairs_a_damaged_file(company, instructor):
     put_bytes(instructor, IMAGES_BY_HASH[sha256])
 
     assert instructor.get(f"/files/{sha256}").data == IMAGES_BY_HASH[sha256]
+
+
+def test_an_upload_leaves_later_commits_durable(app, environment, instructor):
+    if "DATABASE_URL" in environment:
+        pytest.skip("Only SQLite's fsync is turned off during an upload.")
+    with app.app_context():
+        db.engine.dispose()
+
+    put_new_image(instructor)
+
+    with app.app_context():
+        assert db.session.scalar(text("PRAGMA synchronous")) == SQLITE_SYNCHRONOUS_FULL
 
 
 def test_bytes_that_do_not_match_the_hash_are_not_stored(instructor):

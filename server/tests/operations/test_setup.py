@@ -24,6 +24,12 @@ def test_the_server_refuses_to_start_without_a_secret_key(variables):
         load_config(variables)
 
 
+@pytest.mark.parametrize("public_url", ["", "rangeseal.example"], ids=["absent", "no scheme"])
+def test_the_server_refuses_to_start_without_a_public_url(environment, public_url):
+    with pytest.raises(ConfigError, match="PUBLIC_URL"):
+        load_config({**environment, "PUBLIC_URL": public_url})
+
+
 def test_the_migration_matches_the_models(app):
     with app.app_context(), db.engine.connect() as connection:
         assert compare_metadata(MigrationContext.configure(connection), Model.metadata) == []

@@ -10,7 +10,11 @@ from sqlalchemy import create_engine, make_url, text
 @contextmanager
 def create_environment(data_directory):
     """Yield settings for a new, empty database: a scratch one if DATABASE_URL names a server."""
-    variables = {"SECRET_KEY": uuid4().hex, "RANGESEAL_DATA_DIR": str(data_directory)}
+    variables = {
+        "SECRET_KEY": uuid4().hex,
+        "PUBLIC_URL": "https://rangeseal.example",
+        "RANGESEAL_DATA_DIR": str(data_directory),
+    }
     if "DATABASE_URL" not in os.environ:
         yield variables
         return
