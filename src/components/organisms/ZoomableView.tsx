@@ -21,12 +21,21 @@ interface Props extends ViewportTouchHandlers {
   label: string;
   /** From `useViewport(imageSize)`. */
   controller: ViewportController;
+  /** `top` keeps the buttons clear of a caption at the image's foot. */
+  buttonEdge?: 'top' | 'bottom';
   /** Drawn over the image, in the coordinates of the frame. It receives no touches. */
   children?: ReactNode;
 }
 
 /** An image that fills its parent, with pinch, pan and zoom buttons. */
-export function ZoomableView({ uri, label, controller, children, ...touchHandlers }: Props) {
+export function ZoomableView({
+  uri,
+  label,
+  controller,
+  buttonEdge = 'bottom',
+  children,
+  ...touchHandlers
+}: Props) {
   const colors = useColors();
   const gesture = useViewportGestures(controller, touchHandlers);
   const { viewport, transform, bounds } = controller;
@@ -56,7 +65,12 @@ export function ZoomableView({ uri, label, controller, children, ...touchHandler
           )}
         </View>
       </GestureDetector>
-      <View style={[styles.zoomButtons, { backgroundColor: colors.surfaceRaised }]}>
+      <View
+        style={[
+          styles.zoomButtons,
+          { backgroundColor: colors.surfaceRaised, [buttonEdge]: spacing.gap },
+        ]}
+      >
         <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
         <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
       </View>
@@ -70,7 +84,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, pointerEvents: 'none' },
   zoomButtons: {
     borderRadius: radii.pill,
-    bottom: spacing.gap,
     position: 'absolute',
     right: spacing.small,
   },

@@ -24,7 +24,7 @@ function LoadingImage() {
 }
 
 function SizedImage({ size, ...props }: ImageProps & { size: ImageSize }) {
-  return <ZoomableView controller={useViewport(size)} {...props} />;
+  return <ZoomableView buttonEdge="top" controller={useViewport(size)} {...props} />;
 }
 
 function StoredImage(props: ImageProps) {
