@@ -70,8 +70,8 @@ function createRingLabels(rings: RingSize[], style: PrintStyle, random: Random):
     const y = (inner.halfHeight + ring.halfHeight) / 2;
     const sides = [-x, x].map((sideX) => ({ x: sideX, y: 0 }));
     const ends = [-y, y].map((endY) => ({ x: 0, y: endY }));
-    const centers =
-      index === 1 ? (hasTenLabel ? ends : []) : [...sides, ...(hasVerticalLabels ? ends : [])];
+    const hasEnds = index === 1 ? hasTenLabel : hasVerticalLabels;
+    const centers = [...(index === 1 ? [] : sides), ...(hasEnds ? ends : [])];
     return centers.map((center) => ({ text, center, fontSize, font, color }));
   });
 }
