@@ -14,6 +14,19 @@ struct Disc {
   float getArea() const { return kPi * radius * radius; }
 };
 
+// Returns the center of each item's `disc`.
+template <typename Item>
+std::vector<Vec2> listCenters(const std::vector<Item>& items) {
+  std::vector<Vec2> centers;
+  for (const Item& item : items) centers.push_back(item.disc.center);
+  return centers;
+}
+
+inline bool isNearAny(const std::vector<Vec2>& centers, Vec2 point, float distance) {
+  return std::ranges::any_of(centers,
+                             [&](Vec2 center) { return getDistance(center, point) < distance; });
+}
+
 struct Blob {
   // The sheet position of the top-left corner of the grids.
   Vec2 origin;

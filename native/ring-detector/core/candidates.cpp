@@ -64,6 +64,7 @@ RadiusVote castRadiusVote(const SheetAnalysis& analysis, const MeasuredBlob& mea
   const float look = kStrongContrast.rate(features.strength) *
                      rateAppearance(analysis, core, features) *
                      (1 - kPasterVotePenalty * ratePaster(core, features)) *
+                     (1 - rateSquarePaster(core, features)) *
                      (1 - kLabelVotePenalty * rateLabel(analysis, core, features));
   return {core.radius, size * shape * look *
                            (isOutsideRings(analysis.sheet, core.center) ? kOutsideVoteWeight : 1)};

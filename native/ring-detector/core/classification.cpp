@@ -27,6 +27,8 @@ constexpr Ramp kEvenPaper{0.25F, 0.1F};
 
 constexpr Ramp kFlatTexture{0.2F, 0.1F};
 constexpr Ramp kRegularOutline{0.45F, 0.65F};
+// The squareness minus the circularity.
+constexpr Ramp kSquareOutline{0.1F, 0.3F};
 constexpr Ramp kFilledPaster{0.2F, 0.5F};
 constexpr Ramp kPasterRadiusPx{8, 11};
 
@@ -76,8 +78,14 @@ float rateAppearance(const SheetAnalysis& analysis, const Disc& disc,
 }
 
 float ratePaster(const Disc& core, const HoleFeatures& features) {
-  return kFlatTexture.rate(features.texture) * kRegularOutline.rate(features.regularity) *
+  return kFlatTexture.rate(features.texture) *
+         kRegularOutline.rate(std::max(features.circularity, features.squareness)) *
          kPasterRadiusPx.rate(core.radius) * kFilledPaster.rate(features.coreMarkedShare);
+}
+
+float rateSquarePaster(const Disc& core, const HoleFeatures& features) {
+  return ratePaster(core, features) *
+         kSquareOutline.rate(features.squareness - features.circularity);
 }
 
 float rateSameColor(Color first, Color second) {

@@ -27,6 +27,9 @@ float rateAppearance(const SheetAnalysis& analysis, const Disc& disc, const Hole
 // Rates how much a blob's core looks like a paster instead.
 float ratePaster(const Disc& core, const HoleFeatures& features);
 
+// Rates the core as a square paster, which unlike a round one can be no hole of any caliber.
+float rateSquarePaster(const Disc& core, const HoleFeatures& features);
+
 // Rates whether two colors can be one material under different light.
 float rateSameColor(Color first, Color second);
 

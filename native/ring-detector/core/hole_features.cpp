@@ -14,16 +14,12 @@ constexpr float kUnevenLevelsPerLuma = 0.12F;
 constexpr float kInteriorRadius = 0.7F;
 constexpr float kRoundnessTolerance = 0.14F;
 constexpr std::array<float, 2> kSurroundRadii{1.7F, 2.3F};
+constexpr float kSquareTolerance = 0.045F;
 constexpr float kFreeRadius = 1.1F;
 constexpr float kSiblingRadius = 1.35F;
 
 float getShare(float count, float total) {
   return count / std::max(total, 1.0F);
-}
-
-bool isNearAny(const std::vector<Vec2>& centers, Vec2 point, float distance) {
-  return std::ranges::any_of(centers,
-                             [&](Vec2 center) { return getDistance(center, point) < distance; });
 }
 
 // Returns the mean contrast of the marks in levels.
@@ -92,11 +88,11 @@ void measureSurround(const SheetAnalysis& analysis, const Disc& disc,
 }
 
 // `lengths` are the distances to the outline along getRayDirections().
-float measureRegularity(const std::array<float, kRayCount>& lengths) {
-  const auto getShareNearMedian = [](const std::vector<float>& sizes) {
+void measureRegularity(const std::array<float, kRayCount>& lengths, HoleFeatures& features) {
+  const auto getShareNearMedian = [](const std::vector<float>& sizes, float toleranceShare) {
     const float median = getMedian(sizes);
     const auto isNear = [=](float size) {
-      return std::abs(size - median) < kRegularityTolerancePx;
+      return std::abs(size - median) < std::max(kRegularityTolerancePx, toleranceShare * median);
     };
     return static_cast<float>(std::ranges::count_if(sizes, isNear)) / kRayCount;
   };
@@ -111,8 +107,8 @@ float measureRegularity(const std::array<float, kRayCount>& lengths) {
     const Vec2 end = getRayDirections()[index] * lengths[index];
     halfSides.push_back(std::max(std::abs(end.dot(side)), std::abs(end.cross(side))));
   }
-  return std::max(getShareNearMedian({lengths.begin(), lengths.end()}),
-                  getShareNearMedian(halfSides));
+  features.circularity = getShareNearMedian({lengths.begin(), lengths.end()}, 0);
+  features.squareness = getShareNearMedian(halfSides, kSquareTolerance);
 }
 
 // Returns the typical color step across the outline in levels.
@@ -149,7 +145,7 @@ float measureOutline(const SheetAnalysis& analysis, const Blob& blob, const Disc
     }
   }
   features.roundness = (features.roundness + 1) / (freeCount + 2);
-  features.regularity = measureRegularity(lengths);
+  measureRegularity(lengths, features);
   return steps.empty() ? INFINITY : getQuantile(steps, kStepQuantile);
 }
 

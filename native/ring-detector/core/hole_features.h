@@ -27,8 +27,9 @@ struct HoleFeatures {
   float texture = 0;
   // The share of the disc's free circumference that the outline follows.
   float roundness = 0;
-  // The share of the outline that lies on an exact circle or square, as a paster's does.
-  float regularity = 0;
+  // The shares of the outline that lie on an exact circle and on an exact square, as a paster's do.
+  float circularity = 0;
+  float squareness = 0;
   // The shares of the surroundings that are marked or unseen, and that differ from their median
   // color.
   float clutter = 0;

@@ -14,13 +14,60 @@ constexpr float kMinSupport = 0.45F;
 constexpr float kExpectedRadiusBonus = 2;
 // These are multiples of the outline's radius.
 constexpr float kMinCrestRadius = 0.7F;
+constexpr float kMinRimCrestRadius = 0.5F;
 constexpr float kPaperRadius = 1.4F;
 constexpr float kProfileStep = 0.02F;
 constexpr float kMinCrestLevels = 3;
 constexpr int kMaxProfileHoleCount = 12;
+// In a smaller hole, blur merges the edges of the opening and of the torn paper.
+constexpr float kMinResolvedRadiusPx = 8;
+constexpr float kEdgeStep = 0.05F;
 
 float getDifference(float first, float second) {
   return std::abs(std::log(first / second));
+}
+
+Color measureCircleColor(const Sheet& sheet, const std::vector<Vec2>& centers, float radiusPx) {
+  Color sum;
+  for (const Vec2 center : centers) {
+    for (const Vec2 direction : getRayDirections())
+      sum = sum +
+            sheet.pixels.getOrDefault(Cell::fromPoint(center + direction * radiusPx)).getColor();
+  }
+  return sum * (1 / static_cast<float>(centers.size() * kRayCount));
+}
+
+std::optional<float> findCrestRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
+                                     float outlineRadiusPx, float minShare) {
+  const auto getLuma = [&](float share) {
+    return measureCircleColor(sheet, centers, share * outlineRadiusPx).getLuma();
+  };
+  float crestLuma = std::max(getLuma(minShare), getLuma(kPaperRadius)) + kMinCrestLevels;
+  std::optional<float> crestRadiusPx;
+  for (float share = minShare; share < 1; share += kProfileStep) {
+    const float luma = getLuma(share);
+    if (luma <= crestLuma) continue;
+    crestLuma = luma;
+    crestRadiusPx = share * outlineRadiusPx;
+  }
+  return crestRadiusPx;
+}
+
+// The bullet's edge lies between that of the opening and that of the torn paper. The square root
+// keeps the stronger of the two color steps from dominating their mean.
+float findEdgeRadius(const Sheet& sheet, const std::vector<Vec2>& centers, float outlineRadiusPx) {
+  float weightSum = 0;
+  float shareSum = 0;
+  Color inner = measureCircleColor(sheet, centers, kMinCrestRadius * outlineRadiusPx);
+  for (float share = kMinCrestRadius + kEdgeStep; share < kPaperRadius - kEdgeStep / 2;
+       share += kEdgeStep) {
+    const Color outer = measureCircleColor(sheet, centers, share * outlineRadiusPx);
+    const float weight = std::sqrt((outer - inner).getMagnitude());
+    weightSum += weight;
+    shareSum += weight * (share - kEdgeStep / 2);
+    inner = outer;
+  }
+  return weightSum > 0 ? outlineRadiusPx * shareSum / weightSum : outlineRadiusPx;
 }
 
 }  // namespace
@@ -56,32 +103,21 @@ std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
   return bestRadius;
 }
 
-float measureBulletRadius(const Sheet& sheet, const std::vector<Candidate>& holes,
+float measureBulletRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
                           float outlineRadiusPx) {
-  const std::vector<Candidate> samples = selectEvenly(holes, kMaxProfileHoleCount);
-  const auto sumLuma = [&](float radiusPx) {
-    float sum = 0;
-    for (const Candidate& hole : samples) {
-      for (const Vec2 direction : getRayDirections()) {
-        sum += sheet.pixels.getOrDefault(Cell::fromPoint(hole.disc.center + direction * radiusPx))
-                   .getColor()
-                   .getLuma();
-      }
-    }
-    return sum;
-  };
-  const float minRise = kMinCrestLevels * static_cast<float>(samples.size() * kRayCount);
-  float crestSum = std::max(sumLuma(kMinCrestRadius * outlineRadiusPx),
-                            sumLuma(kPaperRadius * outlineRadiusPx)) +
-                   minRise;
-  float crestRadiusPx = outlineRadiusPx;
-  for (float share = kMinCrestRadius; share < 1; share += kProfileStep) {
-    const float sum = sumLuma(share * outlineRadiusPx);
-    if (sum <= crestSum) continue;
-    crestSum = sum;
-    crestRadiusPx = share * outlineRadiusPx;
-  }
-  return crestRadiusPx;
+  const std::vector<Vec2> samples = selectEvenly(centers, kMaxProfileHoleCount);
+  if (samples.empty()) return outlineRadiusPx;
+  if (const std::optional<float> radiusPx =
+          findCrestRadius(sheet, samples, outlineRadiusPx, kMinCrestRadius))
+    return *radiusPx;
+  return outlineRadiusPx < kMinResolvedRadiusPx ? outlineRadiusPx
+                                                : findEdgeRadius(sheet, samples, outlineRadiusPx);
+}
+
+float measureRimRadius(const Sheet& sheet, const std::vector<Vec2>& centers, float searchRadiusPx) {
+  return findCrestRadius(sheet, selectEvenly(centers, kMaxProfileHoleCount), searchRadiusPx,
+                         kMinRimCrestRadius)
+      .value_or(searchRadiusPx);
 }
 
 float snapRadius(float radiusPx, const std::vector<float>& expectedRadii) {

@@ -20,10 +20,15 @@ std::vector<float> listCaliberRadii(const Sheet& sheet, float caliberInches);
 std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
                                       const std::vector<float>& expectedRadii);
 
-// Returns the middle of the light rim of torn fibers around `holes`, whose outline has the radius
-// `outlineRadiusPx`, or that radius when they have no such rim.
-float measureBulletRadius(const Sheet& sheet, const std::vector<Candidate>& holes,
+// Returns the middle of the light rim of torn fibers around the holes at `centers`, whose outline
+// has the radius `outlineRadiusPx`. Without such a rim, returns the middle of the change from
+// opening to paper.
+float measureBulletRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
                           float outlineRadiusPx);
+
+// Returns the middle of the rims at `centers`, at least one, that a search at `searchRadiusPx`
+// found.
+float measureRimRadius(const Sheet& sheet, const std::vector<Vec2>& centers, float searchRadiusPx);
 
 // Returns the expected radius that `radiusPx` is a measurement of, or else `radiusPx`.
 float snapRadius(float radiusPx, const std::vector<float>& expectedRadii);

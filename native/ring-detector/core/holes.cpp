@@ -2,6 +2,7 @@
 
 #include "candidates.h"
 #include "membership.h"
+#include "profile_search.h"
 #include "rims.h"
 
 namespace rangeseal {
@@ -18,6 +19,10 @@ constexpr float kMinConvincingConfidence = 3.5F;
 // A .22 hole in a full-size B-27 measures more than this.
 constexpr float kMinBulletRadiusPx = 3;
 constexpr float kMinRimAdvantage = 1.5F;
+constexpr float kMinCredibility = 0.1F;
+constexpr float kMaxDoubtfulCredibility = 0.8F;
+// No backing has the color of a blue or green figure.
+constexpr float kMaxBlackChromaLevels = 12;
 // A smaller solid hole takes on the paper's color through blur alone.
 constexpr float kMinBlurredRadiusPx = 5;
 
@@ -55,29 +60,48 @@ void appendRims(const SheetAnalysis& analysis, const Population& population, flo
   }
 }
 
-std::vector<Hole> findHolesOfRadius(const SheetAnalysis& analysis,
-                                    const std::vector<MeasuredBlob>& blobs, float radiusPx) {
+// Rates a population, which may also consist of pasters or of the pieces of broken rims.
+float rateCredibility(const Population& population) {
+  std::vector<float> pasterRatings;
+  for (const Candidate& member : population.members)
+    pasterRatings.push_back(ratePaster(member.disc, member.features));
+  return std::max(population.coherence * population.coherence * (1 - getMedian(pasterRatings)),
+                  kMinCredibility);
+}
+
+struct HoleSet {
+  std::vector<Hole> holes;
+  // From 0 to 1.
+  float credibility = kMinCredibility;
+  // The holes are dark openings among scraps, and share no radius.
+  bool isPatched = false;
+};
+
+HoleSet findHolesOfRadius(const SheetAnalysis& analysis, const std::vector<MeasuredBlob>& blobs,
+                          float radiusPx) {
   std::vector<Candidate> candidates;
   for (const MeasuredBlob& blob : blobs) {
     std::ranges::move(findCandidates(analysis, blob, radiusPx), std::back_inserter(candidates));
   }
   const Population population = describePopulation(analysis, candidates);
-  if (population.isPatched) return findDarkOpenings(analysis, blobs);
+  if (population.isPatched) return {findDarkOpenings(analysis, blobs), kMinCredibility, true};
 
   std::vector<Hole> holes;
   for (const Candidate& candidate : candidates) {
     holes.push_back({candidate.disc,
                      candidate.confidence * rateMembership(analysis, population, candidate),
-                     candidate.coreRatio < kMaxFragmentCoreRatio, candidate.siblingCount});
+                     candidate.coreRatio < kMaxFragmentCoreRatio, candidate.siblingCount,
+                     rateLabel(analysis, candidate.disc, candidate.features) > 0});
   }
 
   if (population.isHollow &&
       (radiusPx > kMinBlurredRadiusPx || population.markedShare < kMaxHollowMarkedShare)) {
     appendRims(analysis, population, radiusPx, holes);
   }
-  const float bulletRadiusPx = measureBulletRadius(analysis.sheet, population.members, radiusPx);
+  const float bulletRadiusPx =
+      measureBulletRadius(analysis.sheet, listCenters(population.members), radiusPx);
   for (Hole& hole : holes) hole.disc.radius = bulletRadiusPx;
-  return holes;
+  return {holes, rateCredibility(population)};
 }
 
 // Sorts by confidence, and drops the torn-off fragments of a clearer hole.
@@ -106,6 +130,39 @@ float sumConfidence(const std::vector<Hole>& holes) {
   return sum;
 }
 
+// A dark backing behind a black figure can leave only broken rims, which make no good blobs.
+std::vector<Hole> findRimHoles(const SheetAnalysis& analysis) {
+  Population inkColored;
+  inkColored.color = analysis.print.zones[0].color;
+  if (inkColored.color.getChroma().getMagnitude() > kMaxBlackChromaLevels) return {};
+  const std::optional<float> radiusPx = findRimRadius(analysis);
+  if (!radiusPx) return {};
+  std::vector<Hole> holes;
+  appendRims(analysis, inkColored, *radiusPx, holes);
+  return holes;
+}
+
+// Returns the rims instead of `found` when they are clearly the better explanation.
+HoleSet preferRims(const SheetAnalysis& analysis, HoleSet found) {
+  if (found.credibility > kMaxDoubtfulCredibility &&
+      found.credibility * sumConfidence(found.holes) >= kMinConvincingConfidence)
+    return found;
+  std::vector<Hole> rims = findRimHoles(analysis);
+  const float rimConfidence = sumConfidence(rims);
+  float rivalConfidence = sumConfidence(found.holes);
+  // Creases and digits make a few rims too, so only convincing ones profit from doubt in the blobs.
+  if (rimConfidence > kMinConvincingConfidence) {
+    std::vector<Hole> rivals = found.holes;
+    for (const Hole& rim : rims)
+      std::erase_if(rivals, [&](const Hole& hole) { return isRimPiece(hole.disc, rim.disc); });
+    rivalConfidence = found.credibility * sumConfidence(rivals);
+  }
+  if (rimConfidence <= rivalConfidence + kMinRimAdvantage) return found;
+  const float radiusPx = measureRimRadius(analysis.sheet, listCenters(rims), rims[0].disc.radius);
+  for (Hole& hole : rims) hole.disc.radius = radiusPx;
+  return {rims};
+}
+
 }  // namespace
 
 std::vector<Hole> findHoles(const SheetAnalysis& analysis, const DetectionOptions& options) {
@@ -119,24 +176,15 @@ std::vector<Hole> findHoles(const SheetAnalysis& analysis, const DetectionOption
   if (options.caliberInches)
     expectedRadii = listCaliberRadii(analysis.sheet, static_cast<float>(*options.caliberInches));
 
-  std::vector<Hole> holes;
-  if (const std::optional<float> radiusPx = findCommonRadius(votes, expectedRadii)) {
-    holes = findHolesOfRadius(analysis, blobs, *radiusPx);
-  }
-  // A dark backing behind a black figure can leave only broken rims, which make no good blobs.
-  if (options.targetType == TargetType::silhouette &&
-      sumConfidence(holes) < kMinConvincingConfidence) {
-    if (const std::optional<float> radiusPx = findRimRadius(analysis)) {
-      Population inkColored;
-      inkColored.color = analysis.print.zones[0].color;
-      std::vector<Hole> rims;
-      appendRims(analysis, inkColored, *radiusPx, rims);
-      if (sumConfidence(rims) > sumConfidence(holes) + kMinRimAdvantage) holes = rims;
-    }
-  }
-  std::erase_if(holes, [](const Hole& hole) { return !(hole.confidence >= kMinConfidence); });
+  const bool isSilhouette = options.targetType == TargetType::silhouette;
+  const std::optional<float> radiusPx = findCommonRadius(votes, expectedRadii);
+  HoleSet found = radiusPx ? findHolesOfRadius(analysis, blobs, *radiusPx) : HoleSet{};
+  if (isSilhouette) found = preferRims(analysis, std::move(found));
+  std::erase_if(found.holes, [](const Hole& hole) { return !(hole.confidence >= kMinConfidence); });
+  std::vector<Hole> holes = suppressFragments(std::move(found.holes));
+  if (isSilhouette && !found.isPatched) holes = matchProfile(analysis, std::move(holes));
   for (Hole& hole : holes) hole.disc.radius = snapRadius(hole.disc.radius, expectedRadii);
-  return suppressFragments(std::move(holes));
+  return holes;
 }
 
 }  // namespace rangeseal

@@ -17,6 +17,8 @@ struct Hole {
   bool isFragment = false;
   // The number of discs in its blob.
   int siblingCount = 1;
+  // It has the position and the color of a digit.
+  bool isLabelLike = false;
 };
 
 // Returns the holes, the most confident first.

@@ -1,11 +1,14 @@
 #include "rims.h"
 
+#include "classification.h"
 #include "morphology.h"
 
 namespace rangeseal {
 namespace {
 
 constexpr float kRimHalfWidthPx = 1;
+// Tears grow with the hole, so beyond this radius the widths and distances below grow with it.
+constexpr float kMaxUnscaledRadiusPx = 9;
 // A rim stands out from the paper this far to either side of it.
 constexpr float kFlankDistancePx = 2.8F;
 constexpr float kBaseRidgeLevels = 3;
@@ -26,14 +29,20 @@ constexpr int kPrintHaloPx = 1;
 constexpr float kStrayLevelsRatio = 1.5F;
 constexpr float kStrayDistancePx = 4;
 constexpr float kStrayPenalty = 0.8F;
-// A multiple of the rim's radius.
+// These are multiples of the rim's radius.
 constexpr float kMinSeparation = 0.85F;
+constexpr float kMaxPieceRadius = 0.5F;
+constexpr float kMaxPieceDistance = 1.5F;
 // These are shares of the circumference.
 constexpr float kMinVoteShare = 0.16F;
 constexpr float kMaxHiddenShare = 0.45F;
 constexpr float kMinCandidateShare = 0.25F;
 constexpr float kMinRimShare = 0.5F;
 constexpr Ramp kRimShare{0.3F, 0.9F};
+
+float getTearScale(float radiusPx) {
+  return std::max(radiusPx / kMaxUnscaledRadiusPx, 1.0F);
+}
 
 // Counts for each pixel the directions in which a faint mark lies at `radiusPx`.
 ByteGrid countVotes(const ByteGrid& faintMarks, float radiusPx) {
@@ -53,7 +62,8 @@ ByteGrid countVotes(const ByteGrid& faintMarks, float radiusPx) {
 std::vector<Cell> findPeaks(const ByteGrid& faintMarks, float radiusPx) {
   // Marks on a wider circle count against a center, so that areas full of specks do not win.
   ByteGrid votes = countVotes(faintMarks, radiusPx);
-  const ByteGrid strays = countVotes(faintMarks, radiusPx + kStrayDistancePx);
+  const ByteGrid strays =
+      countVotes(faintMarks, radiusPx + kStrayDistancePx * getTearScale(radiusPx));
   std::ranges::transform(votes.values, strays.values, votes.values.begin(),
                          [](std::uint8_t count, std::uint8_t strayCount) {
                            return std::max(count, strayCount) - strayCount;
@@ -81,10 +91,15 @@ float measureRimShare(const SheetAnalysis& analysis, const ByteGrid& hidden, Vec
   const float paperLuma =
       analysis.background.colors.getOrDefault(Cell::fromPoint(center * (1.0F / kTileSizePx)))
           .getLuma();
-  const float polarity = paperLuma < kMaxInkLuma ? 1.0F : -1.0F;
+  // Glare lightens the ink, but within the rings the zone's color is known.
+  const Zone& zone =
+      analysis.print.zones[analysis.print.zoneIndices.getOrDefault(Cell::fromPoint(center))];
+  const float inkLuma = isOutsideRings(analysis.sheet, center) ? paperLuma : zone.color.getLuma();
+  const float polarity = inkLuma < kMaxInkLuma ? 1.0F : -1.0F;
   const float minLevels = kBaseRidgeLevels + kRidgeLevelsPerLuma * paperLuma +
                           kNoiseMultiple * analysis.evidence.noiseLevels;
-  const float flankPx = kFlankDistancePx * analysis.sheet.blurPx;
+  const float flankPx = kFlankDistancePx * std::max(analysis.sheet.blurPx, getTearScale(radiusPx));
+  const int halfWidthPx = static_cast<int>(std::lround(kRimHalfWidthPx * getTearScale(radiusPx)));
   const float paperLevel = polarity * paperLuma;
   float ridgeCount = 0;
   float hiddenCount = 0;
@@ -104,8 +119,9 @@ float measureRimShare(const SheetAnalysis& analysis, const ByteGrid& hidden, Vec
       sectorCount += 1;
       continue;
     }
-    const float crest = std::max({getLevel(radiusPx - kRimHalfWidthPx), getLevel(radiusPx),
-                                  getLevel(radiusPx + kRimHalfWidthPx)});
+    float crest = -INFINITY;
+    for (int offsetPx = -halfWidthPx; offsetPx <= halfWidthPx; ++offsetPx)
+      crest = std::max(crest, getLevel(radiusPx + static_cast<float>(offsetPx)));
     const float outerFlank = getLevel(radiusPx + flankPx);
     if (crest - std::max({getLevel(radiusPx - flankPx), outerFlank, paperLevel}) > minLevels) {
       ridgeCount += 1;
@@ -158,6 +174,11 @@ std::vector<Rim> findRims(const SheetAnalysis& analysis, float radiusPx) {
               [&](Cell cell) { hidden.at(cell) = 1; });
   }
   return rims;
+}
+
+bool isRimPiece(const Disc& disc, const Disc& rim) {
+  return disc.radius < kMaxPieceRadius * rim.radius &&
+         getDistance(disc.center, rim.center) < kMaxPieceDistance * rim.radius;
 }
 
 std::optional<float> findRimRadius(const SheetAnalysis& analysis) {
