@@ -1,3 +1,5 @@
+import subprocess
+
 import pytest
 from sqlalchemy import select, text
 
@@ -40,11 +42,12 @@ def record(company, admin, instructor, guard):
 
 def read_all_storage(app):
     """Return every file name and byte in the data directory, and every row of every table."""
-    paths = [path for path in app.config["DATA_DIRECTORY"].rglob("*") if path.is_file()]
+    # Closing a database file in this process would release the POSIX locks of its connections.
+    archive = subprocess.check_output(["tar", "-cf", "-", "-C", app.config["DATA_DIRECTORY"], "."])
     with app.app_context():
         rows = [db.session.execute(select(table)).all() for table in Model.metadata.sorted_tables]
     row_text = repr([tuple(row) for table_rows in rows for row in table_rows])
-    return b"\n".join([row_text.encode(), *(bytes(path) + path.read_bytes() for path in paths)])
+    return row_text.encode() + archive
 
 
 def find_traces(app, record):
