@@ -33,8 +33,8 @@ test('guard picker and setup', async ({ company, phone }) => {
   await company.addCourse();
   await addFloridaCourse(company, 'handgun');
   await phone.pressButton('Refresh');
-  await expect(phone.getText('The roster is up to date.')).toBeVisible();
-  await expect(phone.getText('The roster is up to date.')).toBeHidden();
+  await expect(phone.getText('The roster and courses are up to date.')).toBeVisible();
+  await expect(phone.getText('The roster and courses are up to date.')).toBeHidden();
   await capturePhone(phone, 'guard-picker');
 
   await phone.pressButton(/Elena Ruiz/);

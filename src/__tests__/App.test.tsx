@@ -1,31 +1,19 @@
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { App } from '@/App';
 import { createDrafts } from '@/store';
 
 import { buildDraft, buildRings } from '../../dev/builders';
 import { createSignedInPhone } from '../../dev/fakes/FakePhone';
+import { pressButton, renderApp } from './appDriver';
 
 // These run on React Native's own components, which refuse some trees that the preview accepts.
-
-function advanceOneSecond(): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await advanceOneSecond();
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceOneSecond();
-}
 
 async function renderAppWithOpenSession(): Promise<FakeServices> {
   const phone = await createSignedInPhone();
   await phone.dispatch(createDrafts([buildDraft({ targetImages: [], signatures: [] })]));
-  await jest.advanceTimersByTimeAsync(1000);
-  render(<App services={phone.services} />);
-  await advanceOneSecond();
+  await renderApp(phone.services);
   return phone.services;
 }
 

@@ -17,13 +17,7 @@ export function Avatar({ name, icon }: { name: string; icon?: LucideIcon }) {
       {icon ? (
         <Icon color="primary" icon={icon} size={20} />
       ) : (
-        <Text
-          allowFontScaling={false}
-          color="primary"
-          numberOfLines={1}
-
-          variant="bodyStrong"
-        >
+        <Text allowFontScaling={false} color="primary" numberOfLines={1} variant="bodyStrong">
           {getInitials(name)}
         </Text>
       )}

@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Divider';
 export * from './FadeIn';
+export * from './FieldError';
 export * from './FullResolutionImage';
 export * from './Icon';
 export * from './IconButton';

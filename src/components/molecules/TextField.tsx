@@ -3,9 +3,10 @@ import type { TextInputProps } from 'react-native';
 
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { getMaxFontScale, radii, sizes, spacing, typography } from '@/assets/theme';
-import { Column, Row, Text } from '@/components/atoms';
+import { Column, FieldError, Row, Text } from '@/components/atoms';
 import { MAX_LINE_LENGTH, MAX_PARAGRAPH_LENGTH } from '@/domain/fields';
 import { useColors } from '@/hooks/theme/useColors';
 
@@ -14,7 +15,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
-  hint?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -24,7 +24,6 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
-  hint,
   leading,
   trailing,
   multiline,
@@ -33,9 +32,9 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const colors = useColors();
+  const isDark = useTheme().dark;
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.border;
-  const note = error ?? hint;
 
   return (
     <Column gap={6}>
@@ -57,6 +56,8 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={getMaxFontScale(typography.body.fontSize)}
           maxLength={multiline ? MAX_PARAGRAPH_LENGTH : MAX_LINE_LENGTH}
           multiline={multiline}
@@ -79,15 +80,7 @@ export function TextField({
         />
         {trailing}
       </Row>
-      {note ? (
-        <Text
-          color={error ? 'error' : 'textSecondary'}
-          role={error ? 'alert' : undefined}
-          variant="caption"
-        >
-          {note}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </Column>
   );
 }

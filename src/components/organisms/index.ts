@@ -10,6 +10,7 @@ export * from './InterruptionList';
 export * from './MovePhotoSheet';
 export * from './OfflinePill';
 export * from './RecordRow';
+export * from './RemoveOldRecordsButton';
 export * from './ResultCard';
 export * from './RosterEmptyState';
 export * from './SheetScoreList';

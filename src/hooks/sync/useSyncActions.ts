@@ -1,11 +1,4 @@
-import {
-  refreshCatalog,
-  removeDamagedSession,
-  removeErasedRecord,
-  retryUploads,
-  selectIsOnline,
-  selectRefreshError,
-} from '@/store';
+import { removeDamagedSession, removeErasedRecord, retryUploads, selectIsOnline } from '@/store';
 
 import { useFeedback } from '../feedback/useFeedback';
 import { useAppStore } from '../store';
@@ -25,13 +18,6 @@ export function useSyncActions() {
     }
   }
 
-  async function refreshData(): Promise<void> {
-    await store.dispatch(refreshCatalog());
-    const refreshError = selectRefreshError(store.getState());
-    if (refreshError === null) showToast('The roster and courses are up to date.', 'success');
-    else showToast(refreshError, 'error');
-  }
-
   async function removeErased(id: string, guardName: string): Promise<void> {
     const message = `The record of ${guardName}, with its photos and signatures, is deleted from this phone. There is no other copy.`;
     if (await confirmRemoval('Remove this record?', message)) {
@@ -47,5 +33,5 @@ export function useSyncActions() {
     }
   }
 
-  return { retryEntries, refreshData, removeErased, removeDamaged };
+  return { retryEntries, removeErased, removeDamaged };
 }

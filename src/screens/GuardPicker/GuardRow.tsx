@@ -4,7 +4,6 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { spacing } from '@/assets/theme';
 import { Avatar, Icon, Pill, Row } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 
@@ -22,7 +21,7 @@ export function GuardRow({ entry, isSelected, onPress }: Props) {
     <ListRow
       aria-checked={isSelected}
       leading={
-        <Row gap={spacing.gap}>
+        <Row>
           {isSelectable && (
             <Icon
               color={isSelected ? 'primary' : 'textSecondary'}

@@ -10,10 +10,10 @@ import { OfflinePill, RosterEmptyState } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { formatCount } from '@/domain/formatting';
 import { getStateName } from '@/domain/states';
-import { useFeedback } from '@/hooks/feedback/useFeedback';
 import { useRosterEntries } from '@/hooks/session/useRosterEntries';
-import { useAppSelector, useAppStore } from '@/hooks/store';
-import { refreshCatalog, selectIsOnline, selectIsRefreshing, selectRefreshError } from '@/store';
+import { useAppSelector } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
+import { selectIsRefreshing } from '@/store';
 
 import { GuardRow } from './GuardRow';
 
@@ -35,22 +35,12 @@ export function RosterScreen({
   onPressGuard,
   renderFooter,
 }: Props) {
-  const store = useAppStore();
   const isRefreshing = useAppSelector(selectIsRefreshing);
-  const { showToast } = useFeedback();
+  const refreshCatalog = useCatalogRefresh();
   const [query, setQuery] = useState('');
   const { matches, totalCount } = useRosterEntries(query, requiredState);
   const groups = useMemo(() => [{ items: matches }], [matches]);
   const stateSuffix = requiredState ? ` licensed in ${getStateName(requiredState)}` : '';
-
-  async function refreshRoster(): Promise<void> {
-    await store.dispatch(refreshCatalog());
-    const refreshError = selectRefreshError(store.getState());
-    if (!selectIsOnline(store.getState()))
-      showToast('Offline. This is the last downloaded roster.');
-    else if (refreshError) showToast(refreshError, 'error');
-    else showToast('The roster is up to date.', 'success');
-  }
 
   return (
     <Screen
@@ -59,7 +49,7 @@ export function RosterScreen({
           icon={RefreshCw}
           isDisabled={isRefreshing}
           label="Refresh"
-          onPress={refreshRoster}
+          onPress={refreshCatalog}
         />
       }
       footer={renderFooter?.(totalCount)}
@@ -73,7 +63,7 @@ export function RosterScreen({
         emptyState={<RosterEmptyState query={query} />}
         getKey={({ guard }) => guard.id}
         groups={groups}
-        onRefresh={refreshRoster}
+        onRefresh={refreshCatalog}
         renderItem={(entry) => (
           <GuardRow
             entry={entry}

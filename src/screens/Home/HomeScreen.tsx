@@ -8,10 +8,10 @@ import { EmptyState, ListCard, Notice, ScreenHeader } from '@/components/molecul
 import { OfflinePill, RecordRow } from '@/components/organisms';
 import { ScreenFrame } from '@/components/templates';
 import { formatCount } from '@/domain/formatting';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
 import { useToday } from '@/hooks/ui/useToday';
 import {
-  refreshCatalog,
   selectDamagedSessionIds,
   selectDrafts,
   selectProfile,
@@ -24,7 +24,7 @@ import { RequalificationCard } from './RequalificationCard';
 import { SyncCard } from './SyncCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const dispatch = useAppDispatch();
+  const refreshCatalog = useCatalogRefresh();
   const today = useToday();
   const { user, company } = useAppSelector(selectProfile);
   const drafts = useAppSelector(selectDrafts);
@@ -57,7 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           title={user.displayName}
         />
       }
-      onRefresh={() => dispatch(refreshCatalog())}
+      onRefresh={refreshCatalog}
     >
       <Row align="stretch" wrap>
         <RequalificationCard onPress={() => navigation.navigate('Requalification')} today={today} />

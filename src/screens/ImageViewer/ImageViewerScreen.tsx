@@ -59,8 +59,9 @@ function ImageViewer({ record, initialHash }: { record: SessionRecord; initialHa
 
 export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const stored = useStoredRecord(route.params.recordId);
-  if (stored.status === 'ready')
+  if (stored.status === 'ready') {
     return <ImageViewer initialHash={route.params.fileHash} record={stored.sealed.record} />;
+  }
   return (
     <Screen title="Image">
       {stored.status === 'loading' ? (

@@ -4,7 +4,7 @@ import type { InterruptionInput } from '@/hooks/session/useInterruptionForm';
 
 import { useController } from 'react-hook-form';
 
-import { SectionLabel, Text } from '@/components/atoms';
+import { FieldError, SectionLabel } from '@/components/atoms';
 import { ChoiceGroup } from '@/components/molecules';
 
 interface Props {
@@ -20,11 +20,7 @@ export function ChoiceField({ control, name, label, choices }: Props) {
     <>
       <SectionLabel>{label}</SectionLabel>
       <ChoiceGroup choices={choices} label={label} onChange={field.onChange} value={field.value} />
-      {fieldState.error && (
-        <Text color="error" role="alert" variant="caption">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </>
   );
 }

@@ -26,7 +26,7 @@ function getSheetKey({ draft, sheet }: LaneSheet): string {
   return `${draft.content.id}.${sheet.sheetIndex}`;
 }
 
-/** Walks down the line, storing one raw photo for each sheet and leaving the scoring for later. */
+/** Stores one raw photo for each due sheet, in lane order. The photos are scored later. */
 export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'>) {
   const { sessionIds, stageOrder } = route.params;
   const dueSheets = listDueSheets(useDrafts(sessionIds), stageOrder).filter(

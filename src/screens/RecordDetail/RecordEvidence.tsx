@@ -4,7 +4,7 @@ import { SectionLabel } from '@/components/atoms';
 import { InterruptionList, SignatureCards } from '@/components/organisms';
 import { listCountedTargets } from '@/domain/sheets';
 
-import { SessionDetails } from './SessionDetails';
+import { RecordFields } from './RecordFields';
 import { TargetStrip } from './TargetStrip';
 
 interface Props {
@@ -41,7 +41,7 @@ export function RecordEvidence({ record, onOpenImage }: Props) {
         </>
       )}
       <SectionLabel>Details</SectionLabel>
-      <SessionDetails record={record} />
+      <RecordFields record={record} />
     </>
   );
 }

@@ -8,12 +8,13 @@ import { OfflinePill, RecordRow } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { formatCount } from '@/domain/formatting';
 import { createSearch } from '@/domain/text';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
 import { useToday } from '@/hooks/ui/useToday';
-import { refreshCatalog, selectRecordSummaries } from '@/store';
+import { selectRecordSummaries } from '@/store';
 
 export function RecordListScreen({ navigation }: ScreenProps<'RecordList'>) {
-  const dispatch = useAppDispatch();
+  const refreshCatalog = useCatalogRefresh();
   const today = useToday();
   const summaries = useAppSelector(selectRecordSummaries);
   const [query, setQuery] = useState('');
@@ -41,7 +42,7 @@ export function RecordListScreen({ navigation }: ScreenProps<'RecordList'>) {
         }
         getKey={(summary) => summary.id}
         groups={groups}
-        onRefresh={() => dispatch(refreshCatalog())}
+        onRefresh={refreshCatalog}
         renderItem={(summary) => (
           <RecordRow
             onPress={() => navigation.navigate('RecordDetail', { recordId: summary.id })}

@@ -11,8 +11,9 @@ import { FIREARM_TYPE_LABELS, formatCount, formatShortDate } from '@/domain/form
 function DuePill({ requalDue, today }: { requalDue: string | null; today: string }) {
   if (requalDue === null) return <Pill icon={CircleAlert} label="Never qualified" tone="error" />;
   const dayCount = countDaysBetween(today, requalDue);
-  if (dayCount < 0)
+  if (dayCount < 0) {
     return <Pill icon={CircleAlert} label={`${formatCount(-dayCount, 'day')} late`} tone="error" />;
+  }
   return (
     <Pill
       icon={Clock}

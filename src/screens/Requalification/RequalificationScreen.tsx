@@ -9,9 +9,8 @@ import { formatCount } from '@/domain/formatting';
 import { DUE_SOON_DAY_COUNT } from '@/domain/requalification';
 import { createSearch } from '@/domain/text';
 import { useRequalifications } from '@/hooks/requalification/useRequalifications';
-import { useAppDispatch } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
 import { useToday } from '@/hooks/ui/useToday';
-import { refreshCatalog } from '@/store';
 
 import { RequalificationRow } from './RequalificationRow';
 
@@ -22,7 +21,7 @@ const SECTIONS = [
 ] as const;
 
 export function RequalificationScreen({ navigation }: ScreenProps<'Requalification'>) {
-  const dispatch = useAppDispatch();
+  const refreshCatalog = useCatalogRefresh();
   const today = useToday();
   const requalifications = useRequalifications(today);
   const [query, setQuery] = useState('');
@@ -51,7 +50,7 @@ export function RequalificationScreen({ navigation }: ScreenProps<'Requalificati
         emptyState={<RosterEmptyState query={query} />}
         getKey={({ guard }) => guard.id}
         groups={groups}
-        onRefresh={() => dispatch(refreshCatalog())}
+        onRefresh={refreshCatalog}
         renderItem={(requalification) => (
           <RequalificationRow
             onPress={() =>

@@ -1,7 +1,7 @@
 import type { ScreenProps } from '@/navigation/routes';
 import type { Detail } from './DetailSheet';
 
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
@@ -62,7 +62,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
       <LaneHeading session={content} />
       {content.correctedSessionId && (
         <Notice
-          icon={FilePenLine}
+          icon={FilePen}
           message={content.correctionReason ?? undefined}
           onPress={() => setEditedDetail('correctionReason')}
           title="Correction of a sealed record"

@@ -4,7 +4,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { spacing } from '@/assets/theme';
-import { Column, Icon, Text } from '@/components/atoms';
+import { Column, FieldError, Icon } from '@/components/atoms';
 import { ListCard, ListRow } from '@/components/molecules';
 import { formatCount } from '@/domain/formatting';
 import { computePassingScore } from '@/domain/scoring';
@@ -48,11 +48,7 @@ export function CourseChoice({ courses, selectedId, error, onSelect }: Props) {
           );
         })}
       </ListCard>
-      {error && (
-        <Text color="error" role="alert" variant="caption">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </Column>
   );
 }

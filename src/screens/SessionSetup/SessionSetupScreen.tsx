@@ -10,14 +10,15 @@ import { OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { listOfferedCourses, listSharedStates } from '@/domain/sessionSetup';
 import { getStateName } from '@/domain/states';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { refreshCatalog, selectCourses, selectGuards, selectLicenses } from '@/store';
+import { useAppSelector } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
+import { selectCourses, selectGuards, selectLicenses } from '@/store';
 
 import { SetupForm } from './SetupForm';
 
 export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
   const { guardIds, repeatedRecordId } = route.params;
-  const dispatch = useAppDispatch();
+  const refreshCatalog = useCatalogRefresh();
   const roster = useAppSelector(selectGuards);
   const guards = guardIds.flatMap((id) => roster.find((guard) => guard.id === id) ?? []);
   const states = listSharedStates(guards, useAppSelector(selectLicenses));
@@ -28,7 +29,7 @@ export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
     return <SetupForm courses={courses} guards={guards} repeatedRecordId={repeatedRecordId} />;
   }
 
-  function renderObstacle() {
+  function renderBlocker() {
     if (isRosterMissingGuard) {
       return (
         <EmptyState
@@ -57,7 +58,7 @@ export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
           icon={RefreshCw}
           isCompact
           label="Check again"
-          onPress={() => dispatch(refreshCatalog())}
+          onPress={refreshCatalog}
           variant="secondary"
         />
       </EmptyState>
@@ -70,7 +71,7 @@ export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
       subtitle={guards.length === 1 ? guards[0]?.fullName : undefined}
       title="Session setup"
     >
-      {renderObstacle()}
+      {renderBlocker()}
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 
-import { Icon, SectionLabel } from '@/components/atoms';
-import { ListCard, ListRow, Notice } from '@/components/molecules';
+import { SectionLabel } from '@/components/atoms';
+import { ActionRow, ListCard, Notice } from '@/components/molecules';
 import { formatDate } from '@/domain/formatting';
 import { useFeedback } from '@/hooks/feedback/useFeedback';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -37,15 +37,16 @@ export function PrivacySection({ onOpenSyncStatus }: { onOpenSyncStatus(): void 
     <>
       <SectionLabel>Privacy</SectionLabel>
       <ListCard>
-        <ListRow
-          leading={<Icon color="primary" icon={ShieldCheck} />}
+        <ActionRow
+          icon={ShieldCheck}
           onPress={() => setIsStatementOpen(true)}
           subtitle="What is collected, and who sees it"
           title="Privacy statement"
         />
         {!isQueued && (
-          <ListRow
-            leading={<Icon color="error" icon={UserX} />}
+          <ActionRow
+            icon={UserX}
+            isDestructive
             onPress={() => void confirmDeletion()}
             subtitle="Have your account deleted"
             title="Request data deletion"

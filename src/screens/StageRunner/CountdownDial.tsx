@@ -88,7 +88,6 @@ export function CountdownDial({ durationSec, diameter }: Props) {
       <Text
         allowFontScaling={false}
         color={isExpired ? 'error' : 'textPrimary'}
-
         variant={diameter < LARGE_DIGITS_MIN_DIAMETER ? 'figure' : 'timer'}
       >
         {formatCountdown(remainingMs)}

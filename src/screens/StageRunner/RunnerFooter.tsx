@@ -37,7 +37,7 @@ interface Props {
   onReview(): void;
 }
 
-/** The most pressing action is the primary button, and the one after it shares the row above. */
+/** The first outstanding action is the primary button, and the one after it shares the row above. */
 export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, onReview }: Props) {
   const navigation = useNavigation<Navigation>();
   const [isNarrow, setIsNarrow] = useState(false);
@@ -64,7 +64,7 @@ export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, on
     return [{ label: 'Photograph all lanes', icon: Camera, onPress }];
   }
 
-  function listOnwardActions(): Action[] {
+  function listNavigationActions(): Action[] {
     const isShooting = drafts.some((member) => !member.content.termination);
     if (isShooting && stageOrder < content.course.stages.length) {
       return [{ label: 'Next stage', icon: ArrowRight, onPress: onNextStage }];
@@ -76,7 +76,7 @@ export function RunnerFooter({ draft, drafts, onLogInterruption, onNextStage, on
     return [{ label: 'Collect signatures', icon: PenLine, onPress }, review];
   }
 
-  const [primary, secondary] = [...listTargetActions(), ...listOnwardActions()];
+  const [primary, secondary] = [...listTargetActions(), ...listNavigationActions()];
   const isRowCrowded = (!isLine && dueSheets.length > 1) || (secondary !== undefined && isNarrow);
   const secondaryProps = {
     isCompact: isNarrow,

@@ -4,7 +4,7 @@ import type { SyncEntry } from '@/store';
 
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';

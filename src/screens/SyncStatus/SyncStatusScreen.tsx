@@ -12,6 +12,7 @@ import { EmptyState, GroupedList, ListCard } from '@/components/molecules';
 import { OfflinePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { useAppSelector } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
 import { useTimestampFormat } from '@/hooks/sync/useTimestampFormat';
 import {
@@ -57,7 +58,8 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
   const damagedIds = useAppSelector(selectDamagedSessionIds);
   const synced = useAppSelector(selectSyncedRecords).slice(0, SYNCED_ROW_COUNT);
   const { lastSyncedAt } = useAppSelector(selectSyncSummary);
-  const { retryEntries, refreshData } = useSyncActions();
+  const { retryEntries } = useSyncActions();
+  const refreshCatalog = useCatalogRefresh();
   const formatTimestamp = useTimestampFormat();
   const retryableIds = entries.filter(({ state }) => state !== 'erased').map(({ id }) => id);
   const isSynced = entries.length === 0 && damagedIds.length === 0;
@@ -87,11 +89,11 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
         retryableIds.length > 0 ? (
           <Button icon={RotateCw} label="Retry all" onPress={() => retryEntries(retryableIds)} />
         ) : (
-          <Button icon={RefreshCw} label="Sync now" onPress={refreshData} />
+          <Button icon={RefreshCw} label="Sync now" onPress={refreshCatalog} />
         )
       }
       layout={isSynced ? 'scroll' : 'fixed'}
-      onRefresh={refreshData}
+      onRefresh={refreshCatalog}
       status={<OfflinePill />}
       subtitle={lastSyncedAt ? `Last sync ${formatTimestamp(lastSyncedAt)}` : 'Not synced yet'}
       title="Sync status"
@@ -115,7 +117,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
         <GroupedList
           getKey={(item) => item.id}
           groups={groupItems(entries, damagedIds, synced)}
-          onRefresh={refreshData}
+          onRefresh={refreshCatalog}
           renderItem={renderItem}
         />
       )}

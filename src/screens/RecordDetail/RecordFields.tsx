@@ -3,7 +3,7 @@ import type { SessionRecord } from '@/domain/record';
 import { DetailRow, ListCard } from '@/components/molecules';
 import { formatDate, formatFirearm } from '@/domain/formatting';
 
-export function SessionDetails({ record }: { record: SessionRecord }) {
+export function RecordFields({ record }: { record: SessionRecord }) {
   const { course, firearm, guard, instructor } = record;
   const rows = {
     Course: `${course.name}, version ${course.version}`,
