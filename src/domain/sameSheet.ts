@@ -25,11 +25,15 @@ export interface MatchContext {
 
 /**
  * Returns the photos whose holes `photo` must not count: the latest of every other sheet, and
- * every re-fired attempt. A photo that is merely retaken is not one.
+ * every re-fired attempt. A photo that is merely retaken is not one, and neither is one that an
+ * alibi superseded: an alibi adds rounds to the same attempt, whose holes still count.
  */
 export function listSourcePhotos(session: SessionContent, photo: PendingPhoto): SourcePhoto[] {
   const { targetImages } = session;
-  const isRefired = (target: TargetImage): boolean => !!findSupersedingRefire(session, target);
+  const isRefired = (target: TargetImage): boolean => {
+    const refire = findSupersedingRefire(session, target);
+    return refire !== undefined && refire.alibi === null;
+  };
   const ownTargets = targetImages.filter((target) => isSameSheet(target, photo));
   const attemptTargets = ownTargets.slice(ownTargets.map(isRefired).lastIndexOf(true) + 1);
   const firstCapturedAt = (attemptTargets[0] ?? photo).capturedAt;

@@ -32,6 +32,13 @@ test('a re-fired attempt is a source', () => {
   ]);
 });
 
+test('a photo from before an alibi is not a source, so its holes still count', () => {
+  const alibi = { stringNumber: 1, roundCount: 2 };
+  const interruptions = [buildInterruption({ alibi, supersededTargetIds: [stage1.id] })];
+  const session = buildSessionContent({ targetImages: [stage1], interruptions });
+  expect(listSourcePhotos(session, buildPhoto(1, 15))).toEqual([]);
+});
+
 test('another stage’s replaced photo is not a source', () => {
   const retake = buildPhoto(1, 15);
   expect(listSources(stage2, [stage1, retake])).toEqual([{ target: retake, isEarlier: true }]);
