@@ -3,7 +3,7 @@ import type { TestCompany } from '../support/company';
 import type { Phone } from '../support/phone';
 
 import { expect, test } from '../support/fixtures';
-import { readPageTexts } from '../support/pdf';
+import { exportPageTexts } from '../support/pdf';
 import { addRefiredRecord } from '../support/recordScenarios';
 import { completeSession, sealRecord, signBoth } from '../support/sessionFlow';
 
@@ -28,12 +28,6 @@ async function alterStoredHitValue({ page }: Phone): Promise<void> {
     hit.value = hit.value === 10 ? 9 : 10;
     localStorage.setItem(key, JSON.stringify(sealed));
   });
-}
-
-async function exportPageTexts(phone: Phone): Promise<string[]> {
-  const download = phone.page.waitForEvent('download');
-  await phone.pressButton('Export PDF');
-  return readPageTexts(await download);
 }
 
 async function startCorrection(phone: Phone): Promise<void> {

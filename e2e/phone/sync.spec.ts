@@ -3,6 +3,7 @@ import type { Phone } from '../support/phone';
 
 import { SILHOUETTE_COURSE } from '../../dev/seed/demoCourses';
 import { expect, test } from '../support/fixtures';
+import { exportPageTexts } from '../support/pdf';
 import { scoreAllStages, signAndSeal, startSession } from '../support/sessionFlow';
 
 const WITHIN_ONE_MINUTE = { timeout: 60_000 };
@@ -63,22 +64,37 @@ test('check 8: it also syncs when the reconnect event never fires', async ({ com
   await expectSyncedRecord(company, phone);
 });
 
-test('a refused record shows on Home with its cause, and Retry all uploads it', async ({
-  company,
-  phone,
-}) => {
-  await sealInAirplaneMode(company, phone);
+test.describe('a refused record', () => {
   const json = { code: 'unknown_guard', message: 'This guard is not on the roster.' };
-  await phone.page.route('**/api/sessions', (route) => route.fulfill({ status: 422, json }), {
-    times: 1,
+
+  test.beforeEach(async ({ company, phone }) => {
+    await sealInAirplaneMode(company, phone);
+    await phone.page.route('**/api/sessions', (route) => route.fulfill({ status: 422, json }), {
+      times: 1,
+    });
+    await phone.setDeviceSwitch('Network', true);
+    await phone.pressButton(/^1 item failed to sync/);
   });
-  await phone.setDeviceSwitch('Network', true);
-  await phone.pressButton(/^1 item failed to sync/);
-  await expect(phone.getText(json.message)).toBeVisible();
 
-  await phone.pressButton('Retry all');
+  test('shows its cause, and Retry all uploads it', async ({ phone }) => {
+    await expect(phone.getText(json.message)).toBeVisible();
+    await phone.pressButton('Retry all');
+    await expect(phone.getText('Everything is synced')).toBeVisible();
+  });
 
-  await expect(phone.getText('Everything is synced')).toBeVisible();
+  test('is exported as a PDF from Sync status', async ({ phone }) => {
+    const [firstPageText] = await exportPageTexts(phone);
+    expect(firstPageText).toContain('Marcus Bell');
+  });
+
+  test('is removed after a confirmation that names it', async ({ phone }) => {
+    await phone.pressButton('Remove');
+    await expect(phone.getText(/^The record of Marcus Bell \(Pass, /)).toBeVisible();
+
+    await phone.frame.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+
+    await expect(phone.getText('Everything is synced')).toBeVisible();
+  });
 });
 
 test('a record whose reply was lost is stored once', async ({ company, phone }) => {

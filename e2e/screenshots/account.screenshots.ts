@@ -83,6 +83,9 @@ test('Sync status', async ({ company, phone }) => {
   await phone.setDeviceSwitch('Network', true);
   await expect(phone.getText('Will retry')).toBeVisible();
   await capturePhone(phone, 'sync-failed');
+  await phone.getButton('Remove').first().click();
+  await capturePhone(phone, 'sync-remove-refused');
+  await phone.pressButton('Cancel');
   await phone.getText('Uploading').scrollIntoViewIfNeeded();
   await phone.page.mouse.wheel(0, 2000);
   await capturePhone(phone, 'sync-uploading');

@@ -1,4 +1,5 @@
 import type { Download } from '@playwright/test';
+import type { Phone } from './phone';
 
 import PDFParser from 'pdf2json';
 
@@ -17,4 +18,11 @@ export async function readPageTexts(download: Download): Promise<string[]> {
     });
     void parser.loadPDF(path, 0);
   });
+}
+
+/** Presses Export PDF on the phone, and returns the text of each page. */
+export async function exportPageTexts(phone: Phone): Promise<string[]> {
+  const download = phone.page.waitForEvent('download');
+  await phone.pressButton('Export PDF');
+  return readPageTexts(await download);
 }

@@ -30,7 +30,7 @@ export {
 } from './thunks/evidence';
 export {
   loadRecord,
-  removeErasedRecord,
+  removeRefusedRecord,
   removeSyncedRecords,
   verifyStoredRecord,
 } from './thunks/records';

@@ -4,8 +4,11 @@ import { z } from 'zod';
 export const DELETION_REQUEST_ID = 'deletion-request';
 
 export const queueItemSchema = z.object({
-  /** `erased` means that the server refused the record because its guard was erased. */
-  state: z.enum(['pending', 'failed', 'erased']),
+  /**
+   * `failed`: the attempts ran out, or the cause lies outside the item. `refused`: the item itself
+   * is unacceptable. `erased`: it is a record whose guard was erased.
+   */
+  state: z.enum(['pending', 'failed', 'refused', 'erased']),
   attemptCount: z.int(),
   /** In the instructor's words. */
   lastError: z.string().nullable(),
@@ -25,6 +28,11 @@ export function createQueueItem(): QueueItem {
     nextAttemptAtMs: null,
     uploadedFileCount: 0,
   };
+}
+
+/** A record that a later attempt can still upload is never removable. */
+export function isRemovable(item: QueueItem | undefined): boolean {
+  return item?.state === 'refused' || item?.state === 'erased';
 }
 
 export interface QueueEntry extends QueueItem {

@@ -1,7 +1,23 @@
-import { removeDamagedSession, removeErasedRecord, retryUploads, selectIsOnline } from '@/store';
+import type { RecordSummary } from '@/domain/recordSummary';
+
+import { formatDate, formatPercent, RESULT_LABELS } from '@/domain/formatting';
+import {
+  removeDamagedSession,
+  removeRefusedRecord,
+  retryUploads,
+  selectCorrectionId,
+  selectIsOnline,
+} from '@/store';
 
 import { useFeedback } from '../feedback/useFeedback';
 import { useAppStore } from '../store';
+
+function describeRecordLoss(summary: RecordSummary, hasCorrection: boolean): string {
+  const { guardName, result, percent, qualifiedOn } = summary;
+  const outcome = `${RESULT_LABELS[result]}, ${formatPercent(percent)}, ${formatDate(qualifiedOn)}`;
+  const loss = `The record of ${guardName} (${outcome}) is deleted from this phone, with its photos and signatures. Your company does not have it, and this cannot be undone.`;
+  return hasCorrection ? `${loss} Its correction cannot upload without it.` : loss;
+}
 
 export function useSyncActions() {
   const store = useAppStore();
@@ -18,10 +34,10 @@ export function useSyncActions() {
     }
   }
 
-  async function removeErased(id: string, guardName: string): Promise<void> {
-    const message = `The record of ${guardName}, with its photos and signatures, is deleted from this phone. There is no other copy.`;
-    if (await confirmRemoval('Remove this record?', message)) {
-      await store.dispatch(removeErasedRecord(id));
+  async function removeRecord(summary: RecordSummary): Promise<void> {
+    const hasCorrection = selectCorrectionId(store.getState(), summary.id) !== null;
+    if (await confirmRemoval('Remove this record?', describeRecordLoss(summary, hasCorrection))) {
+      await store.dispatch(removeRefusedRecord(summary.id));
     }
   }
 
@@ -33,5 +49,5 @@ export function useSyncActions() {
     }
   }
 
-  return { retryEntries, removeErased, removeDamaged };
+  return { retryEntries, removeRecord, removeDamaged };
 }

@@ -4,12 +4,14 @@ import type { SyncEntry } from '@/store';
 
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Avatar, Button, Column, Pill, Text } from '@/components/atoms';
-import { ListRow } from '@/components/molecules';
+import { ButtonRow, ListRow } from '@/components/molecules';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useAppSelector } from '@/hooks/store';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
 import { useTimestampFormat } from '@/hooks/sync/useTimestampFormat';
@@ -38,10 +40,11 @@ function RecordHeading({ summary, ...rowProps }: RecordHeadingProps) {
 
 export function QueueRow({ entry }: { entry: SyncEntry }) {
   const { id, summary } = entry;
-  const { retryEntries, removeErased } = useSyncActions();
+  const { retryEntries, removeRecord } = useSyncActions();
+  const { exportPdf } = useRecordActions(id);
   const isOnline = useAppSelector(selectIsOnline);
   const isUploading = useAppSelector((state) => selectUpload(state)?.id === id);
-  const { pill, error, note, action } = describeEntry(entry, { isOnline, isUploading });
+  const { pill, error, note, actions } = describeEntry(entry, { isOnline, isUploading });
   const title = summary?.guardName ?? 'Data deletion request';
 
   return (
@@ -57,17 +60,32 @@ export function QueueRow({ entry }: { entry: SyncEntry }) {
         <Text color="textSecondary" variant="caption">
           {note}
         </Text>
-        {action === 'retry' && (
-          <Button
-            accessibilityLabel={`Retry ${title}`}
-            icon={RotateCw}
-            isCompact
-            label="Retry"
-            onPress={() => retryEntries([id])}
-            variant="secondary"
-          />
+        {actions.length > 0 && (
+          <ButtonRow>
+            {actions.includes('retry') && (
+              <Button
+                accessibilityLabel={`Retry ${title}`}
+                icon={RotateCw}
+                isCompact
+                label="Retry"
+                onPress={() => retryEntries([id])}
+                variant="secondary"
+              />
+            )}
+            {actions.includes('export') && (
+              <Button
+                icon={Share}
+                isCompact
+                label="Export PDF"
+                onPress={exportPdf}
+                variant="secondary"
+              />
+            )}
+            {actions.includes('remove') && summary && (
+              <RemoveButton onPress={() => removeRecord(summary)} />
+            )}
+          </ButtonRow>
         )}
-        {action === 'remove' && <RemoveButton onPress={() => removeErased(id, title)} />}
       </Column>
     </>
   );

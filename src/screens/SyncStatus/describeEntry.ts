@@ -15,7 +15,7 @@ interface EntryDescription {
   error: string | null;
   /** What happens next. */
   note: string;
-  action: 'retry' | 'remove' | null;
+  actions: ('retry' | 'export' | 'remove')[];
 }
 
 function describeWait(note: string): EntryDescription {
@@ -23,7 +23,7 @@ function describeWait(note: string): EntryDescription {
     pill: { label: 'Waiting', icon: Clock, tone: 'neutral' },
     error: null,
     note,
-    action: null,
+    actions: [],
   };
 }
 
@@ -35,7 +35,7 @@ function describeUpload({ summary, uploadedFileCount }: SyncEntry): EntryDescrip
     error: null,
     note:
       uploadedFileCount < fileCount ? `Image ${uploadedFileCount + 1} of ${fileCount}` : lastStep,
-    action: null,
+    actions: [],
   };
 }
 
@@ -50,16 +50,24 @@ export function describeEntry(
       pill: { label: 'Refused', icon: CircleAlert, tone: 'error' },
       error: 'This guard’s data was erased on request, so the server cannot take the record.',
       note: 'Remove it to finish the erasure on this phone.',
-      action: 'remove',
+      actions: ['remove'],
     };
   }
-  if (state === 'failed') {
+  if (state === 'refused' && entry.summary) {
+    return {
+      pill: { label: 'Refused', icon: CircleAlert, tone: 'error' },
+      error: lastError,
+      note: 'Tell your admin, and retry once the cause is fixed. If it cannot be fixed, export the PDF for your admin before you remove the record.',
+      actions: ['retry', 'export', 'remove'],
+    };
+  }
+  if (state !== 'pending') {
     const attempts = attemptCount > 1 ? `Stopped after ${attemptCount} attempts. ` : '';
     return {
       pill: { label: 'Failed', icon: CircleAlert, tone: 'error' },
       error: lastError,
       note: `${attempts}It stays on this phone until it syncs.`,
-      action: 'retry',
+      actions: ['retry'],
     };
   }
   if (isBlocked) return describeWait('Uploads after the record that it corrects.');
@@ -70,6 +78,6 @@ export function describeEntry(
     pill: { label: 'Will retry', icon: RotateCw, tone: 'warning' },
     error: lastError,
     note: `Attempt ${attemptCount + 1} of ${MAX_ATTEMPT_COUNT} at ${nextAttemptTime}.`,
-    action: 'retry',
+    actions: ['retry'],
   };
 }

@@ -1,5 +1,6 @@
 import type { FakePhone } from '../../../dev/fakes/FakePhone';
 
+import { selectRecordSummaries } from '..';
 import { buildProfile } from '../../../dev/builders';
 import { createSignedInPhone } from '../../../dev/fakes/FakePhone';
 
@@ -46,6 +47,10 @@ export async function restartAndSync(phone: FakePhone) {
   await advanceTime();
   await phone.restartApp();
   await advanceTime();
+}
+
+export function listRecordIds(phone: FakePhone) {
+  return selectRecordSummaries(phone.state).map((summary) => summary.id);
 }
 
 export function getStorageKey(kind: 'draft' | 'record', id: string) {

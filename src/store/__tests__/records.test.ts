@@ -25,6 +25,7 @@ import {
   getStorageKey,
   hasEvidenceFile,
   installFakeClock,
+  listRecordIds,
   restartAndSync,
   sealAndSync,
   SECOND_MS,
@@ -52,10 +53,6 @@ async function sealRecords(phone: FakePhone, recordCount: number) {
     await advanceTime(SECOND_MS);
   }
   return ids;
-}
-
-function listRecordIds(phone: FakePhone) {
-  return selectRecordSummaries(phone.state).map((summary) => summary.id);
 }
 
 describe('Verify', () => {

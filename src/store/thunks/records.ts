@@ -8,6 +8,7 @@ import { downloadRecord } from '@/data/services/sessions';
 import { listRecordFiles } from '@/domain/recordFiles';
 import { getRecordDetails } from '@/domain/recordSummary';
 import { verifyRecord } from '@/domain/verification';
+import { isRemovable } from '@/sync/queue';
 
 import { selectRecordSummary, selectRemovableRecords } from '../selectors/sessions';
 import { recordsSaved } from '../slices/actions';
@@ -75,11 +76,11 @@ export function removeSyncedRecords(): AppThunk {
   );
 }
 
-/** Removes an unsynced record that the server refused because its guard was erased. */
-export function removeErasedRecord(id: string): AppThunk {
+/** Removes an unsynced record that was refused, or whose guard was erased. Ignores any other. */
+export function removeRefusedRecord(id: string): AppThunk {
   return withAccount((account) =>
     account.runExclusive(async () => {
-      if (account.getState().queue[id]?.state !== 'erased') return;
+      if (!isRemovable(account.getState().queue[id])) return;
       await removeRecords(account, [getSummary(account, id)]);
       account.scheduler.requestRun();
     }),
