@@ -248,6 +248,7 @@ export function buildDraft(
     currentStageOrder: 1,
     currentStringNumber: 1,
     pendingPhotos: [],
+    scoreEdits: [],
     unloggedInterruption: null,
     lineId: null,
     lineLanes: [],

@@ -1,4 +1,3 @@
-import type { Draft } from '@/domain/draft';
 import type { Phone } from '../support/phone';
 
 import { computeSha256 } from '../../dev/builders';
@@ -15,17 +14,10 @@ import {
   selectLine,
   startLine,
 } from '../support/lineFlow';
-import { readStorage } from '../support/phoneStorage';
+import { readDrafts } from '../support/phoneStorage';
 import { createScoredPhotos } from '../support/scoredPhotos';
 import { waitForServerRecords } from '../support/serverRecords';
 import { createTargetPhoto, saveScore, sealRecord, signAs, signBoth } from '../support/sessionFlow';
-
-async function readLaneDrafts(phone: Phone): Promise<Draft[]> {
-  return Object.entries(await readStorage(phone))
-    .filter(([key]) => key.includes('/draft/'))
-    .map(([, value]): Draft => JSON.parse(value))
-    .sort((first, second) => Number(first.content.laneNumber) - Number(second.content.laneNumber));
-}
 
 async function sealDisqualifiedLane(phone: Phone, laneNumber: number): Promise<void> {
   await phone.pressButton(`Sign lane ${laneNumber}`);
@@ -34,7 +26,11 @@ async function sealDisqualifiedLane(phone: Phone, laneNumber: number): Promise<v
   await sealRecord(phone);
 }
 
-test('firing line', async ({ adminPage, company, phone }) => {
+test('a firing line that is sealed offline gives each guard a record that verifies', async ({
+  adminPage,
+  company,
+  phone,
+}) => {
   test.slow();
   await addLineGuards(company);
   const course = await addFloridaCourse(company, 'handgun');
@@ -145,7 +141,7 @@ test.describe('a line of three on the Florida handgun course', () => {
       await phone.pressButton('Save interruption');
       await expect(phone.getText('Stage 1 of 6')).toBeVisible();
 
-      const drafts = await readLaneDrafts(phone);
+      const drafts = await readDrafts(phone);
       expect(drafts.map(({ content }) => content.interruptions.length)).toEqual(expectedCounts);
     });
   }
@@ -177,7 +173,7 @@ test.describe('a line of three on the Florida handgun course', () => {
     await phone.pressButton('Move photo');
     await expect(phone.getText('Photo moved to lane 2')).toBeVisible();
 
-    expect(await readLaneDrafts(phone)).toMatchObject([
+    expect(await readDrafts(phone)).toMatchObject([
       { pendingPhotos: [] },
       { pendingPhotos: [{ rawHash: computeSha256(photo) }] },
       { pendingPhotos: [] },

@@ -74,7 +74,7 @@ test('a gray hole can be claimed for a new shot', async ({ phone }) => {
   const editor = await openNextStage(phone, target);
 
   await editor.tapPhoto(getHole(target, 0));
-  await phone.pressButton('Count a new shot here');
+  await phone.pressButton('Count a new shot');
 
   await editor.expectScore(getTrueScore([getHole(target, 0), ...target.truth.holes.slice(10)]), 10);
 });

@@ -137,10 +137,33 @@ test.describe('a hit', () => {
     });
   }
 
-  test('follows a drag without a React render', async ({ phone }) => {
+  test('changes the total and its badge before the finger lifts', async ({ phone }) => {
+    const editor = await EditorPage.open(phone, target);
+    const start = await editor.mapToPage(getHole(target, 0));
+
+    await editor.startDrag(start, await editor.mapToPage(getRingCenter(target)));
+
+    await editor.expectScore(10, 1);
+    await expect(editor.badges).toHaveText('10');
+  });
+
+  test('has its earlier value again when its drag is undone', async ({ phone }) => {
+    const editor = await EditorPage.open(phone, target);
+    await editor.dragOnPhoto(getHole(target, 0), getRingCenter(target));
+    await phone.pressButton('Undo');
+    await editor.expectScore(getTrueScore(target.truth.holes), 1);
+  });
+
+  test('follows a drag without a React render while its value stays', async ({ phone }) => {
     const countCommits = () =>
       phone.page.evaluate(() => performance.getEntriesByName('react-commit').length);
     const editor = await EditorPage.open(phone, target);
+    await editor.tapPhoto(getHole(target, 0));
+    await editor.chooseValue(0);
+    // Storing that value renders once more.
+    await expect
+      .poll(async () => (await readDraft(phone)).pendingPhotos[0]?.editorState?.holes)
+      .toMatchObject([{ overriddenValue: 0 }]);
     const start = await editor.mapToPage(getHole(target, 0));
     const badge = await getCenter(editor.badges);
     // The pointer rests on a button, which renders when the pointer leaves it.
@@ -171,6 +194,12 @@ test.describe('the rings', () => {
     await editor.dragHandle(editor.getHandle('move'), getHole(target, 0));
     await phone.pressButton('Use these rings');
     await editor.expectScore(10, 1);
+  });
+
+  test('change the total before the finger lifts', async ({ phone }) => {
+    const end = await editor.mapToPage(getHole(target, 0));
+    await editor.startDrag(await getCenter(editor.getHandle('move')), end);
+    await expect(phone.getText('10 points')).toBeVisible();
   });
 
   test('scale by their handle', async ({ phone }) => {

@@ -6,7 +6,6 @@ import {
   EditorPage,
   getRingCenter,
   getTrueScore,
-  readDraft,
   readEvidenceFiles,
   readLastTarget,
   startScoringSession,
@@ -129,64 +128,4 @@ test('a retake before saving leaves nothing behind', async ({ phone }) => {
   expect(Object.keys(await readEvidenceFiles(phone)).sort()).toEqual(
     [rawHash, annotatedHash].sort(),
   );
-});
-
-test.describe('a saved photo', () => {
-  test.beforeEach(async ({ phone }) => {
-    await EditorPage.open(phone, await createSilhouette({ hitCount: 9 }));
-    await saveScore(phone);
-    await phone.pressButton(/^Stage 1/);
-  });
-
-  test('is edited under the same id, with a new annotated image', async ({ phone }) => {
-    const saved = await readLastTarget(phone);
-    await new EditorPage(phone, saved).tapPhoto({ x: saved.rings.cx, y: saved.rings.cy });
-    await saveScore(phone);
-
-    const { targetImages } = (await readDraft(phone)).content;
-    expect(targetImages).toMatchObject([
-      { id: saved.id, rawHash: saved.rawHash, score: saved.score + 10 },
-    ]);
-    expect(targetImages[0]?.annotatedHash).not.toBe(saved.annotatedHash);
-  });
-
-  test('asks before unsaved edits are left', async ({ phone }) => {
-    const saved = await readLastTarget(phone);
-    await new EditorPage(phone, saved).tapPhoto({ x: saved.rings.cx, y: saved.rings.cy });
-
-    await phone.pressButton('Back');
-    await phone.pressButton('Discard changes');
-
-    await expect(phone.getText('Stage 1 of 3')).toBeVisible();
-    expect(await readLastTarget(phone)).toEqual(saved);
-  });
-
-  test('is replaced only with a reason, and stays in the record', async ({ phone }) => {
-    await phone.pressButton('Retake photo');
-    await phone.pressButton('Take new photo');
-    await expect(phone.getText('Say why this photo is being replaced.')).toBeVisible();
-
-    await phone.getField('Reason').fill('Glare hid a hole');
-    await EditorPage.open(phone, await createSilhouette({ cameraSeed: 1 }), 'Take new photo');
-    await expect(phone.getText('10 of 10 hits')).toBeVisible();
-    await saveScore(phone);
-
-    const { targetImages } = (await readDraft(phone)).content;
-    expect(targetImages.map((target) => target.replacementReason)).toEqual([
-      null,
-      'Glare hid a hole',
-    ]);
-  });
-
-  test('comes back when its unsaved replacement is dropped', async ({ phone }) => {
-    await phone.pressButton('Retake photo');
-    await phone.getField('Reason').fill('Glare');
-    await EditorPage.open(phone, await createSilhouette(), 'Take new photo');
-    await expect(phone.getText('10 of 10 hits')).toBeVisible();
-
-    await phone.pressButton('Retake photo');
-    await phone.pressButton(/^Go back to the saved photo/);
-
-    await expect(phone.getText('9 of 10 hits')).toBeVisible();
-  });
 });

@@ -8,6 +8,7 @@ import {
   editDetection,
   EditorPage,
   getHole,
+  getRingCenter,
   lowerConfidence,
   readEvidenceFiles,
   readLastTarget,
@@ -59,6 +60,17 @@ test.describe('one guard', () => {
     await phone.pressButton(/^Stage 2/);
     await phone.pressButton('Retake photo');
     await capturePhone(phone, 'scoring-replacement-reason');
+    await phone.pressButton('Cancel');
+
+    await editor.tapPhoto(getRingCenter(second));
+    await phone.pressButton('Back');
+    await capturePhone(phone, 'scoring-discard-changes');
+    await phone.launch();
+    await phone.pressButton(/Marcus Bell/);
+    await phone.pressButton('Session menu');
+    await phone.pressButton(/^Review/);
+    await phone.getButton('Stage 2 has unsaved score changes').scrollIntoViewIfNeeded();
+    await capturePhone(phone, 'scoring-unsaved-changes');
   });
 
   test('a worn target with too many holes', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import type { Draft } from '@/domain/draft';
 import type { SealedRecord, SessionContent } from '@/domain/record';
 import type { Phone } from './phone';
 
@@ -25,6 +26,14 @@ export async function storeUnsyncedCopy(
 
 export function readStorage(phone: Phone): Promise<Record<string, string>> {
   return phone.page.evaluate(() => Object.fromEntries(Object.entries<string>(localStorage)));
+}
+
+/** Returns the stored drafts in lane order. */
+export async function readDrafts(phone: Phone): Promise<Draft[]> {
+  return Object.entries(await readStorage(phone))
+    .filter(([key]) => key.includes('/draft/'))
+    .map(([, value]): Draft => JSON.parse(value))
+    .sort((first, second) => Number(first.content.laneNumber) - Number(second.content.laneNumber));
 }
 
 const FAULT_KEY = 'storage-fault';

@@ -10,7 +10,7 @@ import type { Phone } from './phone';
 import { expect } from '@playwright/test';
 
 import { generateTarget } from '../../dev/targets/generateTarget';
-import { readStorage } from './phoneStorage';
+import { readDrafts } from './phoneStorage';
 import { startSession } from './sessionFlow';
 
 const DRAG_STEP_COUNT = 6;
@@ -82,9 +82,9 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 export async function readDraft(phone: Phone): Promise<Draft> {
-  const entry = Object.entries(await readStorage(phone)).find(([key]) => key.includes('/draft/'));
-  if (!entry) throw new Error('No draft is stored.');
-  return JSON.parse(entry[1]);
+  const [draft] = await readDrafts(phone);
+  if (!draft) throw new Error('No draft is stored.');
+  return draft;
 }
 
 export async function readLastTarget(phone: Phone): Promise<TargetImage> {

@@ -8,6 +8,7 @@ import { unloggedInterruptionSchema } from './interruptionInput';
 import { pendingPhotoSchema } from './pendingPhoto';
 import { sessionContentSchema } from './record';
 import { listRecordFiles } from './recordFiles';
+import { scoreEditSchema } from './scoreEdits';
 
 /** An open session. Only `content` is sealed. */
 export const draftSchema = z.strictObject({
@@ -17,6 +18,8 @@ export const draftSchema = z.strictObject({
   currentStringNumber: z.int().positive(),
   /** At most one for each sheet. */
   pendingPhotos: z.array(pendingPhotoSchema),
+  /** At most one for each saved target. */
+  scoreEdits: z.array(scoreEditSchema),
   unloggedInterruption: unloggedInterruptionSchema.nullable(),
   /** Shared by the sessions of one firing line; null for a guard who shoots alone. */
   lineId: idSchema.nullable(),
@@ -27,7 +30,7 @@ export const draftSchema = z.strictObject({
 export type Draft = z.infer<typeof draftSchema>;
 
 /** What is known when a session starts. */
-export type SessionStart = Pick<
+type SessionStart = Pick<
   SessionContent,
   | 'id'
   | 'company'
@@ -56,6 +59,7 @@ export function createDraft(start: SessionStart): Draft {
     currentStageOrder: 1,
     currentStringNumber: 1,
     pendingPhotos: [],
+    scoreEdits: [],
     unloggedInterruption: null,
     lineId: null,
     lineLanes: [],

@@ -7,6 +7,9 @@ import { isUncertain } from './hitScoring';
 import { projectCircleToPhoto, projectCircleToPlane, projectToPlane } from './ringGeometry';
 import { estimateHoleRadius } from './ringTemplates';
 
+/** What a drag changes: the position of one hit, or the rings. */
+export type DragEdit = { holeId: number; position: Point } | { rings: EditorState['rings'] };
+
 function updateHole(state: EditorState, holeId: number, changes: Partial<Hole>): EditorState {
   return {
     ...state,
@@ -94,4 +97,8 @@ export function setRings(state: EditorState, rings: EditorState['rings']): Edito
     rings,
     holes: state.holes.map((hole) => ({ ...hole, isValueReviewed: false })),
   };
+}
+
+export function applyDragEdit(state: EditorState, edit: DragEdit): EditorState {
+  return 'rings' in edit ? setRings(state, edit.rings) : moveHit(state, edit.holeId, edit.position);
 }

@@ -15,10 +15,7 @@ const LINEAR_DECIMALS = 6;
 /** The perspective terms are about 0.0001 per pixel. */
 const PERSPECTIVE_DECIMALS = 10;
 
-export type TargetScore = Pick<
-  TargetImage,
-  'rings' | 'hits' | 'excludedHoles' | 'score' | 'manual'
->;
+type TargetScore = Pick<TargetImage, 'rings' | 'hits' | 'excludedHoles' | 'score' | 'manual'>;
 
 /** Starts from the detector's proposal, or from the course's standard rings when there is none. */
 export function createEditorState(

@@ -7,6 +7,7 @@ import type { TargetImage } from './target';
 
 import { editorStateSchema } from './editorState';
 import { INTERRUPTION_TYPE_LABELS } from './formatting';
+import { removeScoreEdit } from './scoreEdits';
 import { findCountedTarget, findSupersedingRefire, isSameSheet } from './sheets';
 import { targetImageSchema } from './target';
 
@@ -97,12 +98,12 @@ export function setEditorState(
   };
 }
 
-/** Replaces the target with the same id, or appends a new one, and clears the sheet's pending photo. */
+/** Replaces the target with the same id, or appends a new one, and clears the unsaved work on it. */
 export function saveTargetImage(draft: Draft, target: TargetImage): Draft {
   const { targetImages } = draft.content;
   const isEdit = targetImages.some(({ id }) => id === target.id);
   return {
-    ...removePendingPhoto(draft, target),
+    ...removeScoreEdit(removePendingPhoto(draft, target), target.id),
     content: {
       ...draft.content,
       targetImages: isEdit

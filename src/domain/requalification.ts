@@ -6,7 +6,7 @@ import { addDays } from './calendar';
 
 export const DUE_SOON_DAY_COUNT = 30;
 
-export type RequalificationStatus = 'overdue' | 'due_soon' | 'later';
+type RequalificationStatus = 'overdue' | 'due_soon' | 'later';
 
 /** One firearm type on one license. `requalDue` is null when the guard never passed it. */
 export interface Requirement {
@@ -25,6 +25,10 @@ export interface Requalification {
 
 export function isLicenseExpired(expiresOn: string | null, today: string): boolean {
   return expiresOn !== null && expiresOn < today;
+}
+
+export function hasExpiredLicense(licenses: License[], today: string): boolean {
+  return licenses.some(({ expiresOn }) => isLicenseExpired(expiresOn, today));
 }
 
 /** Adds the passes that the roster does not have yet, and drops those that they correct. */
@@ -105,10 +109,12 @@ export function listRequalifications(
         )
         .sort(compareRequirements);
       if (!requirement) return [];
-      const hasExpiredLicense = guardLicenses.some(({ expiresOn }) =>
-        isLicenseExpired(expiresOn, today),
-      );
-      return { guard, requirement, status: getStatus(requirement), hasExpiredLicense };
+      return {
+        guard,
+        requirement,
+        status: getStatus(requirement),
+        hasExpiredLicense: hasExpiredLicense(guardLicenses, today),
+      };
     })
     .sort((first, second) => compareRequirements(first.requirement, second.requirement));
 }

@@ -13,6 +13,10 @@ function getMarkerType({ status, reviewReason }: ScoredHole): Marker['type'] {
   return reviewReason ? 'flagged' : 'hit';
 }
 
+export function formatBadge(type: Marker['type'], value: number): string {
+  return type === 'flagged' ? `${value}?` : String(value);
+}
+
 /** Where every hit is worth the same, as pellets are, only the exceptions carry a badge. */
 export function createMarkers(holes: ScoredHole[], stage: Stage): Marker[] {
   const [topValue, nextValue] = listHitValues(stage);
@@ -21,8 +25,7 @@ export function createMarkers(holes: ScoredHole[], stage: Stage): Marker[] {
     const { id, x, y, radius, value } = hole;
     const type = getMarkerType(hole);
     const hasBadge = type === 'flagged' || (type === 'hit' && value !== unlabeledValue);
-    const label = type === 'flagged' ? `${value}?` : String(value);
-    return { id, x, y, radius, type, label: hasBadge ? label : null };
+    return { id, x, y, radius, type, label: hasBadge ? formatBadge(type, value) : null };
   });
 }
 

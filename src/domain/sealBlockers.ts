@@ -11,9 +11,12 @@ import {
   listSheets,
 } from './sheets';
 
-/** An unmet seal precondition. The server refuses a record that has one. */
+/** An unmet seal precondition. The server checks all but `score_unsaved`, which only a draft has. */
 export type SealBlocker =
-  | { code: 'target_missing' | 'refire_pending' | 'hits_invalid'; sheet: CourseSheet }
+  | {
+      code: 'target_missing' | 'refire_pending' | 'hits_invalid' | 'score_unsaved';
+      sheet: CourseSheet;
+    }
   | { code: 'signature_missing'; signer: Signer }
   | { code: 'serial_missing' | 'termination_reason_missing' | 'correction_reason_missing' };
 
@@ -31,9 +34,7 @@ function hasValidHits({ hits, score }: TargetImage, { stage, maxHitCount }: Cour
 }
 
 /** Returns the sheets that still need a scored photo. A terminated session needs none. */
-export function listSheetBlockers(
-  session: SessionContent,
-): Extract<SealBlocker, { sheet: CourseSheet }>[] {
+export function listSheetBlockers(session: SessionContent): SealBlocker[] {
   if (session.termination) return [];
   return listSheets(session.course).flatMap((sheet) => {
     const target = findCountedTarget(session, sheet);
@@ -43,7 +44,7 @@ export function listSheetBlockers(
 }
 
 export function listSealBlockers(session: SessionContent): SealBlocker[] {
-  const blockers: SealBlocker[] = listSheetBlockers(session);
+  const blockers = listSheetBlockers(session);
   for (const target of session.targetImages) {
     const sheet = getSheet(session.course, target);
     if (!hasValidHits(target, sheet)) blockers.push({ code: 'hits_invalid', sheet });
@@ -72,6 +73,8 @@ export function formatSealBlocker(blocker: SealBlocker): string {
       return `${formatSheetName(blocker.sheet)} needs its re-fire target`;
     case 'hits_invalid':
       return `${formatSheetName(blocker.sheet)} has hits that the course does not allow`;
+    case 'score_unsaved':
+      return `${formatSheetName(blocker.sheet)} has unsaved score changes`;
     case 'signature_missing':
       return blocker.signer === 'guard' ? 'Guard signature missing' : 'Trainer signature missing';
     case 'serial_missing':

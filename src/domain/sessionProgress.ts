@@ -6,6 +6,7 @@ import type { SealBlocker } from './sealBlockers';
 import type { CourseSheet, SheetReference } from './sheets';
 
 import { findCurrentTarget } from './pendingPhoto';
+import { findScoreEdit } from './scoreEdits';
 import { computeOutcome } from './scoring';
 import { listSealBlockers } from './sealBlockers';
 import { findCountedTarget, findSupersedingRefire, isSameSheet, listSheets } from './sheets';
@@ -63,18 +64,30 @@ export function computeRunningOutcome(session: SessionContent): Outcome {
   return computeOutcome({ ...session, targetImages });
 }
 
-/** Adds to the record's seal blockers each scored sheet whose replacement photo is not scored yet. */
+/** Returns the scored sheets whose editor holds changes that were neither saved nor discarded. */
+function listEditedSheets(draft: Draft): CourseSheet[] {
+  return listSheets(draft.content.course).filter((sheet) => {
+    const target = findCurrentTarget(draft.content, sheet);
+    return target && getSheetStatus(draft, sheet) === 'scored' && findScoreEdit(draft, target.id);
+  });
+}
+
+/** Adds to the record's seal blockers each unscored replacement photo and each unsaved score edit. */
 export function listDraftBlockers(draft: Draft): SealBlocker[] {
   const replacementBlockers = listUnscoredSheets(draft)
     .filter((sheet) => findCurrentTarget(draft.content, sheet))
     .map((sheet): SealBlocker => ({ code: 'target_missing', sheet }));
-  return [...replacementBlockers, ...listSealBlockers(draft.content)];
+  const editBlockers = listEditedSheets(draft).map((sheet): SealBlocker => ({
+    code: 'score_unsaved',
+    sheet,
+  }));
+  return [...replacementBlockers, ...editBlockers, ...listSealBlockers(draft.content)];
 }
 
 export function getNextStep(draft: Draft): SessionStep {
   const unscoredSheets = listUnscoredSheets(draft);
   if (unscoredSheets.some((sheet) => isPhotoNeeded(draft, sheet))) return 'photo';
-  if (unscoredSheets.length > 0) return 'score';
+  if (unscoredSheets.length > 0 || listEditedSheets(draft).length > 0) return 'score';
   const blockers = listSealBlockers(draft.content);
   if (blockers.some(({ code }) => code !== 'signature_missing')) return 'details';
   return blockers.length > 0 ? 'signatures' : 'seal';

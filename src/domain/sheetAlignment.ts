@@ -22,7 +22,7 @@ const ROTATION_PENALTY = 10;
 const ANGLE_BIN_COUNT = 180;
 const TRIED_ANGLE_COUNT = 8;
 
-export interface MarkedPhoto {
+interface MarkedPhoto {
   rings: Rings;
   holes: Circle[];
 }

@@ -10,7 +10,7 @@ export type Verification =
   | { status: 'modified'; difference: 'record' }
   | { status: 'modified'; difference: 'files'; files: RecordFile[] };
 
-export interface Hashers {
+interface Hashers {
   hashText: HashText;
   /** Hashes the bytes stored under the name `hash`; null when there is no such file. */
   hashFile: (hash: string) => Promise<string | null>;

@@ -27,6 +27,10 @@ export interface FrameTransform {
   offsetY: number;
 }
 
+export function isSameViewport(first: Viewport, second: Viewport): boolean {
+  return first.x === second.x && first.y === second.y && first.zoom === second.zoom;
+}
+
 function getFitScale({ imageSize, frameSize }: ViewportBounds): number {
   return Math.min(frameSize.width / imageSize.width, frameSize.height / imageSize.height);
 }

@@ -17,6 +17,7 @@ interface Props<Value> {
   label: string;
   choices: readonly Choice<Value>[];
   value: Value | null;
+  gap?: number;
   onChange(value: Value): void;
 }
 
@@ -25,11 +26,12 @@ export function ChoiceGroup<Value extends string | number>({
   label,
   choices,
   value,
+  gap = spacing.small,
   onChange,
 }: Props<Value>) {
   const colors = useColors();
   return (
-    <Row aria-label={label} gap={spacing.small} role="radiogroup" wrap>
+    <Row aria-label={label} gap={gap} role="radiogroup" wrap>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         const color = isSelected ? 'onPrimary' : 'textPrimary';
@@ -64,6 +66,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: spacing.gap,
+    padding: spacing.small,
   },
 });

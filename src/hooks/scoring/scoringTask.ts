@@ -1,4 +1,5 @@
 import type { Draft } from '@/domain/draft';
+import type { EditorState } from '@/domain/editorState';
 import type { PendingPhoto } from '@/domain/pendingPhoto';
 import type { MatchContext } from '@/domain/sameSheet';
 import type { CourseSheet } from '@/domain/sheets';
@@ -6,6 +7,7 @@ import type { TargetImage } from '@/domain/target';
 
 import { findCurrentTarget, findPendingPhoto } from '@/domain/pendingPhoto';
 import { listSourcePhotos } from '@/domain/sameSheet';
+import { findScoreEdit } from '@/domain/scoreEdits';
 
 /** The photo that is being scored, and what it belongs to. */
 export interface ScoringTask {
@@ -16,6 +18,8 @@ export interface ScoringTask {
   editedTarget: TargetImage | undefined;
   /** The saved target that a pending `photo` would replace. */
   replacedTarget: TargetImage | undefined;
+  /** The unsaved work on `photo` that the draft holds. */
+  storedState: EditorState | undefined;
   matchContext: MatchContext;
 }
 
@@ -25,12 +29,14 @@ export function findScoringTask(draft: Draft, sheet: CourseSheet): ScoringTask |
   const target = findCurrentTarget(draft.content, sheet);
   const photo = pendingPhoto ?? target;
   if (!photo) return null;
+  const editedTarget = pendingPhoto ? undefined : target;
   return {
     draft,
     sheet,
     photo,
-    editedTarget: pendingPhoto ? undefined : target,
+    editedTarget,
     replacedTarget: pendingPhoto ? target : undefined,
+    storedState: editedTarget ? findScoreEdit(draft, editedTarget.id) : pendingPhoto?.editorState,
     matchContext: { photo, sources: listSourcePhotos(draft.content, photo) },
   };
 }

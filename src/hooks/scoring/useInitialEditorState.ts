@@ -21,7 +21,7 @@ interface InitialEditorState {
 
 /** Restores the saved work on the task's photo, or else runs the detector on it. */
 export function useInitialEditorState(task: ScoringTask): InitialEditorState {
-  const { draft, sheet, photo, editedTarget, matchContext } = task;
+  const { draft, sheet, photo, editedTarget, storedState, matchContext } = task;
   const { targetType } = draft.content.course;
   const { detector } = useServices();
   const dispatch = useAppDispatch();
@@ -32,7 +32,7 @@ export function useInitialEditorState(task: ScoringTask): InitialEditorState {
   }
 
   const [initialState, setInitialState] = useState(() => {
-    const state = editedTarget ? restoreEditorState(editedTarget, sheet.stage) : photo.editorState;
+    const state = storedState ?? (editedTarget && restoreEditorState(editedTarget, sheet.stage));
     return state ? matchState(state) : null;
   });
 

@@ -1,8 +1,8 @@
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import type { DragEdit } from '@/domain/editorActions';
 import type { Point } from '@/domain/geometry';
 import type { Scene } from '@/domain/overlayLayout';
 import type { RingHandle } from '@/domain/ringHandles';
-import type { Rings } from '@/domain/target';
 import type { ViewportController } from '@/hooks/ui/useViewport';
 import type { DragHandler } from '@/hooks/ui/useViewportGestures';
 
@@ -32,8 +32,10 @@ interface Options {
   /** While there are handles, hits cannot be dragged. */
   handles: RingHandle[];
   controller: ViewportController;
-  onMoveHit(holeId: number, position: Point): void;
-  onChangeRings(rings: Rings): void;
+  /** Runs on the JavaScript thread for each movement. */
+  onUpdate(edit: DragEdit): void;
+  /** Runs on the JavaScript thread; `edit` is null for a cancelled drag. */
+  onEnd(edit: DragEdit | null): void;
 }
 
 interface SceneDrag {
@@ -43,9 +45,9 @@ interface SceneDrag {
   drag: DragHandler;
 }
 
-/** Drags hits and ring handles on the UI thread. React hears of a drag only when it ends. */
+/** Drags hits and ring handles on the UI thread. */
 export function useSceneDrag(options: Options): SceneDrag {
-  const { scene, handles, onMoveHit, onChangeRings } = options;
+  const { scene, handles, onUpdate, onEnd } = options;
   const { transform, bounds } = options.controller;
   const liveScene = useSharedValue(scene);
   const focus = useSharedValue<DragFocus | null>(null);
@@ -85,6 +87,13 @@ export function useSceneDrag(options: Options): SceneDrag {
     return true;
   }
 
+  function getEdit(subject: DragSubject, position: Point): DragEdit {
+    'worklet';
+    return 'handle' in subject
+      ? { rings: liveScene.get().rings }
+      : { holeId: subject.markerId, position };
+  }
+
   function updateDrag(finger: Point): void {
     'worklet';
     const dragStart = start.get();
@@ -108,6 +117,7 @@ export function useSceneDrag(options: Options): SceneDrag {
       liveScene.set({ ...startScene, markers, selectedMarkerId: subject.markerId });
     }
     focus.set({ position, finger, scale: transform.get().scale });
+    scheduleOnRN(onUpdate, getEdit(subject, position));
   }
 
   function endDrag(isCancelled: boolean): void {
@@ -117,10 +127,8 @@ export function useSceneDrag(options: Options): SceneDrag {
     start.set(null);
     focus.set(null);
     if (!dragStart || !dragEnd) return;
-    const { subject } = dragStart;
     if (isCancelled) liveScene.set(dragStart.scene);
-    else if ('handle' in subject) scheduleOnRN(onChangeRings, liveScene.get().rings);
-    else scheduleOnRN(onMoveHit, subject.markerId, dragEnd.position);
+    scheduleOnRN(onEnd, isCancelled ? null : getEdit(dragStart.subject, dragEnd.position));
   }
 
   return { liveScene, focus, drag: { startDrag, updateDrag, endDrag } };

@@ -3,20 +3,19 @@ import type { RenderRequest } from './useAnnotatedRender';
 import type { ScoringEditor } from './useScoringEditor';
 
 import { useNavigation } from '@react-navigation/native';
-import { canonicalize } from 'json-canonicalize';
 import { useState } from 'react';
 
 import { createTargetScore } from '@/domain/editorConversion';
 import { formatCount } from '@/domain/formatting';
 import { saveTargetImage } from '@/domain/pendingPhoto';
 import { useFeedback } from '@/hooks/feedback/useFeedback';
-import { useLeaveConfirmation } from '@/hooks/feedback/useLeaveConfirmation';
 import { useSignatureClearConfirmation } from '@/hooks/session/useSignatureClearConfirmation';
 import { useAppDispatch } from '@/hooks/store';
 import { useServices } from '@/platform/ServicesContext';
 import { getErrorMessage, releaseEvidence, updateDraft } from '@/store';
 
 import { useAnnotatedRender } from './useAnnotatedRender';
+import { useUnsavedWork } from './useUnsavedWork';
 
 interface ScoreSaving {
   isSaving: boolean;
@@ -35,19 +34,7 @@ export function useScoreSaving(task: ScoringTask, editor: ScoringEditor): ScoreS
   const confirmSignatureClear = useSignatureClearConfirmation();
   const { request, renderAnnotatedImage } = useAnnotatedRender(photo);
   const [isSaving, setIsSaving] = useState(false);
-
-  const score = createTargetScore(editor.state, sheet.stage);
-  const hasEdits =
-    !!editedTarget &&
-    editor.canUndo &&
-    canonicalize({ ...editedTarget, ...score }) !== canonicalize(editedTarget);
-  const allowLeaving = useLeaveConfirmation(hasEdits, {
-    title: 'Discard your changes?',
-    message: `The saved score of ${formatCount(editedTarget?.score ?? 0, 'point')} will stay.`,
-    confirmLabel: 'Discard changes',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+  const { hasScoreEdit, allowLeaving } = useUnsavedWork(task, editor);
 
   async function confirmMisses(): Promise<boolean> {
     const missCount = -editor.surplusCount;
@@ -65,6 +52,7 @@ export function useScoreSaving(task: ScoringTask, editor: ScoringEditor): ScoreS
     const annotatedHash = await renderAnnotatedImage();
     const { editorState, ...photoFields } = photo;
     const id = editedTarget?.id ?? crypto.createUuid();
+    const score = createTargetScore(editor.state, sheet.stage);
     const target = { ...photoFields, ...score, id, annotatedHash };
     try {
       await dispatch(updateDraft(sessionId, (draft) => saveTargetImage(draft, target)));
@@ -75,7 +63,7 @@ export function useScoreSaving(task: ScoringTask, editor: ScoringEditor): ScoreS
   }
 
   async function saveScore(): Promise<void> {
-    if (editedTarget && !hasEdits) return navigation.goBack();
+    if (editedTarget && !hasScoreEdit) return navigation.goBack();
     if (!(await confirmMisses()) || !(await confirmSignatureClear([sessionId]))) return;
     setIsSaving(true);
     try {

@@ -1,7 +1,9 @@
+import type { DragEdit } from '@/domain/editorActions';
 import type { EditorState } from '@/domain/editorState';
 import type { Point } from '@/domain/geometry';
 import type { ScoredHole } from '@/domain/hitScoring';
 import type { Rings } from '@/domain/target';
+import type { DragPreview } from './dragPreview';
 import type { ScoringTask } from './scoringTask';
 
 import { useMemo, useState } from 'react';
@@ -13,6 +15,7 @@ import { scoreHoles } from '@/domain/hitScoring';
 import { matchSameSheet } from '@/domain/sameSheet';
 import { useFeedback } from '@/hooks/feedback/useFeedback';
 
+import { createDragPreview } from './dragPreview';
 import { useEditorHistory } from './useEditorHistory';
 
 export interface ScoringEditor {
@@ -23,13 +26,17 @@ export interface ScoringEditor {
   surplusCount: number;
   selectedHole: ScoredHole | undefined;
   isAdjustingRings: boolean;
+  dragPreview: DragPreview;
   canUndo: boolean;
   undoEdit(): void;
   selectHole(holeId: number | null): void;
   addHit(position: Point): void;
   addHitThroughHole(hole: ScoredHole): void;
   includeHole(hole: ScoredHole): void;
-  moveHit(holeId: number, position: Point): void;
+  /** Shows the values that `edit` would give, without applying it. */
+  previewDrag(edit: DragEdit): void;
+  /** `edit` is null for a cancelled drag. */
+  finishDrag(edit: DragEdit | null): void;
   setHitValue(hole: ScoredHole, value: number): void;
   excludeHit(hole: ScoredHole): void;
   removeHole(hole: ScoredHole): void;
@@ -44,10 +51,11 @@ export interface ScoringEditor {
 export function useScoringEditor(task: ScoringTask, initialState: EditorState): ScoringEditor {
   const { stage, maxHitCount } = task.sheet;
   const { showToast } = useFeedback();
-  const history = useEditorHistory(task, initialState);
+  const history = useEditorHistory(initialState);
   const { state, getLatestState, pushState } = history;
   const [selectedHoleId, selectHole] = useState<number | null>(null);
   const [isRingPanelOpen, setIsRingPanelOpen] = useState(false);
+  const [dragPreview] = useState(createDragPreview);
   const holes = useMemo(() => scoreHoles(state, stage), [stage, state]);
   const hits = filterHoles(holes, 'counted');
 
@@ -90,15 +98,20 @@ export function useScoringEditor(task: ScoringTask, initialState: EditorState): 
     surplusCount: hits.length - maxHitCount,
     selectedHole: holes.find((hole) => hole.id === selectedHoleId),
     isAdjustingRings: isRingPanelOpen || state.ringStatus !== 'confirmed',
+    dragPreview,
     canUndo: history.canUndo,
     undoEdit: history.undoEdit,
     selectHole,
     addHit: (position) => countHit((current) => matchState(actions.addHit(current, position))),
     addHitThroughHole: (hole) => countHit((current) => actions.addHitThroughHole(current, hole)),
     includeHole: ({ id }) => countHit((current) => actions.includeHole(current, id), id),
-    moveHit(holeId, position) {
-      applyEdit((current) => actions.moveHit(current, holeId, position));
-      selectHole(holeId);
+    previewDrag: (edit) =>
+      dragPreview.setHoles(scoreHoles(actions.applyDragEdit(getLatestState(), edit), stage)),
+    finishDrag(edit) {
+      dragPreview.setHoles(null);
+      if (!edit) return;
+      applyEdit((current) => actions.applyDragEdit(current, edit));
+      if ('holeId' in edit) selectHole(edit.holeId);
     },
     setHitValue: (hole, value) => applyEdit((current) => actions.setHitValue(current, hole, value)),
     excludeHit: ({ id }) => applyEdit((current) => actions.excludeHit(current, id)),

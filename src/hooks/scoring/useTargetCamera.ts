@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { isCaptureFailure } from '@/hooks/capture/usePhotoCapture';
 import { useSheetCapture } from '@/hooks/capture/useSheetCapture';
 
-export interface TargetCamera {
+interface TargetCamera {
   failure: CaptureFailure | null;
   /** A call while the camera is open joins the open one. */
   openCamera(replacementReason?: string): Promise<CaptureOutcome>;

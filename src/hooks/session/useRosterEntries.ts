@@ -2,7 +2,7 @@ import type { Guard } from '@/domain/roster';
 
 import { useMemo } from 'react';
 
-import { groupLicensesByGuard, isLicenseExpired } from '@/domain/requalification';
+import { groupLicensesByGuard, hasExpiredLicense } from '@/domain/requalification';
 import { createSearch } from '@/domain/text';
 import { useAppSelector } from '@/hooks/store';
 import { useToday } from '@/hooks/ui/useToday';
@@ -32,11 +32,13 @@ export function useRosterEntries(query: string, requiredState?: string): RosterE
     return guards
       .filter((guard) => guard.active)
       .map((guard) => {
-        const held = licensesByGuardId.get(guard.id) ?? [];
+        const guardLicenses = licensesByGuardId.get(guard.id) ?? [];
         return {
           guard,
-          states: [...new Set([guard.licenseState, ...held.map((license) => license.state)])],
-          hasExpiredLicense: held.some(({ expiresOn }) => isLicenseExpired(expiresOn, today)),
+          states: [
+            ...new Set([guard.licenseState, ...guardLicenses.map((license) => license.state)]),
+          ],
+          hasExpiredLicense: hasExpiredLicense(guardLicenses, today),
         };
       })
       .filter(({ states }) => requiredState === undefined || states.includes(requiredState));

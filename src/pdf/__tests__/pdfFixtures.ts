@@ -41,7 +41,7 @@ export async function buildInput(
   };
 }
 
-export interface TextLine {
+interface TextLine {
   text: string;
   /** Points from the top of the page. */
   top: number;

@@ -19,7 +19,7 @@ type Block = Box & BlockOptions;
 /** Content that may continue on the next page. */
 export type Flow = (fonts: Fonts) => Block[];
 
-export interface PositionedBox {
+interface PositionedBox {
   box: Box;
   top: number;
 }

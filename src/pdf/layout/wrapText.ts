@@ -1,6 +1,6 @@
 const ELLIPSIS = '…';
 
-export type MeasureWidth = (text: string) => number;
+type MeasureWidth = (text: string) => number;
 
 /** Splits a word that is wider than `maxWidth` into parts that fit. */
 function splitWord(word: string, maxWidth: number, measureWidth: MeasureWidth): string[] {

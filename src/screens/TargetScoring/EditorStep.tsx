@@ -9,7 +9,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Button, IconButton } from '@/components/atoms';
-import { formatCount } from '@/domain/formatting';
 import { fitViewport } from '@/domain/viewport';
 import { useScoreSaving } from '@/hooks/scoring/useScoreSaving';
 import { useScoringEditor } from '@/hooks/scoring/useScoringEditor';
@@ -63,8 +62,7 @@ export function EditorStep({ task, uri, initialState }: Props) {
   function getPrimaryAction(): ComponentProps<typeof Button> {
     if (isAdjustingRings) return { icon: Check, label: 'Use these rings', onPress: confirmRings };
     if (surplusCount <= 0) return { icon: Check, label: 'Save score', onPress: saveScore };
-    const label = `Leave out ${formatCount(surplusCount, 'hit')} to save`;
-    return { label, isDisabled: true, onPress: saveScore };
+    return { label: 'Too many hits to save', isDisabled: true, onPress: saveScore };
   }
 
   return (

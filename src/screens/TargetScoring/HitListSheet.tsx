@@ -5,7 +5,7 @@ import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
 import { Button, Divider, Pill, Row, Text } from '@/components/atoms';
 import { ListRow, Sheet } from '@/components/molecules';
 import { filterHoles } from '@/domain/editorState';
@@ -41,7 +41,7 @@ function HoleRow({ hole, stage, editor }: Props & { hole: ScoredHole }) {
       />
       {isSelected && (
         <View style={styles.controls}>
-          <HoleControls editor={editor} hole={hole} stage={stage} />
+          <HoleControls editor={editor} hole={hole} isInList stage={stage} />
         </View>
       )}
     </View>
@@ -56,7 +56,11 @@ export function HitListSheet({ stage, editor, onDismiss }: Props & { onDismiss()
   return (
     <Sheet onDismiss={onDismiss} title="Hits">
       <Row justify="space-between">
-        <Text aria-live="polite" color="textSecondary">
+        <Text
+          aria-live="polite"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {formatCount(hits.length, 'hit')}, {formatCount(sumHitValues(hits), 'point')}
         </Text>
         <Button isCompact label="Done" onPress={onDismiss} />

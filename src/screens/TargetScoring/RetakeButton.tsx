@@ -4,9 +4,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { Button, IconButton, Text } from '@/components/atoms';
+import { spacing } from '@/assets/theme';
+import { Button, Column, IconButton, Text } from '@/components/atoms';
 import { FormField, Sheet } from '@/components/molecules';
 import { CaptureFailureSheet, FormSheet } from '@/components/organisms';
 import { formatCount } from '@/domain/formatting';
@@ -91,15 +93,17 @@ export function RetakeButton({ task, hasEdits = false, isDisabled }: Props) {
       {isAsking && !editedTarget && (
         <Sheet onDismiss={() => setIsAsking(false)} title="Retake this photo?">
           <Text color="textSecondary">This photo and your marks on it will be discarded.</Text>
-          <Button icon={Camera} label="Take new photo" onPress={() => openCamera()} />
-          {replacedTarget && (
-            <Button
-              label={`Go back to the saved photo, ${formatCount(replacedTarget.score, 'point')}`}
-              onPress={keepSavedPhoto}
-              variant="secondary"
-            />
-          )}
-          <Button label="Cancel" onPress={() => setIsAsking(false)} variant="secondary" />
+          <Column gap={spacing.small} style={styles.answers}>
+            <Button icon={Camera} label="Take new photo" onPress={() => openCamera()} />
+            {replacedTarget && (
+              <Button
+                label={`Go back to the saved photo, ${formatCount(replacedTarget.score, 'point')}`}
+                onPress={keepSavedPhoto}
+                variant="secondary"
+              />
+            )}
+            <Button label="Cancel" onPress={() => setIsAsking(false)} variant="secondary" />
+          </Column>
         </Sheet>
       )}
       {camera.failure && (
@@ -112,3 +116,7 @@ export function RetakeButton({ task, hasEdits = false, isDisabled }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { marginTop: spacing.small },
+});

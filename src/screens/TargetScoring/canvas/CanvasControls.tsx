@@ -14,6 +14,7 @@ import { Pill, Row } from '@/components/atoms';
 import { filterHoles } from '@/domain/editorState';
 import { formatCount } from '@/domain/formatting';
 import { isSameSheet } from '@/domain/sheets';
+import { useLiveTotal } from '@/hooks/scoring/useLiveScore';
 
 import { PillButton } from '../PillButton';
 
@@ -46,6 +47,17 @@ function formatSameSheetStatus(
   return `${formatCount(holeCount, 'hole')} from ${stages} stages`;
 }
 
+/** The ring panel covers the total, which moving the rings changes. */
+function TotalPill({ editor }: { editor: ScoringEditor }) {
+  const total = useLiveTotal(editor);
+  if (editor.hits.length === 0 || editor.surplusCount > 0) return null;
+  return (
+    <View style={styles.status}>
+      <Pill label={formatCount(total, 'point')} />
+    </View>
+  );
+}
+
 interface Props {
   task: ScoringTask;
   editor: ScoringEditor;
@@ -74,7 +86,9 @@ export function CanvasControls({ task, editor, onReviewNext, onOpenSameSheet }: 
             <Pill {...describeRings(editor)} />
           </View>
         )}
-        {!isAdjustingRings && (
+        {isAdjustingRings ? (
+          <TotalPill editor={editor} />
+        ) : (
           <PillButton icon={Move} label="Adjust rings" onPress={editor.startAdjustingRings} />
         )}
       </Row>

@@ -4,16 +4,17 @@ import type { Point } from '@/domain/geometry';
 import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
 import type { ViewportController } from '@/hooks/ui/useViewport';
 
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ZoomableView } from '@/components/organisms';
 import { getDistance, isInside } from '@/domain/geometry';
 import { findTouchedMarkers } from '@/domain/overlayLayout';
 import { listRingHandles } from '@/domain/ringHandles';
-import { createMarkers, listSceneExtent } from '@/domain/scene';
-import { fitViewport, mapToImage } from '@/domain/viewport';
+import { createMarkers } from '@/domain/scene';
+import { mapToImage } from '@/domain/viewport';
 import { useSceneDrag } from '@/hooks/scoring/useSceneDrag';
+import { useSceneFraming } from '@/hooks/scoring/useSceneFraming';
 
 import { Magnifier } from './Magnifier';
 import { RingHandles } from './RingHandles';
@@ -22,8 +23,6 @@ import { ValueBadges } from './ValueBadges';
 
 /** In dp. It is smaller than a drag's reach, so that a hit can be added close to another. */
 const TAP_RADIUS = 18;
-/** In dp, around the rings and the holes when the view is framed on them. */
-const SCENE_PADDING = 44;
 
 interface Props {
   uri: string;
@@ -46,7 +45,7 @@ export function TargetCanvas({
 }: Props) {
   const { holes, isAdjustingRings } = editor;
   const { rings } = editor.state;
-  const { transform, bounds, isMeasured } = controller;
+  const { transform, bounds } = controller;
   const selectedMarkerId = editor.selectedHole?.id ?? null;
 
   const scene = useMemo(
@@ -61,16 +60,10 @@ export function TargetCanvas({
     scene,
     handles,
     controller,
-    onMoveHit: editor.moveHit,
-    onChangeRings: editor.setRings,
+    onUpdate: editor.previewDrag,
+    onEnd: editor.finishDrag,
   });
-
-  const frameScene = useEffectEvent(() =>
-    controller.animateTo(fitViewport(listSceneExtent(scene), bounds, SCENE_PADDING)),
-  );
-  useEffect(() => {
-    if (isMeasured) frameScene();
-  }, [isAdjustingRings, isMeasured]);
+  useSceneFraming(scene, controller, isAdjustingRings);
 
   function handleTap(finger: Point): void {
     if (isAdjustingRings) return;
@@ -107,7 +100,12 @@ export function TargetCanvas({
             transform={transform}
           />
         ) : (
-          <ValueBadges markers={scene.markers} scene={liveScene} transform={transform} />
+          <ValueBadges
+            editor={editor}
+            markers={scene.markers}
+            scene={liveScene}
+            transform={transform}
+          />
         )}
       </ZoomableView>
       {children}

@@ -12,6 +12,7 @@ import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
 import { Button, Column, Icon, Row, Text, Touchable } from '@/components/atoms';
 import { formatHoleName, formatHoleNote } from '@/domain/holeDescription';
 import { listHitValues } from '@/domain/scoring';
+import { useLiveHitValue } from '@/hooks/scoring/useLiveScore';
 
 import { ChoiceStrip } from './ChoiceStrip';
 
@@ -39,27 +40,32 @@ interface Props {
   hole: ScoredHole;
   stage: Stage;
   editor: ScoringEditor;
+  /** Omits the hole's name and note, which the list's row shows. */
+  isInList?: boolean;
 }
 
-function HitControls({ hole, stage, editor }: Props) {
+function HitControls({ hole, stage, editor, isInList }: Props) {
   const name = formatHoleName(hole, editor.holes);
   const note = formatHoleNote(hole);
+  const liveValue = useLiveHitValue(editor, hole.id);
   return (
     <Column gap={spacing.tight}>
       <Row gap={0} wrap>
-        <Column gap={0} style={styles.heading}>
-          <Text variant="bodyStrong">{name}</Text>
-          {note && (
-            <Text
-              color={hole.reviewReason ? 'warning' : 'textSecondary'}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              variant="label"
-            >
-              {note}
-            </Text>
-          )}
-        </Column>
-        <Row gap={0} style={styles.actions} wrap>
+        {!isInList && (
+          <Column gap={0} style={styles.heading}>
+            <Text variant="bodyStrong">{name}</Text>
+            {note && (
+              <Text
+                color={hole.reviewReason ? 'warning' : 'textSecondary'}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                variant="label"
+              >
+                {note}
+              </Text>
+            )}
+          </Column>
+        )}
+        <Row gap={0} style={isInList ? styles.listActions : styles.actions} wrap>
           <HoleAction
             accessibilityLabel="Add shot through this hole"
             icon={CirclePlus}
@@ -84,7 +90,7 @@ function HitControls({ hole, stage, editor }: Props) {
         choices={listHitValues(stage).map((value) => ({ value, label: String(value) }))}
         label={`Points for ${name.toLowerCase()}`}
         onChange={(value) => editor.setHitValue(hole, value)}
-        value={hole.value}
+        value={liveValue}
       />
     </Column>
   );
@@ -92,13 +98,13 @@ function HitControls({ hole, stage, editor }: Props) {
 
 /** What can be done with the selected hole. */
 export function HoleControls(props: Props) {
-  const { hole, editor } = props;
+  const { hole, editor, isInList } = props;
   if (hole.status === 'counted') return <HitControls {...props} />;
   const isMatched = hole.status === 'matched';
   return (
     <Column gap={spacing.small}>
       <Column gap={0}>
-        <Text variant="bodyStrong">{formatHoleName(hole, editor.holes)}</Text>
+        {!isInList && <Text variant="bodyStrong">{formatHoleName(hole, editor.holes)}</Text>}
         <Text color="textSecondary" variant="caption">
           {isMatched ? 'Another photo of this paper has it.' : 'It is shown, and not scored.'}
         </Text>
@@ -106,7 +112,7 @@ export function HoleControls(props: Props) {
       <Button
         icon={CirclePlus}
         isCompact
-        label={isMatched ? 'Count a new shot here' : 'Count this hole'}
+        label={isMatched ? 'Count a new shot' : 'Count this hole'}
         onPress={() => (isMatched ? editor.addHitThroughHole(hole) : editor.includeHole(hole))}
         variant="secondary"
       />
@@ -117,5 +123,6 @@ export function HoleControls(props: Props) {
 const styles = StyleSheet.create({
   heading: { flexBasis: MIN_HEADING_WIDTH, flexGrow: 1, flexShrink: 1 },
   actions: { flexShrink: 1 },
+  listActions: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-around' },
   action: { alignItems: 'center', gap: 2, justifyContent: 'center', paddingHorizontal: 6 },
 });

@@ -1,8 +1,6 @@
 import type { EditorState } from '@/domain/editorState';
 import type { ScoringEditor } from '@/hooks/scoring/useScoringEditor';
 
-import Expand from 'lucide-react-native/icons/expand';
-import Shrink from 'lucide-react-native/icons/shrink';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';
@@ -19,21 +17,21 @@ const ALL_RINGS = -1;
 const INSTRUCTIONS: Record<EditorState['ringStatus'], { title: string; message: string }> = {
   unplaced: {
     title: 'Place the rings by hand',
-    message: 'Drag the middle handle to the center, then each edge handle onto the outer ring.',
+    message: 'Center the middle handle, then drag each edge onto the outer ring.',
   },
   uncertain: {
     title: 'Is each value on the right ring?',
-    message: 'A ring may be shot away or cropped. If the values are one ring off, shift them.',
+    message: 'If they are one ring off, shift them.',
   },
   confirmed: {
     title: 'Line up the rings',
-    message: 'Drag the handles to move, scale, rotate and tilt them, or pick one ring to resize.',
+    message: 'Drag the handles, or pick one ring to resize.',
   },
 };
 
 const SHIFTS = [
-  { direction: 'inward', label: 'Shift in', icon: Shrink },
-  { direction: 'outward', label: 'Shift out', icon: Expand },
+  { direction: 'inward', label: 'Shift in' },
+  { direction: 'outward', label: 'Shift out' },
 ] as const;
 
 interface Props {
@@ -68,11 +66,10 @@ export function RingPanel({ editor, selectedRingIndex, onSelectRing }: Props) {
       />
       {ringStatus !== 'unplaced' && (
         <ButtonRow>
-          {SHIFTS.map(({ direction, label, icon }) => {
+          {SHIFTS.map(({ direction, label }) => {
             const shiftedRings = shiftRings(rings, direction);
             return (
               <Button
-                icon={icon}
                 isCompact
                 isDisabled={!areRingsUsable(shiftedRings)}
                 key={direction}

@@ -76,7 +76,7 @@ export function ScoreGuidance({ task, editor, onReviewNext }: Props) {
   }
   return (
     <Notice
-      message="Tap a marker to change it, or drag it. Pinch to zoom."
+      message="Tap or drag a marker to change it."
       title={surplusCount === 0 ? 'Every shot is marked' : 'Tap a hole to add a hit'}
       tone={surplusCount === 0 ? 'success' : 'neutral'}
     />

@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, spacing, typography } from '@/assets/theme';
 import { Row, Text } from '@/components/atoms';
 import { formatCount } from '@/domain/formatting';
-import { computeSheetMaxScore, sumHitValues } from '@/domain/scoring';
+import { computeSheetMaxScore } from '@/domain/scoring';
+import { useLiveTotal } from '@/hooks/scoring/useLiveScore';
 
 import { PillButton } from '../PillButton';
 import { HoleControls } from './HoleControls';
@@ -15,6 +16,11 @@ import { ScoreGuidance } from './ScoreGuidance';
 
 /** The height of a selected hit's controls, so that selecting one does not resize the photo. */
 const DETAIL_HEIGHT = 100;
+
+function LiveTotal({ editor }: { editor: ScoringEditor }) {
+  const total = useLiveTotal(editor);
+  return <Text variant="headline">{editor.surplusCount > 0 ? '–' : total}</Text>;
+}
 
 interface Props {
   task: ScoringTask;
@@ -39,8 +45,7 @@ export function ScorePanel({ task, editor, onReviewNext, onOpenList }: Props) {
           style={styles.total}
           variant="caption"
         >
-          <Text variant="headline">{isOverLimit ? '–' : sumHitValues(hits)}</Text> of{' '}
-          {formatCount(computeSheetMaxScore(sheet), 'point')}
+          <LiveTotal editor={editor} /> of {formatCount(computeSheetMaxScore(sheet), 'point')}
         </Text>
         <PillButton
           accessibilityLabel={`${hitCountLabel}, show as a list`}
