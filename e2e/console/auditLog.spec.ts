@@ -7,7 +7,7 @@ test('a void reads as a sentence with its reason', async ({ adminPage, company }
   await company.adminApi.post(`/sessions/${record.id}/void`, { reason: 'Wrong lane.' });
   await adminPage.goto('/console/audit-log');
 
-  await chooseOption(adminPage, 'Filter by event', 'Voided records');
+  await chooseOption(adminPage, 'Event', 'Voided records');
 
   await expect(adminPage.locator('tbody tr')).toHaveText([
     /Jo Mercer voided the record of Marcus Bell, Annual.*Reason: Wrong lane\./,

@@ -42,8 +42,6 @@ export const componentDefaults: MantineThemeComponents = {
     },
   },
   Pagination: { classNames: { control: classes.pageControl } },
-  Radio: { defaultProps: { iconColor: ON_PRIMARY }, classNames: { radio: classes.checkbox } },
-  SegmentedControl: { defaultProps: { withItemsBorders: false } },
   Select: { defaultProps: { checkIconPosition: 'right', comboboxProps: { shadow: 'md' } } },
   Skeleton: { classNames: { root: classes.skeleton } },
   Switch: {
@@ -51,5 +49,4 @@ export const componentDefaults: MantineThemeComponents = {
     classNames: { track: classes.switchTrack },
   },
   Tabs: { classNames: { tab: classes.tab } },
-  Tooltip: { defaultProps: { events: { hover: true, focus: true, touch: true } } },
 };

@@ -9,8 +9,7 @@
   font-size: 0.875rem;
   font-weight: 600;
 
-  &[data-size='xs'],
-  &[data-size^='compact'] {
+  &[data-size='xs'] {
     font-size: var(--mantine-font-size-sm);
   }
 }

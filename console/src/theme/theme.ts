@@ -50,8 +50,7 @@ const resolveVariantColors: VariantColorsResolver = ({ color = 'primary', varian
       const hover = `color-mix(in srgb, ${container} 94%, ${content})`;
       return { background: container, hover, color: content, border };
     }
-    case 'default':
-    case 'outline': {
+    case 'default': {
       return {
         background: 'var(--color-surface)',
         hover: container,

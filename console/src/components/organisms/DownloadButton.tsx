@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 import { Button } from '@mantine/core';
 import { Download } from 'lucide-react';
 
-import { useDownload } from '~/hooks/files/useDownload';
+import { saveFile } from '~/data/saveFile';
+import { useAction } from '~/hooks/useAction';
 
 interface DownloadButtonProps extends ButtonProps {
   getFile: () => Promise<File>;
 }
 
 export function DownloadButton({ getFile, ...buttonProps }: DownloadButtonProps): ReactElement {
-  const download = useDownload(getFile);
+  const download = useAction(() => getFile().then(saveFile));
   return (
     <Button
       variant="default"

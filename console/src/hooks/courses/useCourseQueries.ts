@@ -1,17 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { CourseSnapshot } from '@/domain/course';
 import type { Page } from '~/data/apiTypes';
-import type { CourseHistory, CourseTemplate } from '~/data/services/courses';
+import type { Course, CourseHistory, CourseTemplate } from '~/data/services/courses';
 
 import { useQuery } from '@tanstack/react-query';
 import { useParams, useSearchParams } from 'react-router';
 
-import { fetchCourseHistory, fetchCourseTemplates } from '~/data/services/courses';
+import { fetchCourseHistory, fetchCourses, fetchCourseTemplates } from '~/data/services/courses';
 
 interface CourseVersion {
   query: UseQueryResult<CourseHistory>;
   course: CourseSnapshot | undefined;
-  isLatest: boolean;
+  latest: CourseSnapshot | undefined;
 }
 
 /** Loads the route's course at the URL's `version`, or at its latest one. */
@@ -28,7 +28,11 @@ export function useCourseVersion(): CourseVersion {
   const [latest] = snapshots;
   const course =
     snapshots.find(({ version }) => String(version) === searchParams.get('version')) ?? latest;
-  return { query, course, isLatest: course === latest };
+  return { query, course, latest };
+}
+
+export function useCourses(): UseQueryResult<Page<Course>> {
+  return useQuery({ queryKey: ['courses'], queryFn: fetchCourses });
 }
 
 export function useCourseTemplates(): UseQueryResult<Page<CourseTemplate>> {

@@ -6,11 +6,7 @@ import { FIREARM_TYPE_LABELS } from '@/domain/formatting';
 import { STATE_NAMES } from '@/domain/states';
 
 import { optionalLineSchema } from './fieldSchemas';
-
-/** Turns display labels by value into the options of a select. */
-export function buildOptions(labels: Record<string, string>): { value: string; label: string }[] {
-  return Object.entries(labels).map(([value, label]) => ({ value, label }));
-}
+import { buildOptions } from './options';
 
 export const STATE_OPTIONS = buildOptions(STATE_NAMES);
 export const FIREARM_TYPE_OPTIONS = buildOptions(FIREARM_TYPE_LABELS);

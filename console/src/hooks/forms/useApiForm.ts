@@ -42,13 +42,13 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
 
   function showServerError(error: unknown): void {
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {});
-    const unplacedMessages = fieldErrors.length === 0 ? [getErrorMessage(error)] : [];
+    const rootMessages = fieldErrors.length === 0 ? [getErrorMessage(error)] : [];
     for (const [path, messages] of fieldErrors) {
       const message = messages.join(' ');
-      if (get(form.getValues(), path) === undefined) unplacedMessages.push(message);
+      if (get(form.getValues(), path) === undefined) rootMessages.push(message);
       else form.setError(path as Path<Input>, { message }, { shouldFocus: true });
     }
-    if (unplacedMessages.length > 0) form.setError('root', { message: unplacedMessages.join(' ') });
+    if (rootMessages.length > 0) form.setError('root', { message: rootMessages.join(' ') });
   }
 
   const submitForm = form.handleSubmit(async (values) => {

@@ -31,6 +31,13 @@ export interface ListParams<Schemas extends ParamSchemas> extends ListControls {
   ) => { value: Params<Schemas>[Name]; onChange: (value: string | null) => void };
 }
 
+/** Accepts each of `sortKeys`, with a leading `-` for descending order. */
+export function createSortSchema<const Key extends string>(
+  sortKeys: Key[],
+): z.ZodType<Key | `-${Key}`> {
+  return z.enum(sortKeys.flatMap((key) => [key, `-${key}` as const]));
+}
+
 /**
  * Keeps a list's filters, `sort` and page in the URL's query string. A parameter that is absent or
  * fails its schema takes its value from `defaults`.

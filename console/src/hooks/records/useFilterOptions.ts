@@ -3,23 +3,22 @@ import type { ComboboxItem } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { fetchCourses } from '~/data/services/courses';
 import { fetchGuard, fetchGuards } from '~/data/services/guards';
 import { fetchUsers } from '~/data/services/users';
 
+import { useCourses } from '../courses/useCourseQueries';
 import { useListQuery } from '../lists/useListQuery';
 
 const MAX_PAGE_SIZE = 200;
 const SEARCH_DEBOUNCE_MS = 200;
 
-/** Lists admins too, because they can run a qualification. */
-export function useInstructorOptions(): ComboboxItem[] {
+export function useUserOptions(): ComboboxItem[] {
   const { data } = useListQuery('users', fetchUsers, { pageSize: MAX_PAGE_SIZE });
   return data?.items.map((user) => ({ value: user.id, label: user.displayName })) ?? [];
 }
 
 export function useCourseOptions(): ComboboxItem[] {
-  const { data } = useQuery({ queryKey: ['courses'], queryFn: fetchCourses });
+  const { data } = useCourses();
   return data?.items.map((course) => ({ value: course.id, label: course.name })) ?? [];
 }
 

@@ -18,6 +18,7 @@ import {
 import { Link } from 'react-router';
 
 import { Avatar } from '~/components/atoms';
+import { getCoursePath, getGuardPath, getRecordPath } from '~/navigation/paths';
 
 import classes from './AuditEvent.module.css';
 import { SENTENCE_TEMPLATES } from './sentences';
@@ -45,9 +46,9 @@ function getIcon({ kind, action }: AuditEntry): LucideIcon {
 }
 
 function findSubjectPath({ action, subjectId, guardId }: AuditEntry): string | null {
-  if (subjectId && action.startsWith('session.')) return `/records/${subjectId}`;
-  if (subjectId && action.startsWith('course.')) return `/courses/${subjectId}`;
-  return guardId && `/guards/${guardId}`;
+  if (subjectId && action.startsWith('session.')) return getRecordPath(subjectId);
+  if (subjectId && action.startsWith('course.')) return getCoursePath(subjectId);
+  return guardId && getGuardPath(guardId);
 }
 
 function Subject({ entry }: { entry: AuditEntry }): ReactElement {

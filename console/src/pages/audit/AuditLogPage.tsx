@@ -5,7 +5,7 @@ import type { AuditEntry } from '~/data/services/auditEntries';
 import { History } from 'lucide-react';
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '@/domain/fields';
+import { dateSchema, idSchema, lineSchema } from '@/domain/fields';
 import { formatDateTime } from '@/domain/formatting';
 import { Detail } from '~/components/atoms';
 import { EmptyState, FilterDate, FilterSelect, SearchField } from '~/components/molecules';
@@ -13,21 +13,22 @@ import { DataTable } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { fetchAuditEntries } from '~/data/services/auditEntries';
 import { useProfile } from '~/hooks/auth/useProfile';
+import { buildOptions } from '~/hooks/forms/options';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
-import { useInstructorOptions } from '~/hooks/records/useFilterOptions';
+import { useUserOptions } from '~/hooks/records/useFilterOptions';
 
 import { AuditEvent } from './AuditEvent';
 
-const KIND_OPTIONS = [
-  { value: 'changed', label: 'Changes' },
-  { value: 'voided', label: 'Voided records' },
-  { value: 'exported', label: 'Exports' },
-  { value: 'erased', label: 'Erasures' },
-];
+const KIND_OPTIONS = buildOptions({
+  changed: 'Changes',
+  voided: 'Voided records',
+  exported: 'Exports',
+  erased: 'Erasures',
+});
 
-const paramSchemas = {
-  search: z.string(),
+const PARAM_SCHEMAS = {
+  search: lineSchema,
   kind: z.enum(['changed', 'voided', 'exported', 'erased']),
   actorId: idSchema,
   fromDate: dateSchema,
@@ -36,9 +37,9 @@ const paramSchemas = {
 
 export default function AuditLogPage(): ReactElement {
   const { company } = useProfile();
-  const list = useListParams(paramSchemas);
+  const list = useListParams(PARAM_SCHEMAS);
   const query = useListQuery('auditEntries', fetchAuditEntries, list.query);
-  const actorOptions = useInstructorOptions();
+  const actorOptions = useUserOptions();
 
   const columns: Column<AuditEntry>[] = [
     { header: 'Event', render: (entry) => <AuditEvent entry={entry} /> },
@@ -65,13 +66,13 @@ export default function AuditLogPage(): ReactElement {
               {...list.bindParam('search')}
             />
             <FilterSelect
-              label="Filter by event"
+              label="Event"
               placeholder="All events"
               options={KIND_OPTIONS}
               {...list.bindParam('kind')}
             />
             <FilterSelect
-              label="Filter by person"
+              label="Person"
               placeholder="By anyone"
               options={actorOptions}
               searchable

@@ -9,26 +9,25 @@ import { ActionMenu } from '~/components/molecules';
 import { ConfirmModal } from '~/components/organisms';
 import { setCourseArchived } from '~/data/services/courses';
 import { useAction } from '~/hooks/useAction';
-
-import { getCourseLink } from './courseFacts';
+import { getCoursePath } from '~/navigation/paths';
 
 /** Duplicating copies `course.version`; editing always starts from the latest version. */
 export function CourseActions({ course }: { course: Course }): ReactElement {
   const navigate = useNavigate();
   const [isArchiving, archiving] = useDisclosure();
   const restoration = useAction(() => setCourseArchived(course.id, false), 'Course restored.');
-  const link = getCourseLink(course.id);
+  const coursePath = getCoursePath(course.id);
 
   return (
     <>
       <ActionMenu
         label={`Actions for ${course.name}`}
         actions={[
-          { label: 'Edit', icon: Pencil, onClick: () => void navigate(`${link}/edit`) },
+          { label: 'Edit', icon: Pencil, onClick: () => void navigate(`${coursePath}/edit`) },
           {
             label: 'Duplicate',
             icon: Copy,
-            onClick: () => void navigate(`${link}/duplicate?version=${course.version}`),
+            onClick: () => void navigate(`${coursePath}/duplicate?version=${course.version}`),
           },
           {
             label: 'View records',

@@ -14,10 +14,11 @@ import { QueryState, Table } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { useProfile } from '~/hooks/auth/useProfile';
 import { useCourseVersion } from '~/hooks/courses/useCourseQueries';
+import { getCoursePath } from '~/navigation/paths';
 import { formatRequirement } from '~/pages/guards/labels';
 
 import { CourseActions } from './CourseActions';
-import { formatCourseLength, formatPassMark, getCourseLink } from './courseFacts';
+import { formatCourseLength, formatPassMark } from './courseFacts';
 import classes from './courses.module.css';
 import { SheetList } from './SheetList';
 import { StageList } from './StageList';
@@ -49,7 +50,7 @@ function VersionsCard({
         columns={columns}
         rows={history.versions}
         getRowKey={({ snapshot }) => snapshot.version}
-        getRowLink={({ snapshot }) => `${getCourseLink(history.id)}?version=${snapshot.version}`}
+        getRowLink={({ snapshot }) => `${getCoursePath(history.id)}?version=${snapshot.version}`}
       />
     </Card>
   );
@@ -89,7 +90,8 @@ function CourseContent({
 }
 
 export default function CoursePage(): ReactElement {
-  const { query, course, isLatest } = useCourseVersion();
+  const { query, course, latest } = useCourseVersion();
+  const isLatest = course === latest;
   const isArchived = query.data?.isArchived ?? false;
 
   return (
@@ -112,7 +114,7 @@ export default function CoursePage(): ReactElement {
       }
     >
       {course && !isLatest && (
-        <Notice action={<TextLink to={getCourseLink(course.id)}>View the latest</TextLink>}>
+        <Notice action={<TextLink to={getCoursePath(course.id)}>View the latest</TextLink>}>
           This is an earlier version. New sessions use the latest one.
         </Notice>
       )}

@@ -4,7 +4,6 @@ import type { Course } from '~/data/services/courses';
 
 import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useQuery } from '@tanstack/react-query';
 import { BookOpenCheck, ListOrdered, Plus, Target } from 'lucide-react';
 import { Link } from 'react-router';
 
@@ -13,11 +12,12 @@ import { Avatar, Detail } from '~/components/atoms';
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState, Table } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
-import { fetchCourses } from '~/data/services/courses';
+import { useCourses } from '~/hooks/courses/useCourseQueries';
+import { getCoursePath } from '~/navigation/paths';
 import { formatRequirement } from '~/pages/guards/labels';
 
 import { CourseActions } from './CourseActions';
-import { formatCourseLength, formatPassMark, getCourseLink } from './courseFacts';
+import { formatCourseLength, formatPassMark } from './courseFacts';
 import classes from './courses.module.css';
 import { TemplateModal } from './TemplateModal';
 
@@ -50,13 +50,13 @@ function CourseTable({ label, courses }: { label: string; courses: Course[] }): 
       columns={COLUMNS}
       rows={rows}
       getRowKey={({ id }) => id}
-      getRowLink={({ id }) => getCourseLink(id)}
+      getRowLink={({ id }) => getCoursePath(id)}
     />
   );
 }
 
 export default function CoursesPage(): ReactElement {
-  const query = useQuery({ queryKey: ['courses'], queryFn: fetchCourses });
+  const query = useCourses();
   const [isChoosingTemplate, templateChoice] = useDisclosure();
   const activeCourses = query.data?.items.filter((course) => !course.isArchived) ?? [];
   const archivedCourses = query.data?.items.filter((course) => course.isArchived) ?? [];

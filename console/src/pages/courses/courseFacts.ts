@@ -3,10 +3,6 @@ import type { CourseSnapshot, Stage } from '@/domain/course';
 import { formatCount, formatPercent } from '@/domain/formatting';
 import { computePassingScore } from '@/domain/scoring';
 
-export function getCourseLink(courseId: string): string {
-  return `/courses/${courseId}`;
-}
-
 export function countRounds(stages: Pick<Stage, 'rounds'>[]): number {
   return stages.reduce((sum, stage) => sum + stage.rounds, 0);
 }

@@ -20,15 +20,17 @@ import {
 import { DataTable, DownloadButton, ScopeFilters } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { fetchGuards, fetchRosterExport } from '~/data/services/guards';
-import { buildOptions, SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
-import { useListParams } from '~/hooks/lists/useListParams';
+import { buildOptions } from '~/hooks/forms/options';
+import { SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
+import { createSortSchema, useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
+import { getGuardPath } from '~/navigation/paths';
 
 import { NewGuardModal } from './guardModals';
-import { formatFirearmTypes, getGuardLink } from './labels';
+import { formatFirearmTypes } from './labels';
 import { GuardStatus } from './statusPills';
 
-const STATUS_LABELS = {
+const STATUS_OPTIONS = buildOptions({
   qualified: 'Qualified',
   due_soon: 'Due within 30 days',
   overdue: 'Overdue',
@@ -36,7 +38,7 @@ const STATUS_LABELS = {
   license_expired: 'License expired',
   inactive: 'Inactive',
   all: 'Active and inactive',
-};
+});
 
 const PARAM_SCHEMAS = {
   ...SCOPE_PARAM_SCHEMAS,
@@ -52,10 +54,7 @@ const PARAM_SCHEMAS = {
   ]),
   dueFrom: dateSchema,
   dueTo: dateSchema,
-  sort: z.templateLiteral([
-    z.enum(['', '-']),
-    z.enum(['name', 'employeeNo', 'requalDue', 'licenseExpiry']),
-  ]),
+  sort: createSortSchema(['name', 'employeeNo', 'requalDue', 'licenseExpiry']),
 };
 
 const COLUMNS: Column<GuardSummary>[] = [
@@ -117,7 +116,7 @@ export default function GuardsPage(): ReactElement {
         query={query}
         list={list}
         getRowKey={(guard) => guard.id}
-        getRowLink={(guard) => getGuardLink(guard.id)}
+        getRowLink={(guard) => getGuardPath(guard.id)}
         toolbar={
           <>
             <SearchField
@@ -128,7 +127,7 @@ export default function GuardsPage(): ReactElement {
             <FilterSelect
               label="Status"
               placeholder="All active"
-              options={buildOptions(STATUS_LABELS)}
+              options={STATUS_OPTIONS}
               {...list.bindParam('status')}
             />
             <ScopeFilters bindParam={list.bindParam} />

@@ -19,8 +19,7 @@ import {
 } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
 import { useToday } from '~/hooks/useToday';
-
-import { getGuardLink } from './labels';
+import { getGuardPath } from '~/navigation/paths';
 
 export interface GuardModalProps {
   guard: GuardDetail;
@@ -57,7 +56,7 @@ export function NewGuardModal({ onClose }: { onClose: () => void }): ReactElemen
     },
     submit: createGuard,
     successMessage: 'Guard added.',
-    onSuccess: (guard) => void navigate(getGuardLink(guard.id)),
+    onSuccess: (guard) => void navigate(getGuardPath(guard.id)),
   });
   const { control } = form;
 

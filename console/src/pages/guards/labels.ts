@@ -4,10 +4,6 @@ import { countDaysBetween } from '@/domain/calendar';
 import { FIREARM_TYPE_LABELS, formatCount } from '@/domain/formatting';
 import { getStateName } from '@/domain/states';
 
-export function getGuardLink(guardId: string): string {
-  return `/guards/${guardId}`;
-}
-
 export function formatFirearmTypes(firearmTypes: FirearmType[]): string {
   return firearmTypes
     .map((type, index) => (index === 0 ? FIREARM_TYPE_LABELS[type] : type))

@@ -15,10 +15,12 @@ import { EmptyState, FilterSelect, PersonLabel, SearchField } from '~/components
 import { DataTable, ScopeFilters } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { searchLicenses } from '~/data/services/licenses';
-import { buildOptions, SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
-import { useListParams } from '~/hooks/lists/useListParams';
+import { buildOptions } from '~/hooks/forms/options';
+import { SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
+import { createSortSchema, useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
-import { formatFirearmTypes, getGuardLink } from '~/pages/guards/labels';
+import { getGuardPath } from '~/navigation/paths';
+import { formatFirearmTypes } from '~/pages/guards/labels';
 import { LICENSE_PILLS } from '~/pages/guards/statusPills';
 
 import { LicenseActions } from './LicenseActions';
@@ -35,7 +37,7 @@ const PARAM_SCHEMAS = {
   ...SCOPE_PARAM_SCHEMAS,
   search: lineSchema,
   status: z.enum(['expired', 'expiring', 'current', 'pending']),
-  sort: z.templateLiteral([z.enum(['', '-']), z.enum(['name', 'state', 'expiresOn'])]),
+  sort: createSortSchema(['name', 'state', 'expiresOn']),
 };
 
 const COLUMNS: Column<LicenseSummary>[] = [
@@ -91,7 +93,7 @@ export default function LicensesPage(): ReactElement {
         query={query}
         list={list}
         getRowKey={(license) => license.id}
-        getRowLink={(license) => getGuardLink(license.guardId)}
+        getRowLink={(license) => getGuardPath(license.guardId)}
         toolbar={
           <>
             <SearchField

@@ -9,7 +9,8 @@ import { Link } from 'react-router';
 import { formatCount, formatShortDate } from '@/domain/formatting';
 import { StatusPill, TextLink } from '~/components/atoms';
 import { Card, EmptyState, PersonLabel } from '~/components/molecules';
-import { formatDaysUntil, getGuardLink } from '~/pages/guards/labels';
+import { getGuardPath } from '~/navigation/paths';
+import { formatDaysUntil } from '~/pages/guards/labels';
 
 import classes from './overview.module.css';
 
@@ -64,7 +65,7 @@ export function AttentionCard({ overview }: { overview: Overview }): ReactElemen
             const { pill, detail } = describeProblem(guard, today);
             return (
               <li key={guard.id}>
-                <Link to={getGuardLink(guard.id)} className={classes.guardLink}>
+                <Link to={getGuardPath(guard.id)} className={classes.guardLink}>
                   <PersonLabel name={guard.fullName} detail={detail} />
                   <StatusPill {...pill} />
                 </Link>

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Overview } from '~/data/services/overview';
 
-import { Skeleton, Stack } from '@mantine/core';
 import { CalendarClock, CircleAlert, IdCard, ShieldCheck } from 'lucide-react';
 
 import { countDaysBetween } from '@/domain/calendar';
 import { formatCount, formatShortDate } from '@/domain/formatting';
 import { StatCard, StatGrid } from '~/components/molecules';
-
-import classes from './overview.module.css';
 
 function describeQualified({ qualifiedCount, activeGuardCount }: Overview): string {
   if (activeGuardCount === 0) return 'No active guards';
@@ -60,22 +57,5 @@ export function Figures({ overview }: { overview: Overview }): ReactElement {
         to="/licenses?status=expiring"
       />
     </StatGrid>
-  );
-}
-
-export function OverviewSkeleton(): ReactElement {
-  return (
-    <Stack role="status" aria-label="Loading" gap="md">
-      <StatGrid>
-        {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} height={118} radius="lg" />
-        ))}
-      </StatGrid>
-      <div className={classes.columns}>
-        <Skeleton height={300} radius="lg" />
-        <Skeleton height={300} radius="lg" />
-      </div>
-      <Skeleton height={260} radius="lg" />
-    </Stack>
   );
 }

@@ -13,10 +13,11 @@ import { useProfile } from '~/hooks/auth/useProfile';
 
 import { AttentionCard } from './AttentionCard';
 import { DueMonthsCard } from './DueMonthsCard';
-import { Figures, OverviewSkeleton } from './Figures';
+import { Figures } from './Figures';
 import { IntegrityNotice } from './IntegrityNotice';
 import { LatestRecordsCard } from './LatestRecordsCard';
 import classes from './overview.module.css';
+import { OverviewSkeleton } from './OverviewSkeleton';
 import { SetupChecklist } from './SetupChecklist';
 
 export default function OverviewPage(): ReactElement {

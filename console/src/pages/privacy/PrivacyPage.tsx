@@ -17,6 +17,7 @@ import { DataTable } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { fetchDeletionRequests } from '~/data/services/deletionRequests';
 import { useProfile } from '~/hooks/auth/useProfile';
+import { buildOptions } from '~/hooks/forms/options';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useCompanySettings } from '~/hooks/team/useCompanySettings';
@@ -26,12 +27,12 @@ import { FileRequestModal } from './FileRequestModal';
 import { RequestStatus, STATUS_PILLS } from './RequestStatus';
 
 const STATUS_OPTIONS = Object.entries(STATUS_PILLS).map(([value, { label }]) => ({ value, label }));
-const SUBJECT_OPTIONS = [
-  { value: 'guard', label: 'Guards' },
-  { value: 'user', label: 'Team members' },
-];
+const SUBJECT_OPTIONS = buildOptions({
+  guard: 'Guards',
+  user: 'Team members',
+});
 
-const paramSchemas = {
+const PARAM_SCHEMAS = {
   status: z.enum(['pending', 'scheduled', 'declined', 'erased']),
   subjectType: z.enum(['guard', 'user']),
 };
@@ -113,7 +114,7 @@ export default function PrivacyPage(): ReactElement {
       if (linkedGuardId) setSearchParams({}, { replace: true });
     },
   });
-  const list = useListParams(paramSchemas);
+  const list = useListParams(PARAM_SCHEMAS);
   const query = useListQuery('deletionRequests', fetchDeletionRequests, list.query, ({ items }) =>
     items.some(({ status, retentionEndsAt }) => status === 'scheduled' && !retentionEndsAt),
   );
@@ -137,13 +138,13 @@ export default function PrivacyPage(): ReactElement {
         toolbar={
           <>
             <FilterSelect
-              label="Filter by status"
+              label="Status"
               placeholder="Any status"
               options={STATUS_OPTIONS}
               {...list.bindParam('status')}
             />
             <FilterSelect
-              label="Filter by person"
+              label="Person"
               placeholder="Everyone"
               options={SUBJECT_OPTIONS}
               {...list.bindParam('subjectType')}

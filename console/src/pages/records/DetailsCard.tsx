@@ -11,6 +11,7 @@ import {
 } from '@/domain/formatting';
 import { TextLink } from '~/components/atoms';
 import { Card, DetailList } from '~/components/molecules';
+import { getGuardPath } from '~/navigation/paths';
 
 import classes from './records.module.css';
 
@@ -25,7 +26,7 @@ function formatLicenseExpiry({
 export function DetailsCard({ record }: { record: SessionRecord }): ReactElement {
   const { guard, instructor, course, firearm, remarks } = record;
   const items = [
-    { label: 'Guard', value: <TextLink to={`/guards/${guard.id}`}>{guard.fullName}</TextLink> },
+    { label: 'Guard', value: <TextLink to={getGuardPath(guard.id)}>{guard.fullName}</TextLink> },
     { label: 'Employee number', value: guard.employeeNo },
     { label: `${guard.licenseState} license`, value: guard.licenseNo ?? 'Pending' },
     { label: 'License expiry', value: formatLicenseExpiry(record) },

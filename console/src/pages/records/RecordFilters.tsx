@@ -6,26 +6,27 @@ import { useState } from 'react';
 
 import { RESULT_LABELS } from '@/domain/formatting';
 import { FilterDate, FilterSelect, SearchField } from '~/components/molecules';
+import { buildOptions } from '~/hooks/forms/options';
 import {
   useCourseOptions,
   useGuardOptions,
-  useInstructorOptions,
+  useUserOptions,
 } from '~/hooks/records/useFilterOptions';
 
-const RESULT_OPTIONS = Object.entries(RESULT_LABELS).map(([value, label]) => ({ value, label }));
+const RESULT_OPTIONS = buildOptions(RESULT_LABELS);
 
-const STATUS_OPTIONS = [
-  { value: 'current', label: 'Current' },
-  { value: 'corrected', label: 'Corrected' },
-  { value: 'voided', label: 'Voided' },
-  { value: 'modified', label: 'Modified' },
-  { value: 'erased', label: 'Erased' },
-];
+const STATUS_OPTIONS = buildOptions({
+  current: 'Current',
+  corrected: 'Corrected',
+  voided: 'Voided',
+  modified: 'Modified',
+  erased: 'Erased',
+});
 
 export function RecordFilters({ list }: { list: RecordListParams }): ReactElement {
   const [guardSearchText, setGuardSearchText] = useState('');
   const guardOptions = useGuardOptions(guardSearchText, list.params.guardId);
-  const instructorOptions = useInstructorOptions();
+  const instructorOptions = useUserOptions();
   const courseOptions = useCourseOptions();
 
   return (

@@ -81,7 +81,7 @@ export function RecordLayout({ session, isReadable, children }: RecordLayoutProp
           description={describeVoiding(session)}
           submitLabel="Void record"
           isDestructive
-          successMessage="Record voided"
+          successMessage="Record voided."
           onConfirm={(reason) => voidSession(id, reason)}
           onClose={voidModal.close}
         />

@@ -5,8 +5,8 @@ import { formatDateTime } from '@/domain/formatting';
 import { TextLink } from '~/components/atoms';
 import { Notice } from '~/components/molecules';
 import { useProfile } from '~/hooks/auth/useProfile';
+import { getRecordPath } from '~/navigation/paths';
 
-import { getRecordLink } from './recordColumns';
 import classes from './records.module.css';
 
 export function RecordNotices({
@@ -30,11 +30,7 @@ export function RecordNotices({
         <Notice
           tone="warning"
           title="A newer record corrects this one"
-          action={
-            <TextLink to={getRecordLink({ id: correctedBySessionId })}>
-              Open the correction
-            </TextLink>
-          }
+          action={<TextLink to={getRecordPath(correctedBySessionId)}>Open the correction</TextLink>}
         >
           This record stays on file as evidence and no longer counts.
         </Notice>
@@ -42,9 +38,7 @@ export function RecordNotices({
       {correctedSessionId && (
         <Notice
           title="This record corrects an earlier one"
-          action={
-            <TextLink to={getRecordLink({ id: correctedSessionId })}>Open the original</TextLink>
-          }
+          action={<TextLink to={getRecordPath(correctedSessionId)}>Open the original</TextLink>}
         >
           <span className={classes.userText}>{session.record?.correctionReason}</span>
         </Notice>

@@ -6,14 +6,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 
 import { EMPLOYER_RECORD_STATEMENT } from '@/domain/formatting';
-import { QueryState } from '~/components/organisms';
-import { PageLayout } from '~/components/templates';
 import { hasStatus } from '~/data/apiError';
 import { fetchSession } from '~/data/services/sessions';
 
 import { DetailsCard } from './DetailsCard';
 import { InterruptionsCard } from './InterruptionsCard';
-import { BACK_LINK, RecordLayout } from './RecordLayout';
+import { RecordLayout } from './RecordLayout';
+import { RecordPlaceholder } from './RecordPlaceholder';
 import classes from './records.module.css';
 import { ResultCard } from './ResultCard';
 import { SealCard } from './SealCard';
@@ -24,7 +23,7 @@ import { UnreadableRecord } from './UnreadableRecord';
 const DAMAGED_STATUS = 409;
 const ERASED_STATUS = 410;
 
-function Record({ session }: { session: SessionDetail }): ReactElement {
+function ReadableRecord({ session }: { session: SessionDetail }): ReactElement {
   const { record } = session;
   return (
     <RecordLayout session={session} isReadable>
@@ -58,12 +57,6 @@ export default function RecordPage(): ReactElement {
     return <UnreadableRecord recordId={recordId} />;
   }
   // The key discards one record's verification result when a link leads to another record.
-  if (query.data) return <Record key={recordId} session={query.data} />;
-  return (
-    <PageLayout title="Record" backLink={BACK_LINK}>
-      <QueryState query={query} notFoundTitle="Record not found">
-        {() => null}
-      </QueryState>
-    </PageLayout>
-  );
+  if (query.data) return <ReadableRecord key={recordId} session={query.data} />;
+  return <RecordPlaceholder query={query} />;
 }

@@ -16,8 +16,9 @@ import { createExportLink, fetchSessions } from '~/data/services/sessions';
 import { PAGE_SIZE } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useRecordListParams } from '~/hooks/records/useRecordListParams';
+import { getRecordPath } from '~/navigation/paths';
 
-import { getRecordLink, RECORD_COLUMNS } from './recordColumns';
+import { RECORD_COLUMNS } from './recordColumns';
 import { RecordFilters } from './RecordFilters';
 
 const { guard, date, course, score, result, status, seal } = RECORD_COLUMNS;
@@ -69,7 +70,7 @@ export default function RecordsPage(): ReactElement {
         query={query}
         list={list}
         getRowKey={(session) => session.id}
-        getRowLink={getRecordLink}
+        getRowLink={({ id }) => getRecordPath(id)}
         toolbar={<RecordFilters list={list} />}
         emptyState={
           <EmptyState
@@ -84,7 +85,7 @@ export default function RecordsPage(): ReactElement {
           title={`Export ${formatCount(recordCount, 'record')}`}
           description={`One ZIP file with ${list.hasFilters ? 'every record that matches your filters' : 'every record'}: its photos, signatures and checksums, and a spreadsheet index. It holds personal information, and the export is written to the audit log.`}
           submitLabel="Download ZIP"
-          successMessage="Download started"
+          successMessage="Download started."
           onConfirm={() => startExport(filters)}
           onClose={exportModal.close}
         />

@@ -9,8 +9,7 @@ import { FileCheck } from 'lucide-react';
 import { TextLink } from '~/components/atoms';
 import { Card, EmptyState } from '~/components/molecules';
 import { QueryState, Table } from '~/components/organisms';
-
-import { getRecordLink } from './recordColumns';
+import { getRecordPath } from '~/navigation/paths';
 
 interface RecordsPreviewProps {
   title: string;
@@ -48,7 +47,7 @@ export function RecordsPreview({
               columns={columns}
               rows={items.slice(0, rowCount)}
               getRowKey={({ id }) => id}
-              getRowLink={getRecordLink}
+              getRowLink={({ id }) => getRecordPath(id)}
             />
           )
         }

@@ -69,7 +69,3 @@ export const RECORD_COLUMNS = {
     ),
   },
 } satisfies Record<string, Column<SessionSummary>>;
-
-export function getRecordLink({ id }: Pick<SessionSummary, 'id'>): string {
-  return `/records/${id}`;
-}

@@ -23,11 +23,13 @@ import {
   fetchComplianceRows,
   fetchComplianceSummary,
 } from '~/data/services/reports';
-import { buildOptions, SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
+import { buildOptions } from '~/hooks/forms/options';
+import { SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useToday } from '~/hooks/useToday';
-import { formatRequirement, getGuardLink } from '~/pages/guards/labels';
+import { getGuardPath } from '~/navigation/paths';
+import { formatRequirement } from '~/pages/guards/labels';
 import { CompliancePills } from '~/pages/guards/statusPills';
 
 import { GUARD_COLUMN } from './guardColumn';
@@ -167,7 +169,7 @@ export function ComplianceReport(): ReactElement {
                 query={rowsQuery}
                 list={list}
                 getRowKey={(row) => `${row.guardId} ${formatRequirement(row)}`}
-                getRowLink={(row) => getGuardLink(row.guardId)}
+                getRowLink={(row) => getGuardPath(row.guardId)}
                 toolbar={
                   <>
                     <Title order={2} flex="6 1 8rem">

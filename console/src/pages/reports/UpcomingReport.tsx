@@ -14,11 +14,13 @@ import { DateText, Detail, StatusPill } from '~/components/atoms';
 import { EmptyState, FilterSelect } from '~/components/molecules';
 import { DataTable, ScopeFilters } from '~/components/organisms';
 import { fetchDeadlineExport, fetchDeadlines } from '~/data/services/reports';
-import { buildOptions, SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
+import { buildOptions } from '~/hooks/forms/options';
+import { SCOPE_PARAM_SCHEMAS } from '~/hooks/forms/rosterFields';
 import { useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 import { useToday } from '~/hooks/useToday';
-import { formatDaysUntil, getGuardLink } from '~/pages/guards/labels';
+import { getGuardPath } from '~/navigation/paths';
+import { formatDaysUntil } from '~/pages/guards/labels';
 
 import { GUARD_COLUMN } from './guardColumn';
 import { ReportToolbar } from './ReportToolbar';
@@ -101,7 +103,7 @@ export function UpcomingReport(): ReactElement {
         query={query}
         list={list}
         getRowKey={(row) => [row.guardId, row.state, row.firearmType].join(' ')}
-        getRowLink={(row) => getGuardLink(row.guardId)}
+        getRowLink={(row) => getGuardPath(row.guardId)}
         emptyState={
           <EmptyState
             icon={CalendarCheck}

@@ -7,6 +7,7 @@ import { useNavigate, useParams } from 'react-router';
 
 import { PageLayout } from '~/components/templates';
 import { useProfile } from '~/hooks/auth/useProfile';
+import NotFoundPage from '~/pages/errors/NotFoundPage';
 
 import { CompanyCard } from './CompanyCard';
 import { DigestCard } from './DigestCard';
@@ -16,8 +17,9 @@ import { UserTable } from './UserTable';
 export default function TeamPage(): ReactElement {
   const { company } = useProfile();
   const navigate = useNavigate();
-  const tab = useParams().tab === 'settings' ? 'settings' : 'people';
+  const { tab = 'people' } = useParams();
   const [isInviting, invitation] = useDisclosure();
+  if (tab !== 'people' && tab !== 'settings') return <NotFoundPage />;
 
   return (
     <PageLayout

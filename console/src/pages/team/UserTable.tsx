@@ -6,37 +6,39 @@ import type { UserDialog } from './UserActions';
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { lineSchema } from '@/domain/fields';
 import { formatDate, formatTime } from '@/domain/formatting';
 import { Detail } from '~/components/atoms';
 import { FilterSelect, PersonLabel, SearchField } from '~/components/molecules';
 import { DataTable } from '~/components/organisms';
 import { fetchUsers } from '~/data/services/users';
 import { useProfile } from '~/hooks/auth/useProfile';
-import { useListParams } from '~/hooks/lists/useListParams';
+import { buildOptions } from '~/hooks/forms/options';
+import { createSortSchema, useListParams } from '~/hooks/lists/useListParams';
 import { useListQuery } from '~/hooks/lists/useListQuery';
 
 import { ROLE_LABELS, ROLE_OPTIONS } from './roles';
 import { UserDialogModal, UserMenu } from './UserActions';
 import { UserStatus } from './UserStatus';
 
-const STATUS_OPTIONS = [
-  { value: 'active', label: 'Active' },
-  { value: 'invited', label: 'Invited' },
-  { value: 'deactivated', label: 'Deactivated' },
-];
+const STATUS_OPTIONS = buildOptions({
+  active: 'Active',
+  invited: 'Invited',
+  deactivated: 'Deactivated',
+});
 
-const paramSchemas = {
-  search: z.string(),
+const PARAM_SCHEMAS = {
+  search: lineSchema,
   role: z.enum(['instructor', 'admin']),
   status: z.enum(['active', 'invited', 'deactivated']),
-  sort: z.enum(['name', '-name', 'role', '-role', 'lastSyncedAt', '-lastSyncedAt']),
+  sort: createSortSchema(['name', 'role', 'lastSyncedAt']),
 };
 
 export function UserTable(): ReactElement {
   const profile = useProfile();
   const { timeZone } = profile.company;
   const [dialog, setDialog] = useState<UserDialog | null>(null);
-  const list = useListParams(paramSchemas, { sort: 'name' });
+  const list = useListParams(PARAM_SCHEMAS, { sort: 'name' });
   const query = useListQuery('users', fetchUsers, list.query, ({ items }) =>
     items.some(({ invitation }) => invitation?.isSent === false),
   );
@@ -88,13 +90,13 @@ export function UserTable(): ReactElement {
           <>
             <SearchField label="Search by name or email" {...list.bindParam('search')} />
             <FilterSelect
-              label="Filter by role"
+              label="Role"
               placeholder="All roles"
               options={ROLE_OPTIONS}
               {...list.bindParam('role')}
             />
             <FilterSelect
-              label="Filter by status"
+              label="Status"
               placeholder="Any status"
               options={STATUS_OPTIONS}
               {...list.bindParam('status')}

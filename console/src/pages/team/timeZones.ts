@@ -1,5 +1,7 @@
 import type { ComboboxData } from '@mantine/core';
 
+import { buildOptions } from '~/hooks/forms/options';
+
 const US_TIME_ZONES: Record<string, string> = {
   'America/New_York': 'Eastern Time (New York)',
   'America/Chicago': 'Central Time (Chicago)',
@@ -21,7 +23,7 @@ export function buildTimeZoneOptions(currentTimeZone: string): ComboboxData {
   return [
     {
       group: 'United States',
-      items: Object.entries(US_TIME_ZONES).map(([value, label]) => ({ value, label })),
+      items: buildOptions(US_TIME_ZONES),
     },
     {
       group: 'Other time zones',

@@ -16,10 +16,11 @@ import {
   TextField,
 } from '~/components/molecules';
 import { StateField, UnsavedChangesGuard } from '~/components/organisms';
-import { buildOptions, FIREARM_TYPE_OPTIONS } from '~/hooks/forms/rosterFields';
+import { buildOptions } from '~/hooks/forms/options';
+import { FIREARM_TYPE_OPTIONS } from '~/hooks/forms/rosterFields';
 import { useApiForm } from '~/hooks/forms/useApiForm';
+import { getCoursePath } from '~/navigation/paths';
 
-import { getCourseLink } from '../courseFacts';
 import classes from '../courses.module.css';
 import { convertToCourse } from './conversion';
 import { IntegerField } from './fields';
@@ -102,7 +103,7 @@ export function CourseEditor({
     defaultValues: { ...initialValues, isSourceChecked: !template },
     submit: (values) => publish(convertToCourse(values)),
     successMessage: 'Published. Phones get it at their next refresh.',
-    onSuccess: ({ id }) => void navigate(getCourseLink(id)),
+    onSuccess: ({ id }) => void navigate(getCoursePath(id)),
   });
   const hasFieldErrors = Object.keys(form.formState.errors).some(
     (name) => name !== 'root' && name !== 'isSourceChecked',

@@ -11,8 +11,8 @@ import { QueryState } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { publishCourseVersion } from '~/data/services/courses';
 import { useCourseVersion } from '~/hooks/courses/useCourseQueries';
+import { getCoursePath } from '~/navigation/paths';
 
-import { getCourseLink } from '../courseFacts';
 import { convertToValues } from './conversion';
 import { CourseEditor } from './CourseEditor';
 
@@ -57,15 +57,15 @@ function RevisionEditor({ latest }: { latest: CourseSnapshot }): ReactElement {
 
 export default function EditCoursePage(): ReactElement {
   const { courseId = '' } = useParams();
-  const { query, course } = useCourseVersion();
+  const { query, latest } = useCourseVersion();
   return (
     <PageLayout
       title="Edit course"
       subtitle="Publishing adds a version. Sessions under way and sealed records keep theirs."
-      backLink={{ to: getCourseLink(courseId), label: course?.name ?? 'Course' }}
+      backLink={{ to: getCoursePath(courseId), label: latest?.name ?? 'Course' }}
     >
       <QueryState query={query} notFoundTitle="Course not found">
-        {() => course && <RevisionEditor latest={course} />}
+        {() => latest && <RevisionEditor latest={latest} />}
       </QueryState>
     </PageLayout>
   );

@@ -6,7 +6,7 @@ import { Divider, TextInput } from '@mantine/core';
 import { useWatch } from 'react-hook-form';
 
 import { ActionMenu, Card, SelectField, TextareaField, TextField } from '~/components/molecules';
-import { buildOptions } from '~/hooks/forms/rosterFields';
+import { buildOptions } from '~/hooks/forms/options';
 
 import { countStageRounds } from './conversion';
 import classes from './editor.module.css';

@@ -13,7 +13,7 @@ import { ActionMenu, Card } from '~/components/molecules';
 import { ConfirmModal, Table } from '~/components/organisms';
 import { removePriorQualification } from '~/data/services/certifications';
 import { useToday } from '~/hooks/useToday';
-import { getRecordLink } from '~/pages/records/recordColumns';
+import { getRecordPath } from '~/navigation/paths';
 
 import { formatDaysUntil, formatRequirement } from '../labels';
 import { CompliancePills } from '../statusPills';
@@ -28,7 +28,7 @@ function LastPass({ certification }: { certification: Certification }): ReactEle
   const date = <DateText date={qualifiedOn} />;
   return (
     <>
-      {sessionId ? <TextLink to={getRecordLink({ id: sessionId })}>{date}</TextLink> : date}
+      {sessionId ? <TextLink to={getRecordPath(sessionId)}>{date}</TextLink> : date}
       <Detail>{sessionId ? caliber : 'Entered by admin'}</Detail>
     </>
   );
