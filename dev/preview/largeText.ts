@@ -1,5 +1,7 @@
 import type { TextProps } from 'react-native';
 
+import { Dimensions } from 'react-native';
+
 const SYSTEM_FONT_SCALE = 2;
 const UNSCALED_TEXT = ':is([dir], input, textarea):not([data-is-scaled])';
 
@@ -32,9 +34,14 @@ function scaleElement(element: HTMLElement): void {
   );
 }
 
+/** react-native-web rebuilds its metrics, with a `fontScale` of 1, on each resize. */
+function refreshDimensions(): void {
+  window.visualViewport?.dispatchEvent(new Event('resize'));
+}
+
 /**
  * Imitates the system's 200% text size, which react-native-web ignores. Returns a function that
- * stops watching `frame` for new text.
+ * ends the imitation.
  */
 export function watchLargeText(frame: HTMLElement | null): (() => void) | undefined {
   if (!frame) return undefined;
@@ -43,5 +50,13 @@ export function watchLargeText(frame: HTMLElement | null): (() => void) | undefi
   const observer = new MutationObserver(scaleAll);
   observer.observe(frame, { childList: true, subtree: true });
   scaleAll();
-  return () => observer.disconnect();
+  const subscription = Dimensions.addEventListener('change', ({ window: metrics }) => {
+    metrics.fontScale = SYSTEM_FONT_SCALE;
+  });
+  refreshDimensions();
+  return () => {
+    observer.disconnect();
+    subscription.remove();
+    refreshDimensions();
+  };
 }

@@ -6,6 +6,8 @@ export const radii = { card: 16, input: 12, pill: 999 };
 export const sizes = {
   touchTarget: 48,
   primaryAction: 56,
+  /** The minimum height of a screen's header. */
+  header: 68,
   icon: 22,
   smallIcon: 14,
   /** Keeps a tablet's lines and controls within reach. */

@@ -11,7 +11,6 @@ export const typography = {
   result: { fontFamily: fontFamilies.bold, fontSize: 40, lineHeight: 48 },
   figure: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34 },
   headline: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32 },
-  command: { fontFamily: fontFamilies.semiBold, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 24 },
   instruction: { fontFamily: fontFamilies.medium, fontSize: 18, lineHeight: 26 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },

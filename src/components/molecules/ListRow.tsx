@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Column, Icon, Row, Text, Touchable } from '@/components/atoms';
@@ -24,15 +24,14 @@ interface Props extends Pick<
 }
 
 export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressableProps }: Props) {
+  const { fontScale } = useWindowDimensions();
+  const textBasis = title.length > MAX_INLINE_TITLE_LENGTH ? '100%' : MIN_TEXT_WIDTH * fontScale;
   const isChoice = pressableProps['aria-checked'] !== undefined;
   const content = (
     <>
       {leading}
       <Row fill gap={spacing.small} wrap>
-        <Column
-          gap={0}
-          style={[styles.text, title.length > MAX_INLINE_TITLE_LENGTH && styles.fullWidth]}
-        >
+        <Column gap={0} style={[styles.text, { flexBasis: textBasis }]}>
           <Text variant="bodyStrong">{title}</Text>
           {subtitle ? (
             <Text color="textSecondary" variant="caption">
@@ -63,6 +62,5 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.gap,
   },
-  fullWidth: { flexBasis: '100%' },
-  text: { flexBasis: MIN_TEXT_WIDTH, flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

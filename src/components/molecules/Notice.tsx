@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { Tone } from '@/assets/theme';
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,6 +27,7 @@ interface Props {
   icon?: LucideIcon;
   /** Leads to where the user can resolve it. */
   onPress?(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Notice({
@@ -34,10 +36,11 @@ export function Notice({
   tone = 'warning',
   icon = TONE_ICONS[tone],
   onPress,
+  style,
 }: Props) {
   const { container } = getToneColors(useColors(), tone);
   const color = getToneToken(tone);
-  const style = [styles.notice, { backgroundColor: container }];
+  const noticeStyle = [styles.notice, { backgroundColor: container }, style];
   const content = (
     <>
       <Icon color={color} icon={icon} size={20} />
@@ -55,11 +58,11 @@ export function Notice({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable onPress={() => onPress()} style={noticeStyle}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="alert" style={style}>
+    <View accessible role="alert" style={noticeStyle}>
       {content}
     </View>
   );

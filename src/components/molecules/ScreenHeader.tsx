@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { StyleSheet } from 'react-native';
 
-import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '@/assets/theme';
 import { Column, IconButton, Row, Text } from '@/components/atoms';
 
 /** An icon button's padding, by which the header outdents it to line its glyph up with the gutter. */
@@ -69,7 +69,11 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 68, paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
+  header: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.small,
+  },
   back: { marginLeft: -ICON_BUTTON_PADDING, marginRight: -spacing.small },
   titles: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
   actions: { marginRight: -ICON_BUTTON_PADDING },

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radii, sizes, spacing } from '@/assets/theme';
 import { Text } from '@/components/atoms';
 import { useColors } from '@/hooks/theme/useColors';
+
+import { FormScrollView } from './FormScrollView';
 
 interface Props {
   title: string;
@@ -36,17 +38,12 @@ export function Sheet({ title, onDismiss, children }: Props) {
           style={styles.position}
           visible
         >
-          <ScrollView
-            aria-label={title}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            role="dialog"
-          >
+          <FormScrollView aria-label={title} contentContainerStyle={styles.content} role="dialog">
             <Text role="heading" variant="title">
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Modal>
       </KeyboardAvoidingView>
     </Portal>
@@ -55,13 +52,21 @@ export function Sheet({ title, onDismiss, children }: Props) {
 
 const styles = StyleSheet.create({
   keyboardArea: { flex: 1 },
-  position: { alignItems: 'center', justifyContent: 'flex-end', padding: spacing.gap },
+  position: {
+    alignItems: 'flex-end',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    padding: spacing.gap,
+    // Leaves enough backdrop to tap above a tall sheet.
+    paddingTop: sizes.touchTarget,
+  },
   sheet: {
     borderRadius: radii.card + spacing.small,
     borderWidth: 1,
     maxHeight: '100%',
-    maxWidth: sizes.maxContentWidth,
-    width: '100%',
+    // On iOS, Paper applies these two to the sheet's background layer, but not `maxWidth`.
+    flexShrink: 1,
+    width: sizes.maxContentWidth,
   },
   content: { gap: spacing.gap, padding: spacing.gutter },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -9,6 +9,8 @@ import { getMaxFontScale, radii, sizes, spacing, typography } from '@/assets/the
 import { Column, FieldError, Row, Text } from '@/components/atoms';
 import { MAX_LINE_LENGTH, MAX_PARAGRAPH_LENGTH } from '@/domain/fields';
 import { useColors } from '@/hooks/theme/useColors';
+
+import { FocusedFieldContext } from './FormScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -33,6 +35,7 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors();
   const isDark = useTheme().dark;
+  const setFocusedField = use(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.border;
 
@@ -63,10 +66,12 @@ export function TextField({
           multiline={multiline}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(event.currentTarget);
             onFocus?.(event);
           }}
           placeholderTextColor={colors.textSecondary}

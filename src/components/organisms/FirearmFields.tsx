@@ -1,10 +1,12 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import type { Firearm } from '@/domain/record';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/atoms';
 import { FormField } from '@/components/molecules';
+
+const MIN_FIELD_WIDTH = 130;
 
 const FIELDS = [
   { key: 'make', label: 'Make', autoCapitalize: 'words' },
@@ -19,18 +21,19 @@ interface Props<Values extends FieldValues> {
   setFocus(name: FieldPathByValue<Values, string>): void;
 }
 
-/** The four firearm fields of a form, two to a row. The return key moves to the next one. */
+/** The four firearm fields of a form, two to a row where they fit. The return key moves to the next one. */
 export function FirearmFields<Values extends FieldValues>({
   control,
   getFieldName,
   setFocus,
 }: Props<Values>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row align="flex-start" wrap>
       {FIELDS.map(({ key, label, autoCapitalize }, index) => {
         const nextField = FIELDS[index + 1];
         return (
-          <View key={key} style={styles.field}>
+          <View key={key} style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
             <FormField
               autoCapitalize={autoCapitalize}
               autoCorrect={false}
@@ -50,5 +53,5 @@ export function FirearmFields<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  field: { flexBasis: '40%', flexGrow: 1, minWidth: 130 },
+  field: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

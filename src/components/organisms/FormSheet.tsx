@@ -3,9 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useFormState } from 'react-hook-form';
 
-import { spacing } from '@/assets/theme';
-import { Button, Column } from '@/components/atoms';
-import { Sheet } from '@/components/molecules';
+import { Sheet, SheetActions } from '@/components/molecules';
 import { useFeedback } from '@/hooks/feedback/useFeedback';
 
 interface Props<Values extends FieldValues> {
@@ -52,14 +50,12 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <Sheet onDismiss={dismissSheet} title={title}>
       {children}
-      <Column gap={spacing.small} style={{ marginTop: spacing.small }}>
-        <Button
-          label={submitLabel}
-          onPress={submitForm}
-          variant={isDestructive ? 'destructive' : 'primary'}
-        />
-        <Button label="Cancel" onPress={() => void dismissSheet()} variant="secondary" />
-      </Column>
+      <SheetActions
+        confirmLabel={submitLabel}
+        isDestructive={isDestructive}
+        onCancel={() => void dismissSheet()}
+        onConfirm={submitForm}
+      />
     </Sheet>
   );
 }

@@ -21,7 +21,7 @@ export function ResultCard({ session }: { session: SessionContent }) {
 
   return (
     <Card style={styles.card}>
-      <Row justify="space-between" wrap>
+      <Row gap={spacing.tight} justify="space-between" wrap>
         <Text variant="result">{formatPercent(percent)}</Text>
         {isDecided ? <ResultPill result={result} /> : <Pill icon={Clock} label="In progress" />}
       </Row>
@@ -39,7 +39,7 @@ export function ResultCard({ session }: { session: SessionContent }) {
           ]}
         />
       </View>
-      <Row justify="space-between" style={styles.captions} wrap>
+      <Row gap={spacing.tight} justify="space-between" wrap>
         <Text color="textSecondary" variant="caption">
           {`${totalScore} of ${course.maxScore} points`}
         </Text>
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   track: { borderRadius: 5, height: 10, justifyContent: 'center' },
   bar: { borderRadius: 5, height: 10 },
   passMark: { borderRadius: 2, height: 18, marginLeft: -1.5, position: 'absolute', width: 3 },
-  captions: { rowGap: 0 },
 });

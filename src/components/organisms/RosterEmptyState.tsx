@@ -1,24 +1,22 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 
-import { EmptyState, ErrorState, ListSkeleton } from '@/components/molecules';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { refreshCatalog, selectCatalogStatus, selectRefreshError } from '@/store';
+import { EmptyState, ListSkeleton } from '@/components/molecules';
+import { useAppSelector } from '@/hooks/store';
+import { useCatalogRefresh } from '@/hooks/sync/useCatalogRefresh';
+import { selectCatalogStatus } from '@/store';
+
+import { DownloadErrorState } from './DownloadErrorState';
 
 /** Says why a list of guards has no rows: loading, a failed download, no match or an empty roster. */
 export function RosterEmptyState({ query }: { query: string }) {
-  const dispatch = useAppDispatch();
+  const refreshCatalog = useCatalogRefresh();
   const status = useAppSelector(selectCatalogStatus);
-  const refreshError = useAppSelector(selectRefreshError);
 
   if (status === 'loading') return <ListSkeleton rowCount={7} />;
   if (status === 'unavailable') {
     return (
-      <ErrorState
-        message={refreshError ?? 'Connect to download it. After that it works offline.'}
-        onRetry={() => dispatch(refreshCatalog())}
-        title="The roster isn’t on this phone yet"
-      />
+      <DownloadErrorState onRetry={refreshCatalog} title="The roster isn’t on this phone yet" />
     );
   }
   if (query.trim() !== '') {

@@ -34,6 +34,9 @@ function describeSheet(session: SessionContent, sheet: CourseSheet): string {
   const distance = formatDistance(sheet.stage.distanceYards);
   const refire = findStageRefire(session, sheet.stageOrder);
   if (!refire) return distance;
+  if (!findCountedTarget(session, sheet)) {
+    return `${distance} · ${INTERRUPTION_TYPE_LABELS[refire.type].toLowerCase()}`;
+  }
   const cause = refire.type === 'other' ? 'an interruption' : INTERRUPTION_TYPE_LABELS[refire.type];
   return `${distance} · re-fired after ${cause.toLowerCase()}`;
 }

@@ -1,6 +1,6 @@
 import type { SessionContent } from '@/domain/record';
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { evidenceColors, spacing } from '@/assets/theme';
 import { Card, Column, Row, Text } from '@/components/atoms';
@@ -9,17 +9,20 @@ import { findSignature } from '@/domain/signing';
 
 import { EvidenceImage } from './EvidenceImage';
 
+const MIN_CARD_WIDTH = 146;
 const SIGNERS = ['guard', 'trainer'] as const;
 
 /** The collected signatures. A guard who did not sign a terminated session is shown as such. */
 export function SignatureCards({ session }: { session: SessionContent }) {
+  const { fontScale } = useWindowDimensions();
+  const cardStyle = [styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }];
   return (
     <Row align="stretch" wrap>
       {SIGNERS.map((signer) => {
         const signature = findSignature(session, signer);
         if (!signature) {
           return signer === 'guard' && session.termination ? (
-            <Card key={signer} style={[styles.card, styles.unsigned]}>
+            <Card key={signer} style={[cardStyle, styles.unsigned]}>
               <Text align="center" color="textSecondary" variant="caption">
                 The guard did not sign
               </Text>
@@ -27,7 +30,7 @@ export function SignatureCards({ session }: { session: SessionContent }) {
           ) : null;
         }
         return (
-          <Card key={signer} style={styles.card}>
+          <Card key={signer} style={cardStyle}>
             <EvidenceImage
               hash={signature.pngHash}
               label={`${SIGNER_LABELS[signer]} signature`}
@@ -48,7 +51,7 @@ export function SignatureCards({ session }: { session: SessionContent }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexBasis: 130, flexGrow: 1, gap: spacing.small, padding: spacing.gap },
+  card: { flexGrow: 1, flexShrink: 1, gap: spacing.small, padding: spacing.gap },
   unsigned: { justifyContent: 'center' },
   signature: { backgroundColor: evidenceColors.paper, borderRadius: spacing.small, height: 72 },
 });

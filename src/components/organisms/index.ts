@@ -1,4 +1,5 @@
 export * from './CaptureFailureView';
+export * from './DownloadErrorState';
 export * from './DraftInterruptions';
 export * from './EndSessionSheet';
 export * from './ErrorBoundary';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/assets/theme';
 import { Column, FadeIn } from '@/components/atoms';
+import { FormScrollView } from '@/components/molecules';
 import { useColors } from '@/hooks/theme/useColors';
 import { useRefreshControl } from '@/hooks/ui/useRefreshControl';
 
@@ -44,13 +45,12 @@ export function ScreenFrame({
         {header}
         <FadeIn style={styles.fill}>
           {layout === 'scroll' ? (
-            <ScrollView
+            <FormScrollView
               contentContainerStyle={[styles.content, styles.scrollContent]}
-              keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, layout === 'fixed' && styles.content]}>{children}</View>
           )}

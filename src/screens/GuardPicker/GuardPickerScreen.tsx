@@ -41,11 +41,13 @@ export function GuardPickerScreen({ navigation }: ScreenProps<'GuardPicker'>) {
     const isLine = selectedIds.length > 1;
     return (
       <>
-        <Button
-          label="Pick one guard instead"
-          onPress={() => setSelectedIds(undefined)}
-          variant="link"
-        />
+        {!isLine && (
+          <Button
+            label="Pick one guard instead"
+            onPress={() => setSelectedIds(undefined)}
+            variant="link"
+          />
+        )}
         <Button
           icon={Users}
           isDisabled={!isLine}

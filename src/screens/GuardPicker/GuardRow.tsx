@@ -5,18 +5,19 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Avatar, Icon, Pill, Row } from '@/components/atoms';
-import { ListRow } from '@/components/molecules';
+import { LaneBadge, ListRow } from '@/components/molecules';
 
 interface Props {
   entry: RosterEntry;
-  /** Undefined unless several guards are being selected. */
-  isSelected?: boolean;
+  /** The selected guards in lane order. Undefined unless several guards are being selected. */
+  selectedIds?: string[];
   onPress(): void;
 }
 
-export function GuardRow({ entry, isSelected, onPress }: Props) {
+export function GuardRow({ entry, selectedIds, onPress }: Props) {
   const { guard, states, hasExpiredLicense } = entry;
-  const isSelectable = isSelected !== undefined;
+  const isSelectable = selectedIds !== undefined;
+  const isSelected = selectedIds?.includes(guard.id);
   return (
     <ListRow
       aria-checked={isSelected}
@@ -28,7 +29,11 @@ export function GuardRow({ entry, isSelected, onPress }: Props) {
               icon={isSelected ? SquareCheck : Square}
             />
           )}
-          <Avatar name={guard.fullName} />
+          {isSelectable && isSelected ? (
+            <LaneBadge laneNumber={selectedIds.indexOf(guard.id) + 1} />
+          ) : (
+            <Avatar name={guard.fullName} />
+          )}
         </Row>
       }
       onPress={onPress}

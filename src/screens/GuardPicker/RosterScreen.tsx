@@ -67,8 +67,8 @@ export function RosterScreen({
         renderItem={(entry) => (
           <GuardRow
             entry={entry}
-            isSelected={selectedIds?.includes(entry.guard.id)}
             onPress={() => onPressGuard(entry.guard)}
+            selectedIds={selectedIds}
           />
         )}
       />

@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { Colors } from '@/assets/theme';
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Icon, Row, Text } from '@/components/atoms';
+
+/** Two cards fit side by side at 320 dp, and stack at a large text size. */
+const MIN_WIDTH = 130;
 
 interface Props {
   /** Null while it is unknown. */
@@ -16,11 +19,12 @@ interface Props {
 }
 
 export function StatCard({ count, label, detail, icon, iconColor, onPress }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card
       aria-label={`${label}: ${count ?? 'unknown'}. ${detail}`}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}
     >
       <Row justify="space-between">
         <Text variant="figure">{count ?? '–'}</Text>
@@ -35,5 +39,5 @@ export function StatCard({ count, label, detail, icon, iconColor, onPress }: Pro
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, maxWidth: '100%', minWidth: '47%' },
+  card: { flexGrow: 1, flexShrink: 1, gap: 0 },
 });

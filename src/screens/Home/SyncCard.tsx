@@ -21,7 +21,7 @@ export function SyncCard({ today, onPress }: { today: string; onPress(): void })
 
   function getIcon(): { icon: LucideIcon; iconColor: keyof Colors } {
     if (failedCount > 0) return { icon: CloudAlert, iconColor: 'error' };
-    if (!isOnline) return { icon: CloudOff, iconColor: 'textSecondary' };
+    if (!isOnline || lastSyncedAt === null) return { icon: CloudOff, iconColor: 'textSecondary' };
     return pendingCount > 0
       ? { icon: CloudUpload, iconColor: 'primary' }
       : { icon: CloudCheck, iconColor: 'success' };

@@ -1,11 +1,12 @@
 import type { ImageSize } from 'react-native';
 
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, Image } from 'react-native';
+import { ActivityIndicator, Image, ScrollView, StyleSheet } from 'react-native';
 
+import { spacing } from '@/assets/theme';
 import { Column } from '@/components/atoms';
 import { ErrorState } from '@/components/molecules';
-import { ZoomableView } from '@/components/organisms';
+import { DownloadErrorState, ZoomableView } from '@/components/organisms';
 import { useEvidenceUri } from '@/hooks/evidence/useEvidenceUri';
 import { useColors } from '@/hooks/theme/useColors';
 import { useViewport } from '@/hooks/ui/useViewport';
@@ -42,11 +43,13 @@ function StoredImage(props: ImageProps) {
   if (size === 'unknown') return <LoadingImage />;
   if (size === 'unreadable') {
     return (
-      <ErrorState
-        message="Verify the record to check its files."
-        onRetry={() => setSize('unknown')}
-        title="This image can’t be read"
-      />
+      <ScrollView contentContainerStyle={styles.error}>
+        <ErrorState
+          message="Verify the record to check its files."
+          onRetry={() => setSize('unknown')}
+          title="This image can’t be read"
+        />
+      </ScrollView>
     );
   }
   return <SizedImage size={size} {...props} />;
@@ -57,12 +60,14 @@ export function ZoomableEvidence({ hash, label }: { hash: string; label: string 
   if (evidence.status === 'loading') return <LoadingImage />;
   if (evidence.status === 'unavailable') {
     return (
-      <ErrorState
-        message="Connect to download it."
-        onRetry={evidence.retry}
-        title="This image isn’t on this phone"
-      />
+      <ScrollView contentContainerStyle={styles.error}>
+        <DownloadErrorState onRetry={evidence.retry} title="This image isn’t on this phone yet" />
+      </ScrollView>
     );
   }
   return <StoredImage label={label} uri={evidence.uri} />;
 }
+
+const styles = StyleSheet.create({
+  error: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+});

@@ -48,9 +48,9 @@ export function InterruptionLogScreen({ route }: ScreenProps<'InterruptionLog'>)
     : firstDraft;
   const alibiString = stringNumber === undefined ? undefined : findCurrentString(firstDraft);
   const subtitle = [
-    firstDraft.content.laneNumber === null && firstDraft.content.guard.fullName,
     alibiString ? `Stage ${stageOrder}, string ${stringNumber}` : `Stage ${stageOrder}`,
     formatTime(at),
+    firstDraft.content.laneNumber === null && firstDraft.content.guard.fullName,
   ];
 
   return (

@@ -26,6 +26,24 @@ function getSheetKey({ draft, sheet }: LaneSheet): string {
   return `${draft.content.id}.${sheet.sheetIndex}`;
 }
 
+function PhotosFinishedState({ skippedCount }: { skippedCount: number }) {
+  return skippedCount > 0 ? (
+    <EmptyState
+      icon={Camera}
+      message="A lane can’t be sealed without its photos. Take the rest from the stage screen."
+      title={`${formatCount(skippedCount, 'target')} skipped`}
+      tone="warning"
+    />
+  ) : (
+    <EmptyState
+      icon={Check}
+      message="The photos are stored on this phone. Score them now or later, from each lane."
+      title="Every lane is photographed"
+      tone="success"
+    />
+  );
+}
+
 /** Stores one raw photo for each due sheet, in lane order. The photos are scored later. */
 export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'>) {
   const { sessionIds, stageOrder } = route.params;
@@ -91,16 +109,7 @@ export function LinePhotosScreen({ navigation, route }: ScreenProps<'LinePhotos'
           </Text>
         </Card>
       ) : (
-        <EmptyState
-          icon={missingSheets.length > 0 ? Camera : Check}
-          message="The photos are stored on this phone. Score them now or later, from each lane."
-          title={
-            missingSheets.length > 0
-              ? `${formatCount(missingSheets.length, 'target')} skipped`
-              : 'Every lane is photographed'
-          }
-          tone={missingSheets.length > 0 ? 'warning' : 'success'}
-        />
+        <PhotosFinishedState skippedCount={missingSheets.length} />
       )}
       {lastPhotographed && (
         <LastPhotoCard {...lastPhotographed} onRetake={() => photographSheet(lastPhotographed)} />

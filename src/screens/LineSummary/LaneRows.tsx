@@ -1,6 +1,8 @@
 import type { Draft } from '@/domain/draft';
 import type { RecordSummary } from '@/domain/recordSummary';
 
+import LogOut from 'lucide-react-native/icons/log-out';
+
 import { Pill } from '@/components/atoms';
 import { LaneBadge, ListRow, ResultPill } from '@/components/molecules';
 import { formatPercent, RESULT_LABELS, TERMINATION_LABELS } from '@/domain/formatting';
@@ -28,7 +30,13 @@ export function OpenLaneRow({ draft, onPress }: { draft: Draft; onPress(): void 
       onPress={onPress}
       subtitle={describeProgress(draft)}
       title={guard.fullName}
-      trailing={draft.lineId ? <SessionStepPill draft={draft} /> : <Pill label="Left the line" />}
+      trailing={
+        draft.lineId ? (
+          <SessionStepPill draft={draft} />
+        ) : (
+          <Pill icon={LogOut} label="Left the line" />
+        )
+      }
     />
   );
 }

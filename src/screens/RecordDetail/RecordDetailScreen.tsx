@@ -8,8 +8,8 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { Button, Skeleton, Text } from '@/components/atoms';
-import { ButtonRow, EmptyState, ErrorState } from '@/components/molecules';
-import { SyncStatePill } from '@/components/organisms';
+import { ButtonRow, EmptyState } from '@/components/molecules';
+import { DownloadErrorState, SyncStatePill } from '@/components/organisms';
 import { Screen } from '@/components/templates';
 import { EMPLOYER_RECORD_STATEMENT, formatDateTime } from '@/domain/formatting';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
@@ -50,10 +50,9 @@ function RecordDetail({ summary }: { summary: RecordSummary }) {
       {stored.status === 'loading' &&
         [136, 106, 160].map((height) => <Skeleton height={height} key={height} />)}
       {stored.status === 'unavailable' && (
-        <ErrorState
-          message={`Connect to download ${summary.guardName}’s record.`}
+        <DownloadErrorState
           onRetry={stored.retry}
-          title="This record couldn’t be opened"
+          title={`${summary.guardName}’s record isn’t on this phone yet`}
         />
       )}
       {stored.status === 'damaged' && (

@@ -2,7 +2,7 @@ import type { SessionRecord } from '@/domain/record';
 
 import { spacing } from '@/assets/theme';
 import { Avatar, Card, Column, Row, Text } from '@/components/atoms';
-import { ResultPill } from '@/components/molecules';
+import { ListRow, ResultPill } from '@/components/molecules';
 import { FIREARM_TYPE_LABELS, formatDate, formatPercent } from '@/domain/formatting';
 
 interface Props {
@@ -17,17 +17,13 @@ export function SummaryCard({ record, requalDue }: Props) {
     .filter(Boolean)
     .join(', ');
   return (
-    <Card>
-      <Row wrap>
-        <Avatar name={guard.fullName} />
-        <Column gap={0} style={{ flexBasis: 120, flexGrow: 1 }}>
-          <Text variant="bodyStrong">{guard.fullName}</Text>
-          <Text color="textSecondary" variant="caption">
-            No. {guard.employeeNo} · {firearmSummary}
-          </Text>
-        </Column>
-        <ResultPill result={record.result} />
-      </Row>
+    <Card style={{ gap: 0, paddingTop: spacing.tight }}>
+      <ListRow
+        leading={<Avatar name={guard.fullName} />}
+        subtitle={`No. ${guard.employeeNo} · ${firearmSummary}`}
+        title={guard.fullName}
+        trailing={<ResultPill result={record.result} />}
+      />
       <Row align="flex-end" gap={spacing.small} justify="space-between" wrap>
         <Column gap={0}>
           <Text variant="figure">{formatPercent(record.percent)}</Text>

@@ -1,12 +1,14 @@
 import type { SessionRecord } from '@/domain/record';
 import type { TargetImage } from '@/domain/target';
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { SectionLabel, Text, Touchable } from '@/components/atoms';
 import { EvidenceImage } from '@/components/organisms';
 import { formatSheetName, getSheet } from '@/domain/sheets';
+
+const THUMBNAIL_WIDTH = 110;
 
 interface Props {
   title: string;
@@ -16,6 +18,7 @@ interface Props {
 }
 
 export function TargetStrip({ title, record, targets, onOpenImage }: Props) {
+  const { fontScale } = useWindowDimensions();
   if (targets.length === 0) return null;
   return (
     <>
@@ -33,7 +36,7 @@ export function TargetStrip({ title, record, targets, onOpenImage }: Props) {
               aria-label={`${title}: ${sheetName}, ${target.score} points`}
               key={target.id}
               onPress={() => onOpenImage(target.annotatedHash)}
-              style={styles.target}
+              style={[styles.target, { width: THUMBNAIL_WIDTH * fontScale }]}
             >
               <EvidenceImage hash={target.annotatedHash} style={styles.image} />
               <Text color="textSecondary" variant="caption">
@@ -50,6 +53,6 @@ export function TargetStrip({ title, record, targets, onOpenImage }: Props) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   content: { gap: 10, paddingHorizontal: spacing.gutter },
-  target: { gap: spacing.tight, width: 110 },
-  image: { height: 132 },
+  target: { gap: spacing.tight },
+  image: { aspectRatio: 5 / 6 },
 });

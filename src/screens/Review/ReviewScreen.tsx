@@ -5,6 +5,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/assets/theme';
 import { Button, SectionLabel, Text } from '@/components/atoms';
 import { LaneHeading, Notice } from '@/components/molecules';
 import {
@@ -43,7 +44,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
       footer={
         <>
           {isBlocked && (
-            <Text align="center" color="textSecondary" variant="caption">
+            <Text
+              align="center"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              variant="caption"
+            >
               {`${formatCount(blockers.length, 'item')} to finish before sealing`}
             </Text>
           )}

@@ -65,16 +65,15 @@ export function SignatureStep({ draft, signer, onDone }: Props) {
       title={`${SIGNER_LABELS[signer]} signature`}
     >
       <ProgressSegments filledCount={isGuard ? 1 : 2} totalCount={2} />
-      {!isGuard && <LaneHeading session={content} />}
-      <ResultCard session={content} />
       <Column gap={spacing.tight}>
         <Text variant="headline">{getSignerName(content, signer)}</Text>
-        <Text color="textSecondary">{createAttestationText(content, signer)}</Text>
+        <Text variant="instruction">{createAttestationText(content, signer)}</Text>
       </Column>
-
       {isGuard && content.termination && (
         <Button label="The guard does not sign" onPress={onDone} variant="link" />
       )}
+      {!isGuard && <LaneHeading session={content} />}
+      <ResultCard session={content} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Draft } from '@/domain/draft';
 
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Button, Column, ProgressSegments, Row } from '@/components/atoms';
@@ -15,7 +15,7 @@ import { StageBrief } from './StageBrief';
 import { StageFigures } from './StageFigures';
 import { StringCard } from './StringCard';
 
-/** Below this panel height, a large dial would leave too little room for the instructions. */
+/** Below this panel height, times the font scale, a large dial would leave too little room for the instructions. */
 const LARGE_DIAL_MIN_HEIGHT = 510;
 const DIAL_DIAMETERS = { large: 216, besideButtons: 192, small: 136 };
 
@@ -31,6 +31,7 @@ interface Props {
 /** The current stage or string. Its instructions scroll, and its timer always stays in view. */
 export function StagePanel({ draft, drafts, onLogAlibi, children }: Props) {
   const { saveEach } = useDraftEditor();
+  const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(LARGE_DIAL_MIN_HEIGHT);
   const stage = getCurrentStage(draft);
   const step = findCurrentString(draft);
@@ -40,6 +41,7 @@ export function StagePanel({ draft, drafts, onLogAlibi, children }: Props) {
   const refireCount = drafts.flatMap(({ content }) =>
     content.interruptions.filter((interruption) => interruption.refire),
   ).length;
+  const hasRoomForLargeDial = height >= LARGE_DIAL_MIN_HEIGHT * fontScale;
   const fullDiameter = step ? DIAL_DIAMETERS.besideButtons : DIAL_DIAMETERS.large;
 
   const selectString = (stringNumber: number) =>
@@ -72,7 +74,7 @@ export function StagePanel({ draft, drafts, onLogAlibi, children }: Props) {
       {timeLimitSec !== null && (
         <Row justify="center" style={styles.timer}>
           <CountdownDial
-            diameter={height < LARGE_DIAL_MIN_HEIGHT ? DIAL_DIAMETERS.small : fullDiameter}
+            diameter={hasRoomForLargeDial ? fullDiameter : DIAL_DIAMETERS.small}
             durationSec={timeLimitSec}
             // Each stage, string, re-fire and alibi gets a fresh timer.
             key={`${positionKey}.${refireCount}`}

@@ -12,6 +12,8 @@ import { formatCount, formatDistance } from '@/domain/formatting';
 import { listCurrentAlibis } from '@/domain/interruptions';
 import { listStringSteps } from '@/domain/timedStrings';
 
+import { describeAlibis } from './describeAlibis';
+
 interface Props {
   stage: Stage;
   step: StringStep;
@@ -21,7 +23,7 @@ interface Props {
 
 /** The command to read aloud, and the replacement rounds that are owed in this string. */
 export function StringCard({ stage, step, drafts, onPreviousString }: Props) {
-  const alibis = listCurrentAlibis(drafts);
+  const alibiLabels = describeAlibis(listCurrentAlibis(drafts), drafts.length);
   const figures = [
     formatDistance(stage.distanceYards),
     formatCount(step.roundCount, 'round'),
@@ -45,19 +47,14 @@ export function StringCard({ stage, step, drafts, onPreviousString }: Props) {
           {`String ${step.stringNumber} of ${listStringSteps(stage).length}`}
         </Text>
       </Row>
-      {alibis.length > 0 && (
+      {alibiLabels.length > 0 && (
         <Row gap={spacing.small} wrap>
-          {alibis.map(({ id, laneNumber, roundCount }) => (
-            <Pill
-              icon={RotateCcw}
-              key={id}
-              label={`${laneNumber === null ? 'Alibi' : `Lane ${laneNumber} alibi`}: ${formatCount(roundCount, 'round')}`}
-              tone="warning"
-            />
+          {alibiLabels.map((label) => (
+            <Pill icon={RotateCcw} key={label} label={label} tone="warning" />
           ))}
         </Row>
       )}
-      <Text variant="command">{step.instructions || stage.instructions}</Text>
+      <Text variant="instruction">{step.instructions || stage.instructions}</Text>
       <Text color="textSecondary" variant="bodyStrong">
         {figures.join(' · ')}
       </Text>
