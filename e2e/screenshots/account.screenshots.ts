@@ -4,9 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
 import { installStorageFaults, storeUnsyncedCopy } from '../support/phoneStorage';
-import { capturePhone } from './capture';
-
-const LONG_NAME = 'María de los Ángeles Fernández-Villavicencio y Sotomayor III';
+import { capturePhone, LONG_NAME } from './capture';
 
 test('Sign-in and Forgot password', async ({ company, phone }) => {
   await phone.launch();
@@ -70,6 +68,8 @@ test('Sync status', async ({ company, phone }) => {
     await storeUnsyncedCopy(phone, original, { guard: { ...original.record.guard, fullName } });
   }
   await phone.launch();
+  await expect(phone.getButton('New session')).toBeVisible();
+  await capturePhone(phone, 'home-offline');
   await phone.pressButton(/^Waiting to sync/);
   await capturePhone(phone, 'sync-offline');
 
@@ -109,6 +109,7 @@ test('Damaged storage and a deactivated account', async ({ company, phone }) => 
     `user/${userId}/draft/${randomUUID()}`,
   );
   await phone.pressButton('Try again');
+  await capturePhone(phone, 'home-damaged-session');
   await phone.pressButton(/could not be read/);
   await capturePhone(phone, 'sync-damaged');
 

@@ -1,4 +1,6 @@
-import { test } from '../support/fixtures';
+import { MAX_LINE_SIZE } from '@/domain/firingLine';
+
+import { expect, test } from '../support/fixtures';
 import {
   addFloridaCourse,
   addLineGuards,
@@ -11,7 +13,7 @@ import {
   selectLine,
 } from '../support/lineFlow';
 import { createTargetPhoto, saveScore, sealRecord, signBoth } from '../support/sessionFlow';
-import { capturePhone } from './capture';
+import { capturePhone, LONG_NAME } from './capture';
 
 test('firing line', async ({ company, phone }) => {
   await addLineGuards(company);
@@ -62,4 +64,49 @@ test('firing line', async ({ company, phone }) => {
   await capturePhone(phone, 'line-review');
   await sealRecord(phone);
   await capturePhone(phone, 'line-summary');
+});
+
+test('a full firing line', async ({ company, phone }) => {
+  const shortNames = ['Ana', 'Ben', 'Grace', 'Luis', 'Nina'].flatMap((firstName) =>
+    ['Clarke', 'Hale', 'Ortega', 'Sato'].map((lastName) => `${firstName} ${lastName}`),
+  );
+  const guardNames = [LONG_NAME, ...shortNames].slice(0, MAX_LINE_SIZE);
+  for (const fullName of guardNames) await company.addGuard({ fullName });
+  await addFloridaCourse(company, 'handgun');
+  await phone.signIn(company.instructor);
+  await selectLine(phone, []);
+  // The list renders only the rows in view, so each guard is found by search.
+  for (const name of guardNames) {
+    await phone.getField('Search').fill(name);
+    await phone.frame.getByRole('checkbox', { name }).click();
+  }
+  await phone.pressButton('Clear search');
+  await capturePhone(phone, 'full-line-picker');
+
+  await phone.pressButton(`Set up a line of ${MAX_LINE_SIZE}`);
+  await fillLineSetup(phone, guardNames);
+  await capturePhone(phone, 'full-line-setup');
+  await phone.pressButton('Start the line');
+  await phone.pressButton('Alibi');
+  await capturePhone(phone, 'full-line-alibi');
+  await chooseOption(phone, 'All lanes');
+  await phone.pressButton('Log alibi and reset timer');
+  await expect(phone.getButton('Start timer')).toBeVisible();
+  await capturePhone(phone, 'full-line-stage');
+
+  await goToStage(phone, 6);
+  await phone.pressButton('Photograph all lanes');
+  await photographLane(phone, 1, await createTargetPhoto(1));
+  await expect(phone.getButton('Retake')).toBeVisible();
+  await capturePhone(phone, 'full-line-photos');
+  await phone.pressButton('Back');
+  await openLane(phone, 1);
+  await phone.pressButton('Move a photo to another lane');
+  await capturePhone(phone, 'full-line-move-photo');
+  await phone.pressButton('Cancel');
+  await phone.pressButton('Line summary');
+  await capturePhone(phone, 'full-line-summary');
+  await phone.launch();
+  await expect(phone.getText('Open sessions')).toBeVisible();
+  await capturePhone(phone, 'home-open-line');
 });

@@ -3,10 +3,8 @@ import type { TestCompany } from '../support/company';
 import { DateTime } from 'luxon';
 
 import { expect, test } from '../support/fixtures';
-import { addRefiredRecord } from '../support/recordScenarios';
-import { capturePhone } from './capture';
-
-const LONG_NAME = 'María de los Ángeles Fernández-Villavicencio y Sotomayor III';
+import { addCorrection, addRefiredRecord } from '../support/recordScenarios';
+import { capturePhone, captureTablet, LONG_NAME } from './capture';
 
 async function addRecords(company: TestCompany): Promise<void> {
   const course = await company.addCourse();
@@ -40,6 +38,7 @@ test('Home and its lists', async ({ company, phone }) => {
   await phone.signIn(company.instructor);
   await expect(phone.getButton(/Priya Nair/)).toBeVisible();
   await capturePhone(phone, 'home');
+  await captureTablet(phone, 'home');
 
   await phone.pressButton(/^Due to requalify/);
   await capturePhone(phone, 'requalification');
@@ -50,6 +49,9 @@ test('Home and its lists', async ({ company, phone }) => {
   await phone.setDeviceSwitch('Network', false);
   await phone.pressButton('All records on this phone');
   await capturePhone(phone, 'record-list-offline');
+  await phone.getField('Search').fill('zzz');
+  await capturePhone(phone, 'record-list-no-match');
+  await phone.pressButton('Clear search');
   await phone.pressButton(/Elena Ruiz/);
   await expect(phone.getButton('Try again')).toBeVisible();
   await capturePhone(phone, 'record-not-downloaded');
@@ -92,6 +94,22 @@ test('a voided record with a re-fire, and its images', async ({ company, phone }
   await phone.pressButton(/^Targets: Stage 1/);
   await expect(phone.getButton('Zoom in')).toBeVisible();
   await capturePhone(phone, 'record-image');
+});
+
+test('a corrected record and its correction', async ({ company, phone }) => {
+  const options = { guard: await company.addGuard(), course: await company.addCourse() };
+  await addCorrection(company, options, await company.addRecord(options));
+  await phone.signIn(company.instructor);
+  await phone.pressButton(/Corrected$/);
+  await expect(phone.getButton('Verify')).toBeVisible();
+  await capturePhone(phone, 'record-corrected');
+
+  await phone.pressButton(/^This record was corrected/);
+  await phone.pressButton('Correct this record');
+  await phone.getField('Reason for the correction').fill('The caliber was mistyped.');
+  await phone.pressButton('Start correction');
+  await expect(phone.getButton('Seal record')).toBeVisible();
+  await capturePhone(phone, 'review-correction');
 });
 
 test('a record that was altered on the phone', async ({ company, phone }) => {

@@ -7,13 +7,12 @@ import {
   drawSignature,
   fillFirearm,
   LOCATION,
+  pickGuard,
   scoreStage,
   signAs,
   startSession,
 } from '../support/sessionFlow';
-import { capturePhone } from './capture';
-
-const LONG_NAME = 'María de los Ángeles Fernández-Villalobos de la Cruz Jiménez';
+import { capturePhone, captureTablet, LONG_NAME } from './capture';
 
 async function addRoster(company: TestCompany): Promise<void> {
   for (const fullName of ['Marcus Bell', 'Nguyễn O’Brien', 'Priya Nair', 'Sam Lindqvist']) {
@@ -82,6 +81,7 @@ test('plain course', async ({ company, phone }) => {
 
   await phone.pressButton('Session menu');
   await capturePhone(phone, 'stage-menu');
+  await captureTablet(phone, 'stage-menu');
   await phone.pressButton(/^Review and seal/);
   await capturePhone(phone, 'review-in-progress');
   await phone.pressButton('Back');
@@ -97,6 +97,7 @@ test('plain course', async ({ company, phone }) => {
   await expect(phone.getText('Trainer signature')).toBeVisible();
   await drawSignature(phone, 3);
   await capturePhone(phone, 'signature');
+  await captureTablet(phone, 'signature');
   await phone.pressButton('Accept');
   await capturePhone(phone, 'review-ready');
   await phone.getButton('Discard session').scrollIntoViewIfNeeded();
@@ -108,6 +109,33 @@ test('plain course', async ({ company, phone }) => {
   await capturePhone(phone, 'review-seal-confirmation');
 });
 
+test('an open session', async ({ company, phone }) => {
+  await addRoster(company);
+  await company.addCourse();
+  await phone.signIn(company.instructor);
+  await startSession(phone);
+  await phone.pressButton('Next stage');
+  await phone.setDeviceSwitch('Camera permission', false);
+  await phone.pressButton('Log interruption');
+  await phone.pressButton('Add a photo');
+  await capturePhone(phone, 'interruption-camera-denied');
+
+  await phone.launch();
+  await expect(phone.getText('Open sessions')).toBeVisible();
+  await capturePhone(phone, 'home-open-session');
+  await pickGuard(phone);
+  await capturePhone(phone, 'setup-open-session');
+
+  await phone.pressButton(/has an open session/);
+  await phone.pressButton('Session menu');
+  await phone.pressButton(/^Review and seal/);
+  await phone.pressButton(/^Guard Marcus Bell/);
+  await capturePhone(phone, 'guard-change');
+  await phone.pressButton('Back');
+  await phone.pressButton('Discard session');
+  await capturePhone(phone, 'review-discard-confirmation');
+});
+
 test('timed strings and ending early', async ({ company, phone }) => {
   await company.addGuard({ fullName: LONG_NAME });
   await addFloridaCourse(company, 'handgun');
@@ -116,6 +144,7 @@ test('timed strings and ending early', async ({ company, phone }) => {
   await phone.pressButton('Next stage');
   await phone.pressButton('Next string');
   await capturePhone(phone, 'string');
+  await captureTablet(phone, 'string');
 
   await phone.pressButton('Alibi');
   await chooseOption(phone, '2');
