@@ -5,6 +5,7 @@ import type { ScoringTask } from './scoringTask';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { applyTimeout } from '@/data/timeout';
+import { parseCaliberInches } from '@/domain/caliber';
 import { createEditorState, restoreEditorState } from '@/domain/editorConversion';
 import { matchSameSheet } from '@/domain/sameSheet';
 import { useAppDispatch } from '@/hooks/store';
@@ -47,6 +48,7 @@ export function useInitialEditorState(task: ScoringTask): InitialEditorState {
     return detector.detectRings(dispatch(getEvidencePath(photo.rawHash)), {
       targetType,
       ringCount: sheet.stage.ringValues.length,
+      caliberInches: parseCaliberInches(draft.content.firearm.caliber),
       maxHitCount: sheet.maxHitCount,
     });
   }
