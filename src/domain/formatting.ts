@@ -5,6 +5,7 @@ import { DateTime } from 'luxon';
 
 export const FEET_PER_YARD = 3;
 const BYTES_PER_MEGABYTE = 1_000_000;
+const NAME_SUFFIX = /,?\s+(?:[JS]r\.?|II|III|IV)$/;
 
 export const FIREARM_TYPE_LABELS: Record<FirearmType, string> = {
   handgun: 'Handgun',
@@ -73,7 +74,7 @@ export function splitHash(hash: string): string[] {
 }
 
 export function getInitials(fullName: string): string {
-  const words = fullName.normalize().trim().split(/\s+/);
+  const words = fullName.normalize().trim().replace(NAME_SUFFIX, '').split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords.map((word = '') => [...word][0]?.toUpperCase() ?? '').join('');
 }

@@ -19,3 +19,10 @@ test.each([
 test('initials come from the first and the last name', () => {
   expect(getInitials('élena de la Cruz')).toBe('ÉC');
 });
+
+test.each(['Marcus Bell III', 'Marcus Bell, Jr.'])(
+  'the initials of "%s" skip the suffix',
+  (name) => {
+    expect(getInitials(name)).toBe('MB');
+  },
+);
