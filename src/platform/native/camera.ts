@@ -1,6 +1,6 @@
 import type { Camera } from '../services';
 
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
@@ -22,10 +22,12 @@ export const camera: Camera = {
     if (errorCode === 'camera_unavailable') return { status: 'unavailable' };
     if (errorCode) throw new Error(`launchCamera failed with ${errorCode}: ${errorMessage ?? ''}`);
 
-    // Android reports a side of 0 or -1 for a file that it cannot decode.
-    const { uri, width = 0, height = 0 } = assets?.[0] ?? {};
-    if (uri === undefined || width <= 0 || height <= 0) {
-      throw new Error(`launchCamera returned no readable photo: width ${width}, height ${height}.`);
+    const uri = assets?.[0]?.uri;
+    if (uri === undefined) throw new Error('launchCamera returned no photo.');
+    // On Android, the picker's own width and height are exchanged for EXIF orientations 5 and 7.
+    const { width, height } = await Image.getSize(uri);
+    if (width <= 0 || height <= 0) {
+      throw new Error(`Cannot decode the photo at ${uri}: width ${width}, height ${height}.`);
     }
     return { status: 'captured', temporaryUri: uri, width, height };
   },

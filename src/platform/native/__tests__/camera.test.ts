@@ -1,6 +1,6 @@
 import type { ImagePickerResponse } from 'react-native-image-picker';
 
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
@@ -9,7 +9,8 @@ import { camera } from '../camera';
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
-function takePhoto(response: ImagePickerResponse) {
+function takePhoto(response: ImagePickerResponse, uprightSize = { width: 3, height: 4 }) {
+  jest.spyOn(Image, 'getSize').mockImplementation(async () => uprightSize);
   jest.mocked(launchCamera).mockResolvedValue(response);
   return camera.takePhoto();
 }
@@ -50,6 +51,14 @@ describe('takePhoto', () => {
     });
   });
 
+  it('returns the upright size of a transposed photo, which the picker reports unrotated', async () => {
+    const assets = [{ uri: 'file:///a.jpg', width: 4000, height: 3000 }];
+
+    const result = await takePhoto({ assets }, { width: 3000, height: 4000 });
+
+    expect(result).toMatchObject({ width: 3000, height: 4000 });
+  });
+
   it('reports a cancellation', async () => {
     expect(await takePhoto({ didCancel: true })).toEqual({ status: 'cancelled' });
   });
@@ -64,13 +73,13 @@ describe('takePhoto', () => {
     await expect(result).rejects.toThrow('Activity error');
   });
 
-  it('rejects a file that Android could not decode', async () => {
-    const result = takePhoto({ assets: [{ uri: 'file:///a.jpg', width: -1, height: -1 }] });
+  it('rejects a file that cannot be decoded', async () => {
+    const result = takePhoto({ assets: [{ uri: 'file:///a.jpg' }] }, { width: 0, height: 0 });
 
-    await expect(result).rejects.toThrow('no readable photo');
+    await expect(result).rejects.toThrow('Cannot decode the photo');
   });
 
   it('rejects a response without a photo', async () => {
-    await expect(takePhoto({ assets: [] })).rejects.toThrow('no readable photo');
+    await expect(takePhoto({ assets: [] })).rejects.toThrow('returned no photo');
   });
 });
