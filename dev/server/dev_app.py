@@ -1,4 +1,4 @@
-"""The real application with development settings, and a route that creates companies."""
+"""The real application with development settings, and routes for the seed and the tests."""
 
 import os
 from pathlib import Path
@@ -9,6 +9,7 @@ from rangeseal.app import create_app
 from rangeseal.auth.passwords import hash_password
 from rangeseal.companies.models import DEFAULT_TIME_ZONE, Company
 from rangeseal.database import db
+from rangeseal.sessions.verification import check_company
 from rangeseal.users.models import User
 
 PORT_OFFSET = int(os.environ.get("RANGESEAL_PORT_OFFSET", "0"))
@@ -27,6 +28,11 @@ DEV_ENVIRONMENT = {
 def create_dev_app() -> Flask:
     app = create_app({**DEV_ENVIRONMENT, **os.environ})
     app.add_url_rule("/dev/companies", view_func=create_company, methods=["POST"])
+    app.add_url_rule(
+        "/dev/companies/<company_id>/integrity-check",
+        view_func=run_integrity_check,
+        methods=["POST"],
+    )
     return app
 
 
@@ -47,3 +53,9 @@ def create_company() -> tuple[dict[str, object], int]:
     db.session.add_all([company, *users])
     db.session.commit()
     return {"id": company.id, "userIds": [user.id for user in users]}, 201
+
+
+def run_integrity_check(company_id: str) -> tuple[str, int]:
+    """Run the nightly check for one company, so that it changes nothing for a concurrent test."""
+    check_company(company_id)
+    return "", 204

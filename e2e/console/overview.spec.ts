@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { addGuardDueIn, getCard, getRelativeDate, showIntegrityCheck } from '../support/rosterFlow';
+import { damageRawPhoto } from '../support/recordScenarios';
+import { addGuardDueIn, getCard, getRelativeDate } from '../support/rosterFlow';
 
 const FIGURES = [
   { label: /^Qualified\s*2/i, expectedRows: [/Ana Cole/, /Ben Hale/] },
@@ -47,22 +48,39 @@ test('a synced record appears without a reload', async ({ adminPage, company }) 
   await expect(getCard(adminPage, 'Latest records')).toContainText(sealHash.slice(0, 8));
 });
 
-test('a failed nightly check leads to the modified records', async ({ adminPage }) => {
-  await showIntegrityCheck(adminPage, { modifiedCount: 2 });
+test.describe('the nightly check', () => {
+  test('reports a damaged file and leads to its record', async ({ adminPage, company }) => {
+    const course = await company.addCourse();
+    const guard = await company.addGuard({ fullName: 'Priya Nair' });
+    await damageRawPhoto(await company.addRecord({ guard, course }));
+    await company.addRecord({ guard: await company.addGuard(), course, seed: 2 });
 
-  await expect(adminPage.getByRole('alert')).toContainText('2 records failed the nightly check');
-  await adminPage.getByRole('link', { name: 'View records' }).click();
-  await expect(adminPage).toHaveURL(/records\?status=modified/);
-});
+    await company.runIntegrityCheck();
+    await adminPage.reload();
 
-test('a clean nightly check says what it covered', async ({ adminPage }) => {
-  await showIntegrityCheck(adminPage, { modifiedCount: 0 });
+    await expect(adminPage.getByRole('alert')).toContainText('1 record failed the nightly check');
+    await adminPage.getByRole('link', { name: 'View records' }).click();
+    await expect(
+      adminPage.getByRole('table', { name: 'Records', exact: true }).getByRole('row'),
+    ).toHaveText([/Guard/, /Priya Nair.*Modified/]);
+  });
 
-  await expect(adminPage.getByText('12 seals and 96 files intact')).toBeVisible();
-});
+  test('says what it found intact', async ({ adminPage, company }) => {
+    await company.addRecord({ guard: await company.addGuard(), course: await company.addCourse() });
 
-test('a nightly check that stopped running is a warning', async ({ adminPage }) => {
-  await showIntegrityCheck(adminPage, { checkedAt: `${getRelativeDate(-4)}T08:00:00.000Z` });
+    await company.runIntegrityCheck();
+    await adminPage.reload();
 
-  await expect(adminPage.getByText('Ask whoever runs your server')).toBeVisible();
+    await expect(adminPage.getByText('1 seal and 8 files intact')).toBeVisible();
+  });
+
+  test('is a warning once it has stopped running', async ({ adminPage, company }) => {
+    await company.addRecord({ guard: await company.addGuard(), course: await company.addCourse() });
+    await company.runIntegrityCheck();
+
+    await adminPage.clock.setSystemTime(`${getRelativeDate(4)}T12:00:00Z`);
+    await adminPage.reload();
+
+    await expect(adminPage.getByText('Ask whoever runs your server')).toBeVisible();
+  });
 });

@@ -72,6 +72,11 @@ export class TestCompany {
     await this.adminApi.post(`/deletion-requests/${request.id}/approve`);
   }
 
+  /** Runs the nightly check of this company's seals and files now. */
+  async runIntegrityCheck(): Promise<void> {
+    await this.adminApi.post(`/dev/companies/${this.adminApi.profile.company.id}/integrity-check`);
+  }
+
   /** Puts a sealed record with generated photos on the server, as the instructor. */
   addRecord(options: RecordOptions): Promise<SealedRecord> {
     return createSyncedRecord(this.instructorApi, options);

@@ -110,19 +110,3 @@ export async function publishTemplate(page: Page, name: string): Promise<void> {
   await page.getByLabel('I checked it against the current rule').check();
   await publishCourse(page, name);
 }
-
-/** Opens the Overview with a given result of the nightly check, which a test cannot wait for. */
-export async function showIntegrityCheck(
-  page: Page,
-  overrides: { modifiedCount?: number; checkedAt?: string },
-): Promise<void> {
-  const lastCheck = {
-    checkedAt: new Date().toISOString(),
-    recordCount: 12,
-    fileCount: 96,
-    modifiedCount: 0,
-    ...overrides,
-  };
-  await page.route('**/integrity-check', (route) => route.fulfill({ json: { lastCheck } }));
-  await page.goto('/console/');
-}

@@ -61,11 +61,11 @@ def verify_session(session: SealedSession) -> Verification:
 
 def check_all_companies() -> list[IntegrityCheck]:
     return [
-        _check_company(company_id) for company_id in db.session.scalars(select(Company.id)).all()
+        check_company(company_id) for company_id in db.session.scalars(select(Company.id)).all()
     ]
 
 
-def _check_company(company_id: str) -> IntegrityCheck:
+def check_company(company_id: str) -> IntegrityCheck:
     """Verify every record of a company, in a short transaction each, and store the totals."""
     check = IntegrityCheck(company_id=company_id, record_count=0, file_count=0, modified_count=0)
     for session_id in db.session.scalars(
