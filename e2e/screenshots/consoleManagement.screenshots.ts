@@ -4,6 +4,7 @@ import type { TestCompany } from '../support/company';
 
 import { chooseOption, chooseRowAction, getButton } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { damageRawPhoto } from '../support/recordScenarios';
 import {
   addGuardDueIn,
   chooseRosterFile,
@@ -13,13 +14,18 @@ import {
   openTemplate,
   publishTemplate,
   ROSTER_HEADER,
-  showIntegrityCheck,
+  submitDialog,
 } from '../support/rosterFlow';
-import { captureBothWidths, captureConsole, captureDialog } from './capture';
+import { LONG_NAME } from './capture';
+import {
+  captureBothWidths,
+  captureConsole,
+  captureDialog,
+  captureWithText,
+} from './consoleCapture';
 
 const FIRST_NAMES = ['Priya', 'Elena', 'Luis', 'José', 'Aiko', 'Dmitri', 'Chloé'];
 const LAST_NAMES = ['Nair', 'Ruiz', 'Ortega', 'Nguyễn', 'O’Brien'];
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Wojciechowski de la Cruz Ortiz';
 
 async function openPage(page: Page, path: string): Promise<void> {
   await page.goto(`/console/${path}`);
@@ -59,7 +65,7 @@ async function populateCompany(company: TestCompany): Promise<{ guard: Guard; co
   return { guard, course };
 }
 
-test('empty, loading, failed and not found', async ({ adminPage: page }) => {
+test('empty and not found', async ({ adminPage: page }) => {
   const paths = {
     overview: '',
     guards: 'guards',
@@ -77,18 +83,13 @@ test('empty, loading, failed and not found', async ({ adminPage: page }) => {
   await captureConsole(page, 'guard-not-found');
   await openPage(page, 'courses/00000000-0000-4000-8000-000000000000');
   await captureConsole(page, 'course-not-found');
-
-  await page.route('**/overview', (route) => route.abort());
-  await openPage(page, '');
-  await captureConsole(page, 'overview-error');
-  await page.route('**/overview', () => new Promise(() => null));
-  await page.reload();
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
-  await captureConsole(page, 'overview-loading');
+  await openPage(page, 'courses/new?template=unknown');
+  await captureConsole(page, 'course-template-not-found');
 });
 
 test('a company at work', async ({ adminPage: page, company }) => {
-  const { guard } = await populateCompany(company);
+  const { guard, course } = await populateCompany(company);
+  await company.runIntegrityCheck();
   const paths = {
     overview: '',
     guards: 'guards',
@@ -117,9 +118,14 @@ test('a company at work', async ({ adminPage: page, company }) => {
   await getButton(page, 'Add guard').click();
   await captureDialog(page, 'guard-new');
 
-  await showIntegrityCheck(page, { modifiedCount: 2 });
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureConsole(page, 'overview-modified-records');
+  await damageRawPhoto(await company.addRecord({ guard, course, seed: 2 }));
+  await company.runIntegrityCheck();
+  await openPage(page, '');
+  await captureWithText(page, 'failed the nightly check', 'overview-modified-records');
+
+  await company.adminApi.post(`/guards/${guard.id}/deactivate`, {});
+  await openPage(page, `guards/${guard.id}`);
+  await captureWithText(page, 'Inactive since', 'guard-inactive');
 });
 
 test('roster import', async ({ adminPage: page, company }) => {
@@ -162,4 +168,19 @@ test('courses', async ({ adminPage: page, company }) => {
   await getButton(page, 'Publish course').click();
   await expect(page.getByText('Not published.')).toBeVisible();
   await captureConsole(page, 'course-impossible');
+});
+
+test('course versions', async ({ adminPage: page, company }) => {
+  const { id, version, isArchived: _isArchived, ...content } = await company.addCourse();
+  await openPage(page, `courses/${id}/edit`);
+  await company.adminApi.post(`/courses/${id}/versions`, { ...content, baseVersion: version });
+  await captureWithText(page, 'Another admin published', 'course-edit-conflict');
+
+  await openPage(page, `courses/${id}?version=1`);
+  await captureWithText(page, 'This is an earlier version', 'course-earlier-version');
+
+  await openPage(page, 'courses');
+  await chooseRowAction(page, content.name, 'Archive');
+  await submitDialog(page, 'Archive');
+  await captureWithText(page, 'Hidden from new sessions', 'courses-archived');
 });

@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { addCorrection, addRefiredRecord, damageRawPhoto } from '../support/recordScenarios';
-import { captureConsole } from './capture';
-
-const LONG_NAME = 'María de los Ángeles Fernández-Villalobos O’Brien y Nguyễn';
-
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureConsole(page, name);
-}
+import { LONG_NAME } from './capture';
+import { captureConsole, captureWithText } from './consoleCapture';
 
 test('console record list and details', async ({ adminPage: page, company }) => {
-  test.slow();
   await page.goto('/console/records');
   await captureWithText(page, 'No records yet', 'records-empty');
 
@@ -72,20 +63,13 @@ test('console records without content', async ({ adminPage: page, company }) => 
   const guard = await company.addGuard();
   const { record } = await company.addRecord({ guard, course: await company.addCourse() });
   const recordPath = `/console/records/${record.id}`;
-  const recordRoute = `**/sessions/${record.id}`;
 
   await page.goto('/console/records?search=nobody');
   await captureWithText(page, 'No matches', 'records-no-match');
   await page.goto('/console/records/unknown');
   await captureWithText(page, 'Record not found', 'record-not-found');
 
-  await page.route(recordRoute, () => new Promise(() => undefined));
-  await page.goto(recordPath);
-  await captureConsole(page, 'record-loading');
-  await page.route(recordRoute, (route) => route.abort());
-  await page.goto(recordPath);
-  await captureWithText(page, 'Try again', 'record-error');
-  await page.route(recordRoute, (route) =>
+  await page.route(`**/sessions/${record.id}`, (route) =>
     route.fulfill({ status: 409, json: { code: 'record_damaged', message: '' } }),
   );
   await page.goto(recordPath);
