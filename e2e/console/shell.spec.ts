@@ -115,6 +115,16 @@ test('an unknown address shows the not-found page', async ({ adminPage }) => {
   await expect(adminPage.getByRole('heading', { name: 'Page not found' })).toBeVisible();
 });
 
+test('a newly loaded address does not inherit the scroll position', async ({ adminPage }) => {
+  await adminPage.setViewportSize({ width: 390, height: 400 });
+  await adminPage.goto('/console/courses/new');
+  await getButton(adminPage, 'Publish course').scrollIntoViewIfNeeded();
+
+  await adminPage.goto('/console/guards/import');
+
+  await expect(adminPage.getByRole('heading', { name: 'Import a roster' })).toBeInViewport();
+});
+
 test('the first tab stop skips the navigation', async ({ adminPage }) => {
   await adminPage.goto('/console/team');
   await expect(getButton(adminPage, 'Invite')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Location } from 'react-router';
 
 import { Center, Loader } from '@mantine/core';
 import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
@@ -6,6 +7,11 @@ import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { ErrorState } from '~/components/molecules';
 import { AppShell } from '~/components/templates';
 import { ProfileContext, useProfileQuery } from '~/hooks/auth/useProfile';
+
+/** Every page load has the key `default`, which would give it the scroll position of another page. */
+function getScrollKey({ key, pathname, search }: Location): string {
+  return key === 'default' ? pathname + search : key;
+}
 
 export function SplashScreen(): ReactElement {
   return (
@@ -26,7 +32,7 @@ export function AdminLayout(): ReactElement {
         <AppShell>
           <Outlet />
         </AppShell>
-        <ScrollRestoration />
+        <ScrollRestoration getKey={getScrollKey} />
       </ProfileContext>
     );
   }

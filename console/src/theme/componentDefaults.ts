@@ -48,5 +48,5 @@ export const componentDefaults: MantineThemeComponents = {
     defaultProps: { withThumbIndicator: false },
     classNames: { track: classes.switchTrack },
   },
-  Tabs: { classNames: { tab: classes.tab } },
+  Tabs: { classNames: { list: classes.tabList, tab: classes.tab } },
 };

@@ -42,6 +42,16 @@
     background-color: var(--color-surface);
   }
 
+  /* A select is read-only too, but it is not static text. */
+  &[readonly]:not([role='combobox']) {
+    background-color: var(--color-background);
+  }
+
+  /* An empty date field shows its format, which reads like a placeholder. */
+  &[type='date'][value='']:not(:focus) {
+    color: var(--color-text-secondary);
+  }
+
   &:focus,
   &:focus-within {
     box-shadow: 0 0 0 1px var(--input-bd);
@@ -127,10 +137,19 @@
   background-color: var(--color-border);
 }
 
+.tabList {
+  flex-wrap: nowrap;
+  overflow-x: auto;
+}
+
 .tab {
   color: var(--color-text-secondary);
   font-size: 0.875rem;
   font-weight: 600;
+
+  &:focus-visible {
+    outline-offset: -2px;
+  }
 
   &[data-active] {
     color: var(--color-primary);

@@ -28,6 +28,11 @@ body {
   font-weight: 500;
 }
 
+p,
+li {
+  text-wrap-style: pretty;
+}
+
 .lucide {
   flex: none;
 }

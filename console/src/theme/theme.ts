@@ -55,7 +55,7 @@ const resolveVariantColors: VariantColorsResolver = ({ color = 'primary', varian
         background: 'var(--color-surface)',
         hover: container,
         color: content,
-        border: '1px solid var(--color-border)',
+        border: '1px solid var(--color-input-border)',
       };
     }
     default: {

@@ -1,6 +1,6 @@
 .list {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr));
   gap: var(--mantine-spacing-md);
   margin: 0;
 
@@ -14,5 +14,6 @@
     margin: 0.125rem 0 0;
     font-size: 0.875rem;
     overflow-wrap: anywhere;
+    text-wrap-style: balance;
   }
 }

@@ -1,7 +1,6 @@
 .card {
   composes: card from './Card.module.css';
 
-  container-type: inline-size;
   color: inherit;
   text-decoration: none;
   transition: border-color 120ms;
@@ -22,13 +21,13 @@
 
 .label {
   display: flex;
-  align-items: center;
   justify-content: space-between;
   gap: var(--mantine-spacing-xs);
   color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;
   letter-spacing: 0.04em;
+  line-height: 1.25rem;
   text-transform: uppercase;
 }
 
@@ -36,12 +35,4 @@
   font-size: 2rem;
   font-weight: 700;
   line-height: 1.2;
-}
-
-/* A label that wraps must not push its figure out of line. */
-@container (width < 11rem) {
-  .label {
-    align-items: flex-start;
-    min-height: 2lh;
-  }
 }

@@ -12,3 +12,9 @@
     max-width: 17.5rem;
   }
 }
+
+@media (width < 30em) {
+  .date {
+    flex-basis: 100%;
+  }
+}

@@ -21,6 +21,7 @@ import {
   Textarea,
   TextInput,
 } from '@mantine/core';
+import { Eye, EyeOff } from 'lucide-react';
 import { useController } from 'react-hook-form';
 
 interface FieldBinding<Values extends FieldValues> {
@@ -53,6 +54,10 @@ export function DateField<Values extends FieldValues>(
   return <TextField<Values> type="date" max="9999-12-31" {...props} />;
 }
 
+function VisibilityIcon({ reveal }: { reveal: boolean }): ReactElement {
+  return reveal ? <EyeOff size={18} /> : <Eye size={18} />;
+}
+
 export function PasswordField<Values extends FieldValues>({
   control,
   name,
@@ -60,6 +65,7 @@ export function PasswordField<Values extends FieldValues>({
 }: FieldProps<Values, PasswordInputProps>): ReactElement {
   return (
     <PasswordInput
+      visibilityToggleIcon={VisibilityIcon}
       visibilityToggleButtonProps={{ 'aria-label': 'Show or hide', tabIndex: 0 }}
       {...inputProps}
       {...useField({ control, name })}

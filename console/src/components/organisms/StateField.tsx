@@ -12,6 +12,7 @@ export function StateField<Values extends FieldValues>(
   return (
     <SelectField<Values>
       label="State"
+      placeholder="Choose a state"
       data={STATE_OPTIONS}
       searchable
       autoSelectOnBlur

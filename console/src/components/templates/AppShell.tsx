@@ -38,7 +38,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
             </ActionIcon>
           </Group>
         </header>
-        <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} size={264}>
+        <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} size={264} position="right">
           <Drawer.Overlay bg="var(--color-backdrop)" />
           <Drawer.Content aria-label="Menu">
             <Sidebar onNavigate={drawer.close} />

@@ -29,8 +29,11 @@
 }
 
 .heading {
+  display: grid;
   flex: 1 1 16rem;
+  gap: 0.125rem;
   overflow-wrap: anywhere;
+  text-wrap-style: pretty;
 }
 
 .titleRow {

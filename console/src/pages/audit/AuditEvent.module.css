@@ -1,4 +1,5 @@
 .event {
+  align-self: center;
   overflow-wrap: anywhere;
 
   p {

@@ -60,7 +60,7 @@ function Subject({ entry }: { entry: AuditEntry }): ReactElement {
 export function AuditEvent({ entry }: { entry: AuditEntry }): ReactElement {
   const [textBefore, textAfter] = SENTENCE_TEMPLATES[entry.action].split('{}');
   return (
-    <Group gap="sm" wrap="nowrap">
+    <Group gap="sm" wrap="nowrap" align="start">
       <Avatar icon={getIcon(entry)} size={36} />
       <div className={classes.event}>
         <p>

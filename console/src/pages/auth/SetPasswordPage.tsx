@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LinkAccount } from '~/data/services/auth';
 
-import { Button, List, TextInput } from '@mantine/core';
+import { Button, List, Stack, TextInput } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link, useLocation } from 'react-router';
@@ -116,10 +116,12 @@ export default function SetPasswordPage(): ReactElement {
         title="This link no longer works"
         description="It has expired, was already used, or was replaced by a newer one. If it was an invitation, ask your admin to send it again."
       >
-        <Button component={Link} to="/forgot-password">
-          Get a new reset link
-        </Button>
-        <TextLink to="/sign-in">Back to sign in</TextLink>
+        <Stack align="center">
+          <Button component={Link} to="/forgot-password" fullWidth>
+            Get a new reset link
+          </Button>
+          <TextLink to="/sign-in">Back to sign in</TextLink>
+        </Stack>
       </AuthLayout>
     );
   }

@@ -31,7 +31,7 @@ function Silhouette({ stage }: { stage: Stage }): ReactElement {
               rx={halfWidth}
               className={classes.ring}
             />
-            <text y={(innerHalfHeight + halfHeight) / 2} fontSize={index === 1 ? 1.3 : undefined}>
+            <text y={(innerHalfHeight + halfHeight) / 2} fontSize={index <= 1 ? 1.3 : undefined}>
               {stage.ringValues[index]}
             </text>
           </g>

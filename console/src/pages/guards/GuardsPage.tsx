@@ -80,7 +80,7 @@ const COLUMNS: Column<GuardSummary>[] = [
     sortKey: 'requalDue',
     render: (guard) => <DateText date={guard.requalDue} />,
   },
-  { header: 'Status', render: (guard) => <GuardStatus guard={guard} /> },
+  { header: 'Status', width: '10rem', render: (guard) => <GuardStatus guard={guard} /> },
 ];
 
 export default function GuardsPage(): ReactElement {

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import type { Column } from '~/components/organisms';
 import type { SessionSummary } from '~/data/services/sessions';
 
+import { Text } from '@mantine/core';
+
 import { getLocalDate } from '@/domain/calendar';
 import { formatShortDate, formatTime } from '@/domain/formatting';
 import { fetchSessions } from '~/data/services/sessions';
@@ -21,8 +23,14 @@ function buildColumns(timeZone: string, today: string): Column<SessionSummary>[]
     instructor,
     {
       header: 'Sealed',
-      render: ({ sealedAt }) =>
-        `${formatShortDate(getLocalDate(sealedAt, timeZone), today)}, ${formatTime(sealedAt, timeZone)}`,
+      render: ({ sealedAt }) => (
+        <>
+          {formatShortDate(getLocalDate(sealedAt, timeZone), today)},{' '}
+          <Text span inherit textWrap="nowrap">
+            {formatTime(sealedAt, timeZone)}
+          </Text>
+        </>
+      ),
     },
     score,
     {

@@ -1,24 +1,32 @@
 import type { ReactElement } from 'react';
 
-import { Skeleton, Stack } from '@mantine/core';
+import { Skeleton } from '@mantine/core';
 
-import { StatGrid } from '~/components/molecules';
+import { Card, SkeletonRows, StatGrid } from '~/components/molecules';
 
 import classes from './overview.module.css';
 
 export function OverviewSkeleton(): ReactElement {
   return (
-    <Stack role="status" aria-label="Loading" gap="md">
+    <>
       <StatGrid>
         {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} height={118} radius="lg" />
+          <Card key={index}>
+            <Skeleton height={14} width="60%" />
+            <Skeleton height={34} width={56} />
+            <Skeleton height={12} width="45%" />
+          </Card>
         ))}
       </StatGrid>
       <div className={classes.columns}>
-        <Skeleton height={300} radius="lg" />
-        <Skeleton height={300} radius="lg" />
+        <Card>
+          <Skeleton height={18} width="35%" />
+          <Skeleton height={206} />
+        </Card>
+        <Card>
+          <SkeletonRows rowCount={4} />
+        </Card>
       </div>
-      <Skeleton height={260} radius="lg" />
-    </Stack>
+    </>
   );
 }

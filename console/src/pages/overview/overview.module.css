@@ -67,7 +67,6 @@
 
 .guardLink {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: var(--mantine-spacing-xs);
@@ -77,10 +76,6 @@
 
   &:hover {
     color: var(--color-primary);
-  }
-
-  > :last-child {
-    margin-inline-start: auto;
   }
 }
 

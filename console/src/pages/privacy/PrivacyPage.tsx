@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import type { Column } from '~/components/organisms';
-import type { DeletionRequest } from '~/data/services/deletionRequests';
 import type { Decision } from './DecisionModal';
 
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Plus, ShieldCheck } from 'lucide-react';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { z } from 'zod';
 
-import { formatCount, formatDate } from '@/domain/formatting';
-import { Detail, TextLink } from '~/components/atoms';
-import { EmptyState, FilterSelect, Notice, PersonLabel } from '~/components/molecules';
+import { formatCount } from '@/domain/formatting';
+import { TextLink } from '~/components/atoms';
+import { EmptyState, FilterSelect, Notice } from '~/components/molecules';
 import { DataTable } from '~/components/organisms';
 import { PageLayout } from '~/components/templates';
 import { fetchDeletionRequests } from '~/data/services/deletionRequests';
@@ -24,7 +22,8 @@ import { useCompanySettings } from '~/hooks/team/useCompanySettings';
 
 import { DecisionModal } from './DecisionModal';
 import { FileRequestModal } from './FileRequestModal';
-import { RequestStatus, STATUS_PILLS } from './RequestStatus';
+import { buildRequestColumns } from './requestColumns';
+import { STATUS_PILLS } from './RequestStatus';
 
 const STATUS_OPTIONS = Object.entries(STATUS_PILLS).map(([value, { label }]) => ({ value, label }));
 const SUBJECT_OPTIONS = buildOptions({
@@ -36,71 +35,6 @@ const PARAM_SCHEMAS = {
   status: z.enum(['pending', 'scheduled', 'declined', 'erased']),
   subjectType: z.enum(['guard', 'user']),
 };
-
-function describeSubject({ subjectType, employeeNo, email }: DeletionRequest): string {
-  return subjectType === 'guard'
-    ? ['Guard', employeeNo].filter(Boolean).join(' · ')
-    : (email ?? 'Team member');
-}
-
-function buildColumns(
-  timeZone: string,
-  onDecide: (decision: Decision) => void,
-): Column<DeletionRequest>[] {
-  const renderButton = (request: DeletionRequest, type: Decision['type'], label: string) => (
-    <Button
-      size="xs"
-      variant={type === 'approve' ? 'light' : 'subtle'}
-      aria-label={`${label} the request for ${request.subjectName}`}
-      onClick={() => {
-        onDecide({ type, request });
-      }}
-    >
-      {label}
-    </Button>
-  );
-  return [
-    {
-      header: 'Person',
-      width: '30%',
-      render: (request) => (
-        <PersonLabel name={request.subjectName} detail={describeSubject(request)} />
-      ),
-    },
-    {
-      header: 'Requested',
-      width: '16%',
-      render: ({ createdAt, requesterName }) => (
-        <>
-          {formatDate(createdAt, timeZone)}
-          {requesterName && <Detail>by {requesterName}</Detail>}
-        </>
-      ),
-    },
-    { header: 'Status', width: '19%', render: (request) => <RequestStatus request={request} /> },
-    {
-      header: 'Notes',
-      render: ({ note, declineReason }) =>
-        (note || declineReason) && (
-          <>
-            <Detail>{note}</Detail>
-            {declineReason && <Detail>Declined: {declineReason}</Detail>}
-          </>
-        ),
-    },
-    {
-      header: 'Actions',
-      isActions: true,
-      render: (request) =>
-        ['pending', 'scheduled'].includes(request.status) && (
-          <Group gap={4} justify="flex-end" wrap="nowrap">
-            {renderButton(request, 'decline', 'Decline')}
-            {request.status === 'pending' && renderButton(request, 'approve', 'Approve')}
-          </Group>
-        ),
-    },
-  ];
-}
 
 export default function PrivacyPage(): ReactElement {
   const { company } = useProfile();
@@ -131,7 +65,7 @@ export default function PrivacyPage(): ReactElement {
     >
       <DataTable
         label="Deletion requests"
-        columns={buildColumns(company.timeZone, setDecision)}
+        columns={buildRequestColumns(company.timeZone, setDecision)}
         query={query}
         list={list}
         getRowKey={({ id }) => id}

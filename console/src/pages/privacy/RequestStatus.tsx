@@ -32,6 +32,7 @@ export function RequestStatus({ request }: { request: DeletionRequest }): ReactE
     <>
       <StatusPill {...STATUS_PILLS[request.status]} />
       <Detail>{describeOutcome(request, company.timeZone)}</Detail>
+      {request.declineReason && <Detail>“{request.declineReason}”</Detail>}
     </>
   );
 }

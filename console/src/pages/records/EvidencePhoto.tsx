@@ -12,6 +12,7 @@ interface EvidencePhotoProps {
   /** Names the photo in full, such as "Stage 2 raw photo". */
   title: string;
   caption: string;
+  /** Reserves the space until the photo has loaded. */
   aspectRatio: number;
 }
 
@@ -31,7 +32,7 @@ export function EvidencePhoto({
         size="large"
         alt={title}
         className={classes.photo}
-        style={{ aspectRatio }}
+        style={{ aspectRatio: `auto ${aspectRatio}` }}
       />
       <figcaption>
         <Text size="xs" fw={600} c="dimmed">

@@ -4,6 +4,7 @@ import type { TargetImage } from '@/domain/target';
 
 import { Group, Text, Title } from '@mantine/core';
 
+import { getAnnotatedImageSize } from '@/domain/annotatedImage';
 import { findCountedTarget, formatSheetName, getSheet } from '@/domain/sheets';
 import { describeScoring, describeTargetScore, listTargetsBySheet } from '@/domain/targetSummary';
 import { Detail } from '~/components/atoms';
@@ -16,7 +17,7 @@ function Target({ record, target }: { record: SessionRecord; target: TargetImage
   const sheetName = formatSheetName(getSheet(record.course, target));
   const isCounted = findCountedTarget(record, target) === target;
   const name = isCounted ? sheetName : `${sheetName} superseded`;
-  const aspectRatio = target.width / target.height;
+  const annotatedSize = getAnnotatedImageSize(target);
   return (
     <div className={classes.entry}>
       <Group justify="space-between" gap="xs">
@@ -38,13 +39,13 @@ function Target({ record, target }: { record: SessionRecord; target: TargetImage
           hash={target.rawHash}
           title={`${name} raw photo`}
           caption="Raw photo"
-          aspectRatio={aspectRatio}
+          aspectRatio={target.width / target.height}
         />
         <EvidencePhoto
           hash={target.annotatedHash}
           title={`${name} scored image`}
           caption="Scored image"
-          aspectRatio={aspectRatio}
+          aspectRatio={annotatedSize.width / annotatedSize.height}
         />
       </div>
     </div>

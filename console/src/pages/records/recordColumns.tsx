@@ -54,6 +54,7 @@ export const RECORD_COLUMNS = {
   result: { header: 'Result', render: (session) => <ResultPill session={session} /> },
   status: {
     header: 'Status',
+    width: '8rem',
     render: (session) => (
       <Group gap={4}>
         <RecordStatusPills session={session} />

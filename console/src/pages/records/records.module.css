@@ -19,7 +19,6 @@
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-items: start;
   gap: var(--mantine-spacing-md);
 
   @media (width >= 75em) {
@@ -62,7 +61,7 @@
 
 .photo {
   width: 100%;
-  max-height: 30rem;
+  max-height: 45rem;
   background: var(--color-surface-raised);
 }
 

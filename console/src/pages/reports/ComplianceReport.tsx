@@ -48,7 +48,16 @@ const PARAM_SCHEMAS = {
   status: z.enum(['qualified', 'due_soon', 'overdue', 'license_expired']),
 };
 
-const GROUP_COLUMNS: Column<ComplianceSummary['groups'][number]>[] = [
+type ComplianceGroup = ComplianceSummary['groups'][number];
+
+function buildCountColumn(
+  header: string,
+  countName: keyof ComplianceSummary['total'],
+): Column<ComplianceGroup> {
+  return { header, width: '15%', render: (group) => group[countName].toLocaleString('en-US') };
+}
+
+const GROUP_COLUMNS: Column<ComplianceGroup>[] = [
   {
     header: 'State and firearm',
     render: (group) => (
@@ -57,11 +66,11 @@ const GROUP_COLUMNS: Column<ComplianceSummary['groups'][number]>[] = [
       </Text>
     ),
   },
-  { header: 'Guards', render: (group) => group.guardCount },
-  { header: 'Qualified', render: (group) => group.qualifiedCount },
-  { header: 'Due within 30 days', render: (group) => group.dueSoonCount },
-  { header: 'Overdue', render: (group) => group.overdueCount },
-  { header: 'License expired', render: (group) => group.licenseExpiredCount },
+  buildCountColumn('Guards', 'guardCount'),
+  buildCountColumn('Qualified', 'qualifiedCount'),
+  buildCountColumn('Due within 30 days', 'dueSoonCount'),
+  buildCountColumn('Overdue', 'overdueCount'),
+  buildCountColumn('License expired', 'licenseExpiredCount'),
 ];
 
 const ROW_COLUMNS: Column<ComplianceRow>[] = [
@@ -86,7 +95,7 @@ const ROW_COLUMNS: Column<ComplianceRow>[] = [
     ),
   },
   { header: 'Due', render: (row) => <DateText date={row.requalDue} /> },
-  { header: 'Status', render: (row) => <CompliancePills {...row} /> },
+  { header: 'Status', width: '10rem', render: (row) => <CompliancePills {...row} /> },
 ];
 
 function Summary({ summary: { total, groups } }: { summary: ComplianceSummary }): ReactElement {
@@ -157,7 +166,11 @@ export function ComplianceReport(): ReactElement {
               <EmptyState
                 icon={Users}
                 title="No guards to report on"
-                description="Nobody with this state and firearm type was employed on this date."
+                description={
+                  state || firearmType
+                    ? 'Nobody with this state and firearm type was employed on this date.'
+                    : 'Nobody on the roster was employed on this date.'
+                }
               />
             </Card>
           ) : (

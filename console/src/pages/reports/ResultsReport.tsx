@@ -111,6 +111,8 @@ function ResultsContent({ report }: { report: Results }): ReactElement {
           dataKey="label"
           series={SERIES}
           withLegend
+          legendProps={{ itemSorter: null }}
+          barProps={{ radius: 4 }}
           maxBarWidth={44}
           yAxisProps={{ allowDecimals: false, width: 40 }}
           gridColor="var(--color-border)"

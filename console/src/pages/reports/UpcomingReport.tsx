@@ -86,7 +86,8 @@ export function UpcomingReport(): ReactElement {
           data={PERIOD_OPTIONS}
           value={String(period.value)}
           allowDeselect={false}
-          flex="1 1 9.5rem"
+          flex="1 1 9rem"
+          maw={{ sm: '17.5rem' }}
           onChange={period.onChange}
         />
         <FilterSelect

@@ -46,7 +46,7 @@ export default function TeamPage(): ReactElement {
           <UserTable />
         </Tabs.Panel>
         <Tabs.Panel value="settings">
-          <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
+          <SimpleGrid cols={{ base: 1, md: 2 }}>
             <CompanyCard />
             <DigestCard />
           </SimpleGrid>

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { lineSchema } from '@/domain/fields';
 import { formatDate, formatTime } from '@/domain/formatting';
-import { Detail } from '~/components/atoms';
+import { Detail, EmailText } from '~/components/atoms';
 import { FilterSelect, PersonLabel, SearchField } from '~/components/molecules';
 import { DataTable } from '~/components/organisms';
 import { fetchUsers } from '~/data/services/users';
@@ -51,7 +51,12 @@ export function UserTable(): ReactElement {
       render: ({ id, displayName, email }) => (
         <PersonLabel
           name={displayName}
-          detail={id === profile.user.id ? `${email} (you)` : email}
+          detail={
+            <>
+              <EmailText email={email} />
+              {id === profile.user.id && ' (you)'}
+            </>
+          }
         />
       ),
     },

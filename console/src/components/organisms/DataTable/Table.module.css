@@ -140,6 +140,11 @@
       font-weight: 600;
     }
 
+    /* A row's only other value needs no label. */
+    td:nth-child(2):last-child::before {
+      content: none;
+    }
+
     tr > td:last-child[data-actions] {
       grid-column: 1 / -1;
       width: auto;

@@ -1,6 +1,6 @@
 .numberRow {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(8.25rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(8.25rem, 1fr));
   gap: var(--mantine-spacing-sm);
 }
 

@@ -54,7 +54,7 @@ export function ScoreHistoryCard({
         yAxisProps={{
           domain: [ticks[0] ?? 0, 100],
           ticks,
-          width: 44,
+          width: 54,
           tickFormatter: (percent: number) => `${percent}%`,
         }}
         lineChartProps={{ margin: { top: 8 } }}

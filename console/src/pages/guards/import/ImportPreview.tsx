@@ -3,7 +3,7 @@ import type { StatusPillProps } from '~/components/atoms';
 import type { Column } from '~/components/organisms';
 import type { ImportResult, ImportRow } from '~/data/services/guards';
 
-import { Button, Group, Tabs } from '@mantine/core';
+import { Button, Group, Stack, Tabs, Text } from '@mantine/core';
 import { Check, CircleAlert, Pencil, Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -66,7 +66,9 @@ const COLUMNS: Column<ImportRow>[] = [
     width: '24%',
     render: ({ fullName, employeeNo }) => (
       <>
-        <b>{fullName || '—'}</b>
+        <Text inherit fw={600}>
+          {fullName || '—'}
+        </Text>
         {employeeNo && <Detail>No. {employeeNo}</Detail>}
       </>
     ),
@@ -108,19 +110,21 @@ function PreviewRows({ result }: { result: ImportResult }): ReactElement {
         ))}
       </Tabs.List>
       <Tabs.Panel value={view.tab}>
-        <Table
-          label="Import preview"
-          columns={COLUMNS}
-          rows={rows.slice((view.page - 1) * PAGE_SIZE, view.page * PAGE_SIZE)}
-          getRowKey={(row) => row.rowNumber}
-        />
-        <PageControls
-          totalCount={rows.length}
-          page={view.page}
-          onPageChange={(page) => {
-            setView({ ...view, page });
-          }}
-        />
+        <Stack gap="sm">
+          <Table
+            label="Import preview"
+            columns={COLUMNS}
+            rows={rows.slice((view.page - 1) * PAGE_SIZE, view.page * PAGE_SIZE)}
+            getRowKey={(row) => row.rowNumber}
+          />
+          <PageControls
+            totalCount={rows.length}
+            page={view.page}
+            onPageChange={(page) => {
+              setView({ ...view, page });
+            }}
+          />
+        </Stack>
       </Tabs.Panel>
     </Tabs>
   );
