@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures';
 import { createSilhouette, EditorPage, readDraft, readLastTarget } from '../support/scoringEditor';
 import { saveScore, signBoth, startSession } from '../support/sessionFlow';
 
-const UNSAVED_NOTICE = 'Stage 1 has unsaved score changes';
+const UNSAVED_NOTICE = 'Stage 1 has unsaved changes';
 
 let saved: TargetImage;
 let editor: EditorPage;

@@ -69,7 +69,7 @@ test.describe('one guard', () => {
     await phone.pressButton(/Marcus Bell/);
     await phone.pressButton('Session menu');
     await phone.pressButton(/^Review/);
-    await phone.getButton('Stage 2 has unsaved score changes').scrollIntoViewIfNeeded();
+    await phone.getButton('Stage 2 has unsaved changes').scrollIntoViewIfNeeded();
     await capturePhone(phone, 'scoring-unsaved-changes');
   });
 

@@ -74,7 +74,7 @@ export function formatSealBlocker(blocker: SealBlocker): string {
     case 'hits_invalid':
       return `${formatSheetName(blocker.sheet)} has hits that the course does not allow`;
     case 'score_unsaved':
-      return `${formatSheetName(blocker.sheet)} has unsaved score changes`;
+      return `${formatSheetName(blocker.sheet)} has unsaved changes`;
     case 'signature_missing':
       return blocker.signer === 'guard' ? 'Guard signature missing' : 'Trainer signature missing';
     case 'serial_missing':

@@ -29,7 +29,7 @@ test('a later edit replaces the earlier one', () => {
 
 test('an unsaved edit blocks the seal', () => {
   expect(listDraftBlockers(editedDraft).map((blocker) => formatSealBlocker(blocker))).toEqual([
-    'Stage 2 has unsaved score changes',
+    'Stage 2 has unsaved changes',
   ]);
 });
 

@@ -5,9 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { ChoiceGroup } from '@/components/molecules';
 
-/** In dp: six values fit in a sheet, and the sixth shows on a 320 dp screen. */
-const CHOICE_GAP = 6;
-
 /** A `ChoiceGroup` on one line that scrolls, so that the photo above it keeps its height. */
 export function ChoiceStrip(props: ComponentProps<typeof ChoiceGroup<number>>) {
   return (
@@ -18,7 +15,7 @@ export function ChoiceStrip(props: ComponentProps<typeof ChoiceGroup<number>>) {
       style={styles.strip}
     >
       <View style={styles.choices}>
-        <ChoiceGroup gap={CHOICE_GAP} {...props} />
+        <ChoiceGroup {...props} />
       </View>
     </ScrollView>
   );

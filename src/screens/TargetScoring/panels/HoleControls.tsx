@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE, spacing } from '@/assets/theme';
 import { Button, Column, Icon, Row, Text, Touchable } from '@/components/atoms';
+import { ChoiceGroup } from '@/components/molecules';
 import { formatHoleName, formatHoleNote } from '@/domain/holeDescription';
 import { listHitValues } from '@/domain/scoring';
 import { useLiveHitValue } from '@/hooks/scoring/useLiveScore';
@@ -17,6 +18,8 @@ import { useLiveHitValue } from '@/hooks/scoring/useLiveScore';
 import { ChoiceStrip } from './ChoiceStrip';
 
 const MIN_HEADING_WIDTH = 72;
+/** In dp: six values fit in the list, and the sixth shows on a 320 dp screen. */
+const VALUE_GAP = 6;
 
 interface ActionProps {
   icon: LucideIcon;
@@ -40,7 +43,7 @@ interface Props {
   hole: ScoredHole;
   stage: Stage;
   editor: ScoringEditor;
-  /** Omits the hole's name and note, which the list's row shows. */
+  /** Wraps the values, and omits the hole's name and note, which the list's row shows. */
   isInList?: boolean;
 }
 
@@ -48,6 +51,7 @@ function HitControls({ hole, stage, editor, isInList }: Props) {
   const name = formatHoleName(hole, editor.holes);
   const note = formatHoleNote(hole);
   const liveValue = useLiveHitValue(editor, hole.id);
+  const ValueChoices = isInList ? ChoiceGroup : ChoiceStrip;
   return (
     <Column gap={spacing.tight}>
       <Row gap={0} wrap>
@@ -86,8 +90,9 @@ function HitControls({ hole, stage, editor, isInList }: Props) {
           />
         </Row>
       </Row>
-      <ChoiceStrip
+      <ValueChoices
         choices={listHitValues(stage).map((value) => ({ value, label: String(value) }))}
+        gap={VALUE_GAP}
         label={`Points for ${name.toLowerCase()}`}
         onChange={(value) => editor.setHitValue(hole, value)}
         value={liveValue}

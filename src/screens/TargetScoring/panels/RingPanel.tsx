@@ -25,7 +25,7 @@ const INSTRUCTIONS: Record<EditorState['ringStatus'], { title: string; message: 
   },
   confirmed: {
     title: 'Line up the rings',
-    message: 'Drag the handles, or pick one ring to resize.',
+    message: 'Drag the handles, or pick a ring.',
   },
 };
 
@@ -60,6 +60,7 @@ export function RingPanel({ editor, selectedRingIndex, onSelectRing }: Props) {
       </Column>
       <ChoiceStrip
         choices={choices}
+        gap={spacing.gap}
         label="Rings to adjust"
         onChange={(value) => onSelectRing(value === ALL_RINGS ? null : value)}
         value={selectedRingIndex ?? ALL_RINGS}

@@ -76,7 +76,7 @@ export function ScoreGuidance({ task, editor, onReviewNext }: Props) {
   }
   return (
     <Notice
-      message="Tap or drag a marker to change it."
+      message="Tap or drag a marker to edit."
       title={surplusCount === 0 ? 'Every shot is marked' : 'Tap a hole to add a hit'}
       tone={surplusCount === 0 ? 'success' : 'neutral'}
     />
