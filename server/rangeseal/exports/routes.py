@@ -17,6 +17,7 @@ from rangeseal.exports.archives import (
     stream_record_archive,
 )
 from rangeseal.exports.links import create_link_token, read_link_token
+from rangeseal.formatting import format_count
 from rangeseal.sessions.audit import add_session_audit_entry
 from rangeseal.sessions.content import check_not_erased
 from rangeseal.sessions.models import SealedSession
@@ -80,7 +81,7 @@ def export_sessions(query: dict[str, str]) -> Response:
     add_audit_entry(
         admin,
         "sessions.exported",
-        subject_name=f"{len(session_ids):,} record{'' if len(session_ids) == 1 else 's'}",
+        subject_name=format_count(len(session_ids), "record"),
         details={"Format": "Audit ZIP"},
     )
     db.session.commit()

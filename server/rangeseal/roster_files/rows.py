@@ -153,7 +153,7 @@ class _RowParser:
         if not text:
             self.errors.append(f"{Column.LICENSE_STATE} is missing.")
         elif not code:
-            self._add_error(Column.LICENSE_STATE, text, "is not a US state. Use FL or Florida.")
+            self._add_error(Column.LICENSE_STATE, text, "is not a US state, such as FL or Florida.")
         return code
 
     def _parse_firearm_types(self) -> list[FirearmType]:
@@ -176,7 +176,7 @@ class _RowParser:
                 "Write every date as month/day/year, such as 12/31/2027."
             ) from error
         except ValueError:
-            self._add_error(column, text, "is not a full date. Use month/day/year.")
+            self._add_error(column, text, "is not a full, valid date. Use month/day/year.")
             return None
 
     def _parse_past_date(self, column: Column) -> date | None:
