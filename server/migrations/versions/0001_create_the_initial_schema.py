@@ -113,6 +113,12 @@ def upgrade() -> None:
         ["company_id", "search_text", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_guards_employment",
+        "guards",
+        ["company_id", "id", "hired_on", "deactivated_on"],
+        unique=False,
+    )
 
     op.create_table(
         "integrity_checks",
@@ -351,12 +357,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("corrected_session_id", name=op.f("uq_sessions_corrected_session_id")),
     )
     op.create_index(
-        op.f("ix_sessions_company_id_qualified_on"),
-        "sessions",
-        ["company_id", "qualified_on"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_sessions_guard_id_company_id_sealed_at_id_firearm_type"),
         "sessions",
         ["guard_id", "company_id", "sealed_at", "id", "firearm_type"],
@@ -377,6 +377,25 @@ def upgrade() -> None:
             "instructor_id",
             "course_id",
             "search_text",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        "ix_sessions_results",
+        "sessions",
+        [
+            "company_id",
+            "qualified_on",
+            "status",
+            "corrected_by_session_id",
+            "result",
+            "termination_type",
+            "percent",
+            "state",
+            "firearm_type",
+            "course_id",
+            "instructor_id",
+            "instructor_name",
         ],
         unique=False,
     )
@@ -414,7 +433,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_certifications_latest_pass",
         "certifications",
-        ["guard_id", "state", "firearm_type", "qualified_on", "requal_due", "company_id"],
+        ["guard_id", "state", "firearm_type", "qualified_on", "requal_due"],
         unique=False,
     )
 

@@ -17,12 +17,7 @@ class Certification(Model):
     __table_args__ = (
         Index(
             "ix_certifications_latest_pass",
-            "guard_id",
-            "state",
-            "firearm_type",
-            "qualified_on",
-            "requal_due",
-            "company_id",
+            *("guard_id", "state", "firearm_type", "qualified_on", "requal_due"),
         ),
     )
 

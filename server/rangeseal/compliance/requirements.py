@@ -6,13 +6,13 @@ from typing import Any, get_args
 from sqlalchemy import (
     ColumnElement,
     Label,
+    ScalarSelect,
     Select,
     SQLColumnExpression,
     String,
     and_,
     case,
     cast,
-    exists,
     func,
     literal,
     or_,
@@ -22,6 +22,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from rangeseal.certifications.models import LATEST_PASS_FIRST, Certification
+from rangeseal.compliance.status import build_requalification_status
 from rangeseal.guards.models import EmploymentGap, Guard
 from rangeseal.licenses.models import License, LicenseTerm
 from rangeseal.records.format import FirearmType
@@ -43,10 +44,10 @@ def build_employment_condition(day: date) -> ColumnElement[bool]:
     return and_(
         or_(Guard.hired_on.is_(None), Guard.hired_on <= day),
         or_(Guard.deactivated_on.is_(None), Guard.deactivated_on > day),
-        ~exists().where(
-            EmploymentGap.guard_id == Guard.id,
-            EmploymentGap.deactivated_on <= day,
-            EmploymentGap.reactivated_on > day,
+        Guard.id.not_in(
+            select(EmploymentGap.guard_id).where(
+                EmploymentGap.deactivated_on <= day, EmploymentGap.reactivated_on > day
+            )
         ),
     )
 
@@ -54,7 +55,8 @@ def build_employment_condition(day: date) -> ColumnElement[bool]:
 def select_requirements(as_of: date | None = None) -> Select[*tuple[Any, ...]]:
     """Select one row for each requirement. The pass columns are null without a pass.
 
-    With `as_of`, the licenses, terms and passes are those of that day.
+    With `as_of`, the licenses, terms and passes are those of that day, and each row has a
+    `requalification_status`. Without it, each row has a `certification_id`.
     """
     statement = select(License.guard_id, License.id.label("license_id"), License.state)
     pass_conditions = [
@@ -75,25 +77,26 @@ def select_requirements(as_of: date | None = None) -> Select[*tuple[Any, ...]]:
             column = case((LicenseTerm.id.is_(None), column), else_=getattr(LicenseTerm, name))
         return column.label(name)
 
-    def select_pass_column(name: str) -> Label[Any]:
-        passes = select(getattr(Certification, name)).where(*pass_conditions)
-        return (
-            passes.order_by(*LATEST_PASS_FIRST).limit(1).correlate_except(Certification).label(name)
-        )
+    def select_pass_value(value: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+        passes = select(value).where(*pass_conditions).order_by(*LATEST_PASS_FIRST)
+        return passes.limit(1).correlate_except(Certification).scalar_subquery()
 
     is_covered = build_coverage_condition(
         select_term_column("firearm_types"), _FIREARM_TYPES.c.name
     )
     # Every license covers a type. An outer join makes SQLite read each license only once.
-    return statement.outerjoin_from(License, _FIREARM_TYPES, is_covered).add_columns(
+    statement = statement.outerjoin_from(License, _FIREARM_TYPES, is_covered).add_columns(
         _FIREARM_TYPES.c.name.label("firearm_type"),
         select_term_column("license_number"),
         select_term_column("expires_on"),
-        select_pass_column("id").label("certification_id"),
-        select_pass_column("session_id"),
-        select_pass_column("qualified_on"),
-        select_pass_column("requal_due"),
+        select_pass_value(Certification.session_id).label("session_id"),
+        select_pass_value(Certification.qualified_on).label("qualified_on"),
+        select_pass_value(Certification.requal_due).label("requal_due"),
     )
+    if as_of is None:
+        return statement.add_columns(select_pass_value(Certification.id).label("certification_id"))
+    status = select_pass_value(build_requalification_status(Certification.requal_due, as_of))
+    return statement.add_columns(func.coalesce(status, "overdue").label("requalification_status"))
 
 
 def select_latest_passes(company_id: str, pass_count: int) -> Select[Certification]:
@@ -101,22 +104,27 @@ def select_latest_passes(company_id: str, pass_count: int) -> Select[Certificati
 
     Passes on the same day as the oldest of those are included.
     """
-    peer = aliased(Certification)
+    groups = (
+        select(Certification.guard_id, Certification.state, Certification.firearm_type)
+        .where(Certification.guard_id.in_(select(Guard.id).filter_by(company_id=company_id)))
+        .distinct()
+        .subquery()
+    )
+    is_in_group = and_(*(getattr(Certification, column.name) == column for column in groups.c))
     oldest_date = (
-        select(peer.qualified_on)
-        .where(peer.guard_id == Certification.guard_id, peer.state == Certification.state)
-        .where(peer.firearm_type == Certification.firearm_type)
-        .order_by(peer.qualified_on.desc())
+        select(Certification.qualified_on)
+        .where(is_in_group)
+        .order_by(Certification.qualified_on.desc())
         .offset(pass_count - 1)
         .limit(1)
+        .correlate(groups)
         .scalar_subquery()
     )
     return (
         select(Certification)
-        .filter_by(company_id=company_id)
+        .join_from(groups, Certification, is_in_group)
         .where(Certification.qualified_on >= func.coalesce(oldest_date, date.min))
-        .order_by(Certification.guard_id, Certification.state, Certification.firearm_type)
-        .order_by(Certification.qualified_on, Certification.requal_due)
+        .order_by(*groups.c, Certification.qualified_on, Certification.requal_due)
     )
 
 

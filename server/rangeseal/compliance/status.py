@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from typing import Literal
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func
 
 DUE_SOON_PERIOD = timedelta(days=30)
 LICENSE_EXPIRING_PERIOD = timedelta(days=60)
@@ -28,6 +28,17 @@ def get_license_status(expires_on: date | None, today: date) -> LicenseStatus:
     if expires_on < today:
         return "expired"
     return "expiring" if expires_on <= today + LICENSE_EXPIRING_PERIOD else "current"
+
+
+def build_requalification_status(
+    requal_due: DateExpression, today: date
+) -> ColumnElement[RequalificationStatus]:
+    """The SQL form of `get_requalification_status`."""
+    return case(
+        (requal_due > today + DUE_SOON_PERIOD, "later"),
+        (requal_due >= today, "due_soon"),
+        else_="overdue",
+    )
 
 
 def build_compliance_conditions(

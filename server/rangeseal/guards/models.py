@@ -23,6 +23,8 @@ class Guard(Model):
     __table_args__ = (
         UniqueConstraint("company_id", "employee_no"),
         Index(None, "company_id", "search_text", "id"),
+        # Reports read guards in the order of the indexes on their licenses and passes.
+        Index("ix_guards_employment", "company_id", "id", "hired_on", "deactivated_on"),
     )
 
     id: Mapped[PrimaryId]

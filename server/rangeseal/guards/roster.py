@@ -40,7 +40,7 @@ _CERTIFICATION_COLUMNS = {
 def build_roster(company_id: str) -> list[dict[str, object]]:
     certifications = _index_certifications(company_id)
     last_firearms = index_last_firearms(company_id)
-    rows = db.session.execute(
+    rows = db.session.connection().execute(
         select(*_GUARD_COLUMNS.values())
         .join(License, and_(License.guard_id == Guard.id, License.is_primary))
         .where(Guard.company_id == company_id)
@@ -54,12 +54,13 @@ def build_roster(company_id: str) -> list[dict[str, object]]:
 
 
 def _index_certifications(company_id: str) -> defaultdict[str, list[object]]:
-    rows = db.session.execute(
+    rows = db.session.connection().execute(
         select_latest_passes(company_id, PASS_COUNT_PER_REQUIREMENT).with_only_columns(
             *_CERTIFICATION_COLUMNS.values()
         )
     )
     certifications: defaultdict[str, list[object]] = defaultdict(list)
-    for row in rows:
-        certifications[row.guard_id].append(dict(zip(_CERTIFICATION_COLUMNS, row, strict=True)))
+    for row in rows.all():
+        certification: dict[str, Any] = dict(zip(_CERTIFICATION_COLUMNS, row, strict=True))
+        certifications[certification["guardId"]].append(certification)
     return certifications

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from rangeseal.api.blueprint import Blueprint
 from rangeseal.api.errors import ApiError, FieldError
-from rangeseal.api.paging import Page, build_cacheable_list_response, paginate
+from rangeseal.api.paging import Page, build_cacheable_list_response
 from rangeseal.api.tenancy import get_company_row
 from rangeseal.audit.actions import AuditAction
 from rangeseal.auth.access import get_current_user, require_admin, require_user
@@ -16,7 +16,7 @@ from rangeseal.guards.models import Guard
 from rangeseal.guards.service import commit_guard_change, flush_unique_field
 from rangeseal.licenses import schemas
 from rangeseal.licenses.models import License
-from rangeseal.licenses.search import LicenseQuery, select_licenses
+from rangeseal.licenses.search import LicenseQuery, paginate_licenses
 from rangeseal.licenses.service import describe_license, retire_current_term, sort_firearm_types
 
 blueprint = Blueprint("licenses", __name__)
@@ -52,7 +52,7 @@ def list_licenses() -> Response:
 def search_licenses(query: LicenseQuery) -> Page[License]:
     """List the licenses of active guards."""
     company_id = get_current_user().company_id
-    return paginate(select_licenses(company_id, query, get_company_today()), query)
+    return paginate_licenses(company_id, query, get_company_today())
 
 
 @blueprint.post("/guards/<id:guard_id>/licenses")

@@ -4,11 +4,12 @@ from datetime import date
 from typing import NotRequired
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import joinedload
 
-from rangeseal.api.paging import PageQuery
+from rangeseal.api.paging import Page, PageQuery, paginate
 from rangeseal.compliance.requirements import build_coverage_condition
 from rangeseal.compliance.status import LicenseStatus, build_license_conditions
+from rangeseal.database import db
 from rangeseal.guards.models import Guard
 from rangeseal.guards.search import build_ordering
 from rangeseal.licenses.models import License
@@ -29,13 +30,22 @@ class LicenseQuery(PageQuery):
     sort: str
 
 
-def select_licenses(company_id: str, query: LicenseQuery, today: date) -> Select[License]:
-    """Select the licenses of active guards."""
+def paginate_licenses(company_id: str, query: LicenseQuery, today: date) -> Page[License]:
+    """Page the licenses of active guards. Sort ids, and read whole rows only for one page."""
+    id_page = paginate(_select_license_ids(company_id, query, today), query)
+    licenses = db.session.scalars(
+        select(License).where(License.id.in_(id_page.items)).options(joinedload(License.guard))
+    )
+    return Page(
+        sorted(licenses, key=lambda license_: id_page.items.index(license_.id)), id_page.total_count
+    )
+
+
+def _select_license_ids(company_id: str, query: LicenseQuery, today: date) -> Select[str]:
     search_text = Guard.search_text + " " + func.lower(func.coalesce(License.license_number, ""))
     statement = (
-        select(License)
+        select(License.id)
         .join(License.guard)
-        .options(contains_eager(License.guard))
         .where(Guard.company_id == company_id, Guard.deactivated_on.is_(None))
         .where(build_search_condition(search_text, query.get("search", "")))
         .order_by(*build_ordering(_SORT_COLUMNS, query["sort"]), License.state)

@@ -1,8 +1,10 @@
 """The Overview's figures. Each uses the condition of the list that it links to."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
+from typing import Any
 
-from sqlalchemy import case, exists, func, or_, select
+from sqlalchemy import Row, case, exists, func, or_, select
 from sqlalchemy.orm import selectinload
 
 from rangeseal.clock import add_months
@@ -75,14 +77,19 @@ def _count_due_months(company_id: str, today: date) -> list[dict[str, object]]:
         (max(today, add_months(first_day, index)), add_months(first_day, index + 1) - timedelta(1))
         for index in range(DUE_MONTH_COUNT)
     ]
-    counts = db.session.execute(
-        select(
-            *(func.count().filter(Guard.requal_due.between(*period)) for period in periods)
-        ).where(Guard.company_id == company_id, Guard.deactivated_on.is_(None))
-    ).one()
+    day_counts: Sequence[Row[Any, int]] = db.session.execute(
+        select(Guard.requal_due, func.count())
+        .where(Guard.company_id == company_id, Guard.deactivated_on.is_(None))
+        .where(Guard.requal_due.between(today, periods[-1][1]))
+        .group_by(Guard.requal_due)
+    ).all()
     return [
-        {"starts_on": starts_on, "ends_on": ends_on, "guard_count": guard_count}
-        for (starts_on, ends_on), guard_count in zip(periods, counts, strict=True)
+        {
+            "starts_on": starts_on,
+            "ends_on": ends_on,
+            "guard_count": sum(count for day, count in day_counts if starts_on <= day <= ends_on),
+        }
+        for starts_on, ends_on in periods
     ]
 
 

@@ -10,8 +10,8 @@ from rangeseal.reports.compliance import (
     ComplianceScope,
     build_compliance_row,
     select_compliance_rows,
-    summarize_compliance,
 )
+from rangeseal.reports.compliance_summary import summarize_compliance
 from rangeseal.reports.document import Document, Figure, Table, TableColumn, Tone
 from rangeseal.states import get_state_name
 

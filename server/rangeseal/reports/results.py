@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
 
 from rangeseal.courses.service import select_latest_versions
 from rangeseal.database import db
@@ -91,24 +91,15 @@ class ResultsReport:
 def build_results_report(scope: ResultsScope) -> ResultsReport:
     day_count = (scope.to_date - scope.from_date).days + 1
     unit = next(unit for unit, limit in _DAY_LIMITS.items() if day_count <= limit)
-    counts_by_day = {
-        day: counts for day, _, counts in _count_results(scope, SealedSession.qualified_on)
-    }
+    day_rows = db.session.execute(_select_counts(scope, SealedSession.qualified_on))
+    counts_by_day = {day: ResultCounts._make(counts) for day, *counts in day_rows}
     counts_by_period = defaultdict(list)
     for offset in range(day_count):
         day = scope.from_date + timedelta(days=offset)
         starts_on = max(_get_period_start(day, unit), scope.from_date)
         counts_by_period[starts_on].append(counts_by_day.get(day, ResultCounts()))
 
-    course_names = {
-        snapshot["id"]: snapshot["name"]
-        for snapshot, _ in db.session.execute(select_latest_versions(scope.company_id))
-    }
-    courses = [
-        ResultGroup(course_id, course_names[course_id], counts)
-        for course_id, _, counts in _count_results(scope, SealedSession.course_id)
-    ]
-    instructors = [ResultGroup(*row) for row in _count_results(scope, SealedSession.instructor_id)]
+    courses, instructors = _list_course_and_instructor_groups(scope)
     return ResultsReport(
         from_date=scope.from_date,
         to_date=scope.to_date,
@@ -118,29 +109,59 @@ def build_results_report(scope: ResultsScope) -> ResultsReport:
             ResultPeriod(starts_on, _format_period(starts_on, unit), _sum_counts(counts))
             for starts_on, counts in counts_by_period.items()
         ],
-        courses=sorted(courses, key=lambda group: group.name.casefold()),
-        instructors=sorted(instructors, key=lambda group: group.name.casefold()),
+        courses=courses,
+        instructors=instructors,
     )
 
 
-def _count_results(
-    scope: ResultsScope, group_column: SQLColumnExpression[Any]
-) -> list[tuple[Any, str, ResultCounts]]:
-    """Return each group's key, an instructor's name from it, and its counts."""
+def _list_course_and_instructor_groups(
+    scope: ResultsScope,
+) -> tuple[list[ResultGroup], list[ResultGroup]]:
+    """Group by both columns at once, so that the records are read and sorted only once."""
+    statement = _select_counts(scope, SealedSession.course_id, SealedSession.instructor_id)
+    rows = db.session.execute(statement.add_columns(func.max(SealedSession.instructor_name)))
+    counts_by_course = defaultdict(list)
+    counts_by_instructor = defaultdict(list)
+    instructor_names: dict[str, str] = {}
+    for course_id, instructor_id, *counts, instructor_name in rows:
+        counts_by_course[course_id].append(ResultCounts._make(counts))
+        counts_by_instructor[instructor_id].append(ResultCounts._make(counts))
+        instructor_names[instructor_id] = instructor_name
+    course_names = {
+        snapshot["id"]: snapshot["name"]
+        for snapshot, _ in db.session.execute(select_latest_versions(scope.company_id))
+    }
+    return (
+        _build_groups(counts_by_course, course_names),
+        _build_groups(counts_by_instructor, instructor_names),
+    )
+
+
+def _build_groups(
+    counts_by_id: dict[str, list[ResultCounts]], names: dict[str, str]
+) -> list[ResultGroup]:
+    groups = [
+        ResultGroup(id_, names[id_], _sum_counts(counts)) for id_, counts in counts_by_id.items()
+    ]
+    return sorted(groups, key=lambda group: group.name.casefold())
+
+
+def _select_counts(
+    scope: ResultsScope, *group_columns: SQLColumnExpression[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Select `group_columns`, and then the fields of `ResultCounts`."""
     is_completed = SealedSession.termination_type.is_(None)
-    rows = db.session.execute(
+    return (
         select(
-            group_column,
-            func.max(SealedSession.instructor_name),
+            *group_columns,
             func.count().filter(SealedSession.result == "pass"),
             func.count().filter(SealedSession.result == "fail"),
             func.count().filter(is_completed),
             func.coalesce(func.sum(SealedSession.percent).filter(is_completed), 0),
         )
         .where(*scope.build_session_conditions())
-        .group_by(group_column)
+        .group_by(*group_columns)
     )
-    return [(key, name or "", ResultCounts._make(counts)) for key, name, *counts in rows]
 
 
 def _sum_counts(counts: list[ResultCounts]) -> ResultCounts:

@@ -18,10 +18,12 @@ from rangeseal.formatting import format_date
 from rangeseal.reports import (
     compliance,
     compliance_export,
+    compliance_summary,
     results,
     results_export,
     schemas,
     upcoming,
+    upcoming_export,
 )
 from rangeseal.reports.document import Document
 from rangeseal.reports.pdf.renderer import render_pdf
@@ -62,7 +64,7 @@ def list_compliance_rows(query: PageQuery) -> Page[dict[str, Any]]:
 @blueprint.response(200, schemas.ComplianceSummarySchema)
 def get_compliance_summary(query: dict[str, Any]) -> dict[str, Any]:
     """Count the guards by status, in total and by state and firearm type."""
-    return compliance.summarize_compliance(_build_compliance_scope(query))
+    return compliance_summary.summarize_compliance(_build_compliance_scope(query))
 
 
 @blueprint.get("/reports/compliance/export")
@@ -99,8 +101,8 @@ def export_deadlines(query: dict[str, Any]) -> Response:
         "Coming up",
         _build_scope(upcoming.UpcomingScope, query),
         query["format"],
-        upcoming.build_upcoming_csv,
-        upcoming.build_upcoming_document,
+        upcoming_export.build_upcoming_csv,
+        upcoming_export.build_upcoming_document,
     )
 
 

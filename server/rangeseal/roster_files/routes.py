@@ -14,7 +14,7 @@ from rangeseal.audit.service import add_audit_entry
 from rangeseal.auth.access import get_current_user, require_admin
 from rangeseal.changes import notify_change
 from rangeseal.companies.today import get_company_today
-from rangeseal.compliance.due_dates import update_company_due_dates
+from rangeseal.compliance.due_dates import update_guard_due_dates
 from rangeseal.csv_export import build_csv
 from rangeseal.database import db
 from rangeseal.guards.schemas import GuardFiltersSchema
@@ -99,14 +99,19 @@ def import_roster(options: dict[str, bool], files: dict[str, FileStorage]) -> Re
 
 def _commit_import(roster: WorkingCopy, outcomes: list[RowOutcome]) -> None:
     counts = Counter(outcome.action for outcome in outcomes)
-    if not counts["create"] and not counts["update"]:
+    changed_guard_ids = {
+        outcome.guard.id
+        for outcome in outcomes
+        if outcome.guard and outcome.action in {"create", "update"}
+    }
+    if not changed_guard_ids:
         return
     try:
         roster.write_changes()
     except (IntegrityError, StaleDataError) as error:
         message = "The roster changed during the import, so nothing was imported. Try again."
         raise ApiError(409, "roster_changed", message) from error
-    update_company_due_dates(roster.company_id)
+    update_guard_due_dates(*changed_guard_ids)
 
     admin = get_current_user()
     for outcome in outcomes:

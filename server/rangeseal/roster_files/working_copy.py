@@ -1,6 +1,5 @@
 """A company's roster in memory. Plain values and bulk statements take half the ORM's time."""
 
-from collections.abc import Iterator
 from dataclasses import dataclass, fields
 from datetime import date
 from typing import Any, ClassVar, TypeVar
@@ -64,9 +63,7 @@ class WorkingCopy:
 
     def __init__(self, company_id: str) -> None:
         self.company_id = company_id
-        self.guards = list(
-            _load_values(GuardValues, select(Guard).filter_by(company_id=company_id))
-        )
+        self.guards = _load_values(GuardValues, select(Guard).filter_by(company_id=company_id))
         self.licenses = {
             (values.guard_id, values.state): values
             for values in _load_values(
@@ -114,6 +111,7 @@ class WorkingCopy:
             db.session.execute(update(updated_model), sorted(updates.values(), key=list))
 
 
-def _load_values(values_class: type[Loaded], statement: Select[Any]) -> Iterator[Loaded]:
+def _load_values(values_class: type[Loaded], statement: Select[Any]) -> list[Loaded]:
     columns = [getattr(values_class.model, field.name) for field in fields(values_class)]
-    return (values_class(*row) for row in db.session.execute(statement.with_only_columns(*columns)))
+    rows = db.session.connection().execute(statement.with_only_columns(*columns))
+    return [values_class(*row) for row in rows.all()]

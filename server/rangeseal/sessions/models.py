@@ -36,7 +36,13 @@ class SealedSession(Model):
             *("corrected_by_session_id", "instructor_id", "course_id", "search_text"),
         ),
         Index(None, "guard_id", "company_id", "sealed_at", "id", "firearm_type"),
-        Index(None, "company_id", "qualified_on"),
+        # Covers the results report.
+        Index(
+            "ix_sessions_results",
+            *("company_id", "qualified_on", "status", "corrected_by_session_id", "result"),
+            *("termination_type", "percent", "state", "firearm_type", "course_id"),
+            *("instructor_id", "instructor_name"),
+        ),
     )
 
     id: Mapped[PrimaryId]

@@ -134,6 +134,16 @@ def test_filters_by_expiry(company, admin, status, expected_names):
     assert search_names(admin, status=status) == expected_names
 
 
+def test_a_page_keeps_the_sort_order(company, admin):
+    expiry_dates = [f"{year}-01-31" for year in range(2090, 2096)]
+    for expires_on in expiry_dates:
+        company.add_guard(licenseExpiry=expires_on)
+
+    page = admin.get("/licenses/search", query_string={"sort": "-expiresOn"}).json
+
+    assert [item["expiresOn"] for item in page["items"]] == expiry_dates[::-1]
+
+
 def test_filters_by_state(company, admin):
     company.add_guard(fullName="Ana", licenseState="TX")
     company.add_guard(fullName="Ben", licenseState="FL")

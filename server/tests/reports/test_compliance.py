@@ -110,6 +110,35 @@ def test_a_handgun_pass_does_not_hide_a_missing_shotgun_pass(company, admin):
     assert [group["qualifiedCount"] for group in summary["groups"]] == [1, 0]
 
 
+@pytest.mark.parametrize(
+    ("requal_due", "expected_counts"),
+    [
+        ("2027-05-31", (1, 0)),
+        ("2027-06-01", (0, 1)),
+        ("2027-07-01", (0, 1)),
+        ("2027-07-02", (0, 0)),
+    ],
+)
+def test_due_soon_runs_from_today_for_30_days(company, admin, requal_due, expected_counts):
+    add_guard_due_on(company, requal_due)
+
+    total = get_summary(admin)["total"]
+
+    assert (total["overdueCount"], total["dueSoonCount"]) == expected_counts
+
+
+def test_an_overdue_guard_is_not_also_due_soon(company, admin):
+    add_guard_due_on(company, "2027-06-10", firearmTypes=["handgun", "shotgun"])
+
+    total = get_summary(admin)["total"]
+
+    assert (total["overdueCount"], total["dueSoonCount"]) == (1, 0)
+
+
+def test_the_summary_of_no_guards_is_all_zeros(admin):
+    assert set(get_summary(admin)["total"].values()) == {0}
+
+
 def test_an_expired_license_is_never_compliant(company, admin):
     add_guard_due_on(company, "2028-01-01", licenseExpiry="2027-05-31")
 

@@ -80,6 +80,15 @@ def test_groups_by_course_and_by_instructor(company, admin):
     assert [group["name"] for group in report["instructors"]] == ["Dana Whitfield", "Sam Ortiz"]
 
 
+def test_an_instructor_has_one_row_for_all_courses(company, admin):
+    company.add_record(on="2027-03-01")
+    company.add_record(on="2027-03-01")
+
+    [instructor] = get_report(admin)["instructors"]
+
+    assert instructor["counts"]["passCount"] == 2
+
+
 def test_filters_by_firearm_type(company, admin):
     company.add_record(on="2027-03-01")
 
