@@ -2,13 +2,13 @@ import type { ConcurrentlyCommandInput, ConcurrentlyResult } from 'concurrently'
 
 import { concurrently } from 'concurrently';
 
-function runPython(name: string, script: string): ConcurrentlyCommandInput {
+function createPythonCommand(name: string, script: string): ConcurrentlyCommandInput {
   return { name, command: `poetry -C server run python ../dev/server/${script}` };
 }
 
 export const SERVER_COMMANDS = [
-  runPython('api', 'run_api.py'),
-  runPython('worker', 'run_worker.py'),
+  createPythonCommand('api', 'run_api.py'),
+  createPythonCommand('worker', 'run_worker.py'),
 ];
 
 /** Runs `commands` until one of them exits or this process is interrupted, then stops them all. */

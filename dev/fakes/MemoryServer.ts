@@ -36,7 +36,7 @@ function waitUnlessAborted(delayMs: number, { signal }: InternalAxiosRequestConf
   });
 }
 
-function toRequest(config: InternalAxiosRequestConfig): Request {
+function parseRequest(config: InternalAxiosRequestConfig): Request {
   const data: unknown = config.data;
   return {
     method: config.method?.toUpperCase() ?? 'GET',
@@ -79,7 +79,7 @@ export class MemoryServer extends MemoryApi {
   }
 
   private async answerCall(config: InternalAxiosRequestConfig): Promise<Reply> {
-    const request = toRequest(config);
+    const request = parseRequest(config);
     const route = `${request.method} ${request.url.pathname}`;
     const call: Call = { route, status: null, atMs: Date.now() };
     this.calls.push(call);

@@ -1,4 +1,4 @@
-export interface Observable<Value> {
+interface Observable<Value> {
   getValue(): Value;
   setValue(value: Value): void;
   subscribe(listener: () => void): () => void;

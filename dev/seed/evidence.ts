@@ -15,7 +15,7 @@ import { Random } from '../targets/random';
 
 const PHOTO_LONG_SIDE_PX = 1200;
 
-export interface Shooting {
+export interface ShotPattern {
   seed: number;
   /** The shots' standard deviation, as a fraction of the outer ring. */
   spread: number;
@@ -51,10 +51,10 @@ export async function uploadTarget(
   api: ApiClient,
   targetType: TargetType,
   { stage, stageOrder, sheetIndex, maxHitCount }: CourseSheet,
-  shooting: Shooting,
+  shotPattern: ShotPattern,
 ): Promise<TargetImage> {
   const { jpeg, truth } = await generateCachedTarget({
-    ...shooting,
+    ...shotPattern,
     targetType,
     hitCount: maxHitCount,
     longSidePx: PHOTO_LONG_SIDE_PX,

@@ -1,7 +1,7 @@
 import type { SealedRecord, SessionContent } from '@/domain/record';
 import type { Course, Guard } from '@/domain/roster';
 import type { ApiClient } from '../apiClient';
-import type { Shooting } from './evidence';
+import type { ShotPattern } from './evidence';
 
 import { DateTime } from 'luxon';
 
@@ -10,7 +10,7 @@ import { listSheets } from '@/domain/sheets';
 import { buildSealedRecord, buildSignature } from '../builders';
 import { uploadSignature, uploadTarget } from './evidence';
 
-export interface RecordOptions extends Partial<Shooting> {
+export interface RecordOptions extends Partial<ShotPattern> {
   guard: Guard;
   course: Course;
   /** An ISO timestamp; an hour ago by default. */

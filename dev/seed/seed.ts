@@ -87,17 +87,17 @@ async function addRecord(
   daysAgo: number,
   spread?: number,
 ): Promise<void> {
-  const number = Number(guard.employeeNo);
+  const employeeNo = Number(guard.employeeNo);
   const firearm = FIREARMS[guard.fullName.length % FIREARMS.length] ?? FIREARMS[0];
   await createSyncedRecord(instructor, {
     guard,
     course,
     spread,
-    seed: 1 + (number % PHOTO_SET_COUNT),
+    seed: 1 + (employeeNo % PHOTO_SET_COUNT),
     sealedAt: DateTime.now()
-      .minus({ days: daysAgo, minutes: 10 + (number % 90) })
+      .minus({ days: daysAgo, minutes: 10 + (employeeNo % 90) })
       .toISO(),
-    content: { firearm: { ...firearm, serial: `BKX${number * 7}` } },
+    content: { firearm: { ...firearm, serial: `BKX${employeeNo * 7}` } },
   });
 }
 

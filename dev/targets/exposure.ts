@@ -1,6 +1,6 @@
 import type { Random } from './random';
 
-export interface RgbImage {
+interface RgbImage {
   pixels: Uint8ClampedArray;
   width: number;
   height: number;
