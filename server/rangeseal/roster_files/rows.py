@@ -153,7 +153,9 @@ class _RowParser:
         if not text:
             self.errors.append(f"{Column.LICENSE_STATE} is missing.")
         elif not code:
-            self._add_error(Column.LICENSE_STATE, text, "is not a US state, such as FL or Florida.")
+            self._add_error(
+                Column.LICENSE_STATE, text, "is not a US state. Write it like FL or Florida."
+            )
         return code
 
     def _parse_firearm_types(self) -> list[FirearmType]:
