@@ -7,9 +7,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { Column, Icon, Row, Text, Touchable } from '@/components/atoms';
 
-const MIN_TEXT_WIDTH = 108;
-/** A longer title takes the row's whole width, and `trailing` goes under it. */
-const MAX_INLINE_TITLE_LENGTH = 36;
+/** The width that the text needs beside `trailing`, at the default text size. */
+const MIN_TEXT_WIDTHS = { shortTitle: 108, longTitle: 300 };
+const MAX_SHORT_TITLE_LENGTH = 36;
 
 interface Props extends Pick<
   PressableProps,
@@ -20,18 +20,30 @@ interface Props extends Pick<
   leading?: ReactNode;
   /** A pressable row shows a chevron by default. It wraps under the text when the row is too narrow. */
   trailing?: ReactNode;
+  /** A short figure at the trailing edge, in place of the chevron. It never wraps. */
+  figure?: number;
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressableProps }: Props) {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  figure,
+  onPress,
+  ...pressableProps
+}: Props) {
   const { fontScale } = useWindowDimensions();
-  const textBasis = title.length > MAX_INLINE_TITLE_LENGTH ? '100%' : MIN_TEXT_WIDTH * fontScale;
+  const minTextWidth =
+    MIN_TEXT_WIDTHS[title.length > MAX_SHORT_TITLE_LENGTH ? 'longTitle' : 'shortTitle'];
   const isChoice = pressableProps['aria-checked'] !== undefined;
+  const hasChevron = onPress !== undefined && !trailing && figure === undefined && !isChoice;
   const content = (
     <>
       {leading}
       <Row fill gap={spacing.small} wrap>
-        <Column gap={0} style={[styles.text, { flexBasis: textBasis }]}>
+        <Column gap={0} style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <Text variant="bodyStrong">{title}</Text>
           {subtitle ? (
             <Text color="textSecondary" variant="caption">
@@ -41,9 +53,8 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, ...pressa
         </Column>
         {trailing}
       </Row>
-      {onPress && !trailing && !isChoice && (
-        <Icon color="textSecondary" icon={ChevronRight} size={20} />
-      )}
+      {figure !== undefined && <Text variant="title">{figure}</Text>}
+      {hasChevron && <Icon color="textSecondary" icon={ChevronRight} size={20} />}
     </>
   );
   return onPress ? (

@@ -8,7 +8,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
-import { Icon, Pill, Text } from '@/components/atoms';
+import { Icon, Pill } from '@/components/atoms';
 import { ListCard, ListRow } from '@/components/molecules';
 import { formatCount, formatDistance, INTERRUPTION_TYPE_LABELS } from '@/domain/formatting';
 import { findStageRefire } from '@/domain/interruptions';
@@ -24,7 +24,7 @@ const STATUS_PILLS = {
   needs_score: <Pill icon={Crosshair} label="Not scored" tone="warning" />,
 };
 
-function describeSheet(session: SessionContent, sheet: CourseSheet): string {
+function describeSheet(session: SessionContent, sheet: CourseSheet, isScored: boolean): string {
   if (sheet.firstStageOrder !== sheet.stageOrder) {
     const target = findCountedTarget(session, sheet);
     return target
@@ -34,7 +34,7 @@ function describeSheet(session: SessionContent, sheet: CourseSheet): string {
   const distance = formatDistance(sheet.stage.distanceYards);
   const refire = findStageRefire(session, sheet.stageOrder);
   if (!refire) return distance;
-  if (!findCountedTarget(session, sheet)) {
+  if (!isScored) {
     return `${distance} · ${INTERRUPTION_TYPE_LABELS[refire.type].toLowerCase()}`;
   }
   const cause = refire.type === 'other' ? 'an interruption' : INTERRUPTION_TYPE_LABELS[refire.type];
@@ -66,6 +66,7 @@ export function SheetScoreList({
     return (
       <ListRow
         key={`${sheet.stageOrder}.${sheet.sheetIndex}`}
+        figure={target?.score}
         leading={
           imageHash ? (
             <EvidenceImage hash={imageHash} style={styles.thumbnail} />
@@ -76,11 +77,9 @@ export function SheetScoreList({
           )
         }
         onPress={onOpenSheet && (() => onOpenSheet(sheet))}
-        subtitle={describeSheet(session, sheet)}
+        subtitle={describeSheet(session, sheet, status === 'scored')}
         title={formatSheetName(sheet)}
-        trailing={
-          status === 'scored' ? <Text variant="title">{target?.score}</Text> : STATUS_PILLS[status]
-        }
+        trailing={status !== 'scored' && STATUS_PILLS[status]}
       />
     );
   }

@@ -15,8 +15,8 @@ import { StageBrief } from './StageBrief';
 import { StageFigures } from './StageFigures';
 import { StringCard } from './StringCard';
 
-/** Below this panel height, times the font scale, a large dial would leave too little room for the instructions. */
-const LARGE_DIAL_MIN_HEIGHT = 510;
+/** The dial shrinks when it would leave less for the instructions, at the default text size. */
+const MIN_INSTRUCTIONS_HEIGHT = 290;
 const DIAL_DIAMETERS = { large: 216, besideButtons: 192, small: 136 };
 
 interface Props {
@@ -32,7 +32,7 @@ interface Props {
 export function StagePanel({ draft, drafts, onLogAlibi, children }: Props) {
   const { saveEach } = useDraftEditor();
   const { fontScale } = useWindowDimensions();
-  const [height, setHeight] = useState(LARGE_DIAL_MIN_HEIGHT);
+  const [height, setHeight] = useState(Number.POSITIVE_INFINITY);
   const stage = getCurrentStage(draft);
   const step = findCurrentString(draft);
   const { timeLimitSec } = step ?? stage;
@@ -41,8 +41,8 @@ export function StagePanel({ draft, drafts, onLogAlibi, children }: Props) {
   const refireCount = drafts.flatMap(({ content }) =>
     content.interruptions.filter((interruption) => interruption.refire),
   ).length;
-  const hasRoomForLargeDial = height >= LARGE_DIAL_MIN_HEIGHT * fontScale;
   const fullDiameter = step ? DIAL_DIAMETERS.besideButtons : DIAL_DIAMETERS.large;
+  const hasRoomForLargeDial = height - fullDiameter >= MIN_INSTRUCTIONS_HEIGHT * fontScale;
 
   const selectString = (stringNumber: number) =>
     saveEach(drafts, (latest) => moveToStage(latest, stage.order, stringNumber));
