@@ -60,6 +60,21 @@ test('an edit shows on the guard’s page', async ({ adminPage, company }) => {
   await expect(adminPage.getByRole('heading', { level: 1 })).toHaveText('Marcus Peña');
 });
 
+test('an impossible date in an optional field is refused, not dropped', async ({
+  adminPage,
+  company,
+}) => {
+  const guard = await company.addGuard();
+  await adminPage.goto(`/console/guards/${guard.id}`);
+  await getButton(adminPage, 'Edit').click();
+  await expect(getField(adminPage, 'Full name')).toBeFocused();
+
+  await adminPage.getByLabel('Hired').pressSequentially('02302021');
+  await submitDialog(adminPage, 'Save');
+
+  await expect(adminPage.getByLabel('Hired')).toHaveAccessibleDescription(/Enter a complete date/);
+});
+
 test('a deactivated guard is listed only as inactive', async ({ adminPage, company }) => {
   const guard = await company.addGuard();
   await adminPage.goto(`/console/guards/${guard.id}`);

@@ -28,6 +28,12 @@ export interface FormStatus {
 type ApiForm<Input extends FieldValues, Output extends FieldValues = Input> = FormStatus &
   UseFormReturn<Input, unknown, Output>;
 
+/** An incomplete or impossible date has an empty `value`, which an optional field would accept. */
+function findInvalidDateName(formElement: Element): string | undefined {
+  const inputs = formElement.querySelectorAll<HTMLInputElement>('input[type="date"]');
+  return [...inputs].find(({ validity }) => validity.badInput)?.name;
+}
+
 /** Validates with `schema`, calls `submit`, and shows the server's `fieldErrors` at their fields. */
 export function useApiForm<Input extends FieldValues, Output extends FieldValues, Result>({
   schema,
@@ -70,7 +76,16 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
       event.preventDefault();
       // React bubbles a modal form's submit through its portal, to the page's form.
       event.stopPropagation();
-      if (!isSubmitting) void submitForm();
+      const invalidDateName = findInvalidDateName(event.currentTarget);
+      if (invalidDateName) {
+        form.setError(
+          invalidDateName as Path<Input>,
+          { message: 'Enter a complete date that exists.' },
+          { shouldFocus: true },
+        );
+      } else if (!isSubmitting) {
+        void submitForm();
+      }
     },
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting,
