@@ -53,23 +53,6 @@ std::optional<float> findCrestRadius(const Sheet& sheet, const std::vector<Vec2>
   return crestRadiusPx;
 }
 
-// The bullet's edge lies between that of the opening and that of the torn paper. The square root
-// keeps the stronger of the two color steps from dominating their mean.
-float findEdgeRadius(const Sheet& sheet, const std::vector<Vec2>& centers, float outlineRadiusPx) {
-  float weightSum = 0;
-  float shareSum = 0;
-  Color inner = measureCircleColor(sheet, centers, kMinCrestRadius * outlineRadiusPx);
-  for (float share = kMinCrestRadius + kEdgeStep; share < kPaperRadius - kEdgeStep / 2;
-       share += kEdgeStep) {
-    const Color outer = measureCircleColor(sheet, centers, share * outlineRadiusPx);
-    const float weight = std::sqrt((outer - inner).getMagnitude());
-    weightSum += weight;
-    shareSum += weight * (share - kEdgeStep / 2);
-    inner = outer;
-  }
-  return weightSum > 0 ? outlineRadiusPx * shareSum / weightSum : outlineRadiusPx;
-}
-
 }  // namespace
 
 std::vector<float> listCaliberRadii(const Sheet& sheet, float caliberInches) {
@@ -110,8 +93,28 @@ float measureBulletRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
   if (const std::optional<float> radiusPx =
           findCrestRadius(sheet, samples, outlineRadiusPx, kMinCrestRadius))
     return *radiusPx;
-  return outlineRadiusPx < kMinResolvedRadiusPx ? outlineRadiusPx
-                                                : findEdgeRadius(sheet, samples, outlineRadiusPx);
+  return outlineRadiusPx < kMinResolvedRadiusPx
+             ? outlineRadiusPx
+             : measureEdgeRadius(sheet, samples, outlineRadiusPx);
+}
+
+// The bullet's edge lies between that of the opening and that of the torn paper. The square root
+// keeps the stronger of the two color steps from dominating their mean.
+float measureEdgeRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
+                        float estimatedRadiusPx) {
+  const std::vector<Vec2> samples = selectEvenly(centers, kMaxProfileHoleCount);
+  float weightSum = 0;
+  float shareSum = 0;
+  Color inner = measureCircleColor(sheet, samples, kMinCrestRadius * estimatedRadiusPx);
+  for (float share = kMinCrestRadius + kEdgeStep; share < kPaperRadius - kEdgeStep / 2;
+       share += kEdgeStep) {
+    const Color outer = measureCircleColor(sheet, samples, share * estimatedRadiusPx);
+    const float weight = std::sqrt((outer - inner).getMagnitude());
+    weightSum += weight;
+    shareSum += weight * (share - kEdgeStep / 2);
+    inner = outer;
+  }
+  return weightSum > 0 ? estimatedRadiusPx * shareSum / weightSum : estimatedRadiusPx;
 }
 
 float measureRimRadius(const Sheet& sheet, const std::vector<Vec2>& centers, float searchRadiusPx) {

@@ -26,6 +26,11 @@ std::optional<float> findCommonRadius(const std::vector<RadiusVote>& votes,
 float measureBulletRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
                           float outlineRadiusPx);
 
+// Returns the middle of the change from opening to paper, near `estimatedRadiusPx`, around the
+// holes at `centers`, at least one.
+float measureEdgeRadius(const Sheet& sheet, const std::vector<Vec2>& centers,
+                        float estimatedRadiusPx);
+
 // Returns the middle of the rims at `centers`, at least one, that a search at `searchRadiusPx`
 // found.
 float measureRimRadius(const Sheet& sheet, const std::vector<Vec2>& centers, float searchRadiusPx);

@@ -163,6 +163,13 @@ HoleSet preferRims(const SheetAnalysis& analysis, HoleSet found) {
   return {rims};
 }
 
+// The first measurement starts from the blobs' centers and outlines, which tears distort.
+void remeasureRadius(const Sheet& sheet, std::vector<Hole>& holes) {
+  if (holes.empty()) return;
+  const float radiusPx = measureEdgeRadius(sheet, listCenters(holes), holes[0].disc.radius);
+  for (Hole& hole : holes) hole.disc.radius = radiusPx;
+}
+
 }  // namespace
 
 std::vector<Hole> findHoles(const SheetAnalysis& analysis, const DetectionOptions& options) {
@@ -182,7 +189,10 @@ std::vector<Hole> findHoles(const SheetAnalysis& analysis, const DetectionOption
   if (isSilhouette) found = preferRims(analysis, std::move(found));
   std::erase_if(found.holes, [](const Hole& hole) { return !(hole.confidence >= kMinConfidence); });
   std::vector<Hole> holes = suppressFragments(std::move(found.holes));
-  if (isSilhouette && !found.isPatched) holes = matchProfile(analysis, std::move(holes));
+  if (isSilhouette && !found.isPatched) {
+    holes = matchProfile(analysis, std::move(holes));
+    remeasureRadius(analysis.sheet, holes);
+  }
   for (Hole& hole : holes) hole.disc.radius = snapRadius(hole.disc.radius, expectedRadii);
   return holes;
 }

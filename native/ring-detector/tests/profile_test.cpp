@@ -154,6 +154,14 @@ TEST(HoleSize, LiesBetweenTheOpeningAndTheTornPaper) {
               0.6 * pxPerInch, 0.6);
 }
 
+TEST(HoleSize, CorrectsARadiusThatWasUnderestimated) {
+  const TestTarget target{.spots = {{{2, 7}, 0.6F}}};
+  const Scene scene{target};
+  const float radiusPx = 0.6F * getPxPerInch(scene.analysis, target);
+  EXPECT_NEAR(measureEdgeRadius(scene.analysis.sheet, {scene.toSheet({2, 7})}, 0.88F * radiusPx),
+              radiusPx, 0.04 * radiusPx);
+}
+
 TEST(Classification, TellsASquarePasterFromARoundOne) {
   const Disc core{{}, 15};
   const HoleFeatures round{.coreMarkedShare = 1,
