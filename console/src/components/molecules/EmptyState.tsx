@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
         <Text size="lg" fw={600}>
           {title}
         </Text>
-        <Text fz="0.875rem" c="dimmed" textWrap="balance">
+        <Text fz="0.875rem" c="dimmed" style={{ textWrap: 'balance' }}>
           {description}
         </Text>
       </Stack>

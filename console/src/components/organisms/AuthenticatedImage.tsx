@@ -55,6 +55,7 @@ export function AuthenticatedImage({
       onClick={() => void query.refetch()}
     >
       <ImageOff size={20} />
+      {alt && 'Didn’t load. Try again'}
     </UnstyledButton>
   );
 }

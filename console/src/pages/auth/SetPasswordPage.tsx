@@ -8,7 +8,7 @@ import { Link, useLocation } from 'react-router';
 import { z } from 'zod';
 
 import { TextLink } from '~/components/atoms';
-import { ErrorState, Notice, PasswordField, SkeletonRows } from '~/components/molecules';
+import { Card, ErrorState, Notice, PasswordField, SkeletonRows } from '~/components/molecules';
 import { AuthLayout } from '~/components/templates';
 import { hasStatus } from '~/data/apiError';
 import { fetchLinkAccount, setPassword } from '~/data/services/auth';
@@ -127,7 +127,9 @@ export default function SetPasswordPage(): ReactElement {
   }
   return (
     <AuthLayout title="Choose a password">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows rowCount={3} />}
+      <Card>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows rowCount={3} />}
+      </Card>
     </AuthLayout>
   );
 }

@@ -8,7 +8,7 @@
 
 .wrappingText {
   min-width: 6rem;
-  max-width: 16rem;
+  max-width: 12rem;
   overflow-wrap: anywhere;
 }
 

@@ -14,6 +14,7 @@ import {
   Notice,
   NumberField,
   SelectField,
+  SkeletonRows,
   TextField,
 } from '~/components/molecules';
 import { FormModal, QueryState } from '~/components/organisms';
@@ -96,7 +97,7 @@ export function CompanyCard(): ReactElement {
         )
       }
     >
-      <QueryState query={query} isInsideCard>
+      <QueryState query={query} skeleton={<SkeletonRows rowCount={1} />} isInsideCard>
         {(settings) => (
           <>
             <DetailList

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Switch } from '@mantine/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { Card } from '~/components/molecules';
+import { Card, SkeletonRows } from '~/components/molecules';
 import { QueryState } from '~/components/organisms';
 import { fetchPreferences, updatePreferences } from '~/data/services/settings';
 import { useProfile } from '~/hooks/auth/useProfile';
@@ -21,7 +21,7 @@ export function DigestCard(): ReactElement {
 
   return (
     <Card title="Your email" subtitle={user.email}>
-      <QueryState query={query} isInsideCard>
+      <QueryState query={query} skeleton={<SkeletonRows rowCount={1} />} isInsideCard>
         {({ receivesDigest }) => (
           <Switch
             size="md"
