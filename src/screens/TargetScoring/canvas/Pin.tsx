@@ -44,7 +44,7 @@ export function Pin({ positions, positionKey, radius, color, testID, children }:
   return (
     <Animated.View style={[styles.pin, discStyle, positionStyle]} testID={testID}>
       {typeof children === 'string' ? (
-        <Text allowFontScaling={false} style={styles.text} testID="unscaled">
+        <Text allowFontScaling={false} style={styles.text}>
           {children}
         </Text>
       ) : (
