@@ -9,7 +9,6 @@ const MS_PER_MINUTE = 60_000;
 const MAX_ERROR_LENGTH = 300;
 /** A 401 that reaches the queue came after a successful refresh, so the item is not its cause. */
 const TRANSIENT_CLIENT_STATUSES = new Set([401, 408, 429]);
-const REFUSED_CONTENT_STATUSES = new Set([413, 422]);
 
 export function getRetryDelayMs(attemptCount: number): number {
   return Math.min(2 ** (attemptCount - 1), MAX_DELAY_MINUTES) * MS_PER_MINUTE;
@@ -24,7 +23,8 @@ function classifyError(error: unknown): QueueItem['state'] {
   const { status } = failure;
   if (status >= 500 || TRANSIENT_CLIENT_STATUSES.has(status)) return 'pending';
   if (status === 410) return 'erased';
-  return REFUSED_CONTENT_STATUSES.has(status) ? 'refused' : 'failed';
+  // Sizes are checked at capture, so a 413 comes from a proxy's limit, which an admin can raise.
+  return status === 422 ? 'refused' : 'failed';
 }
 
 /** Returns the state of `item` after an attempt that ended with `error` at `nowMs`. */
