@@ -69,6 +69,7 @@ export function createFakeServices(server = new MemoryServer()): FakeServices {
     documents: {
       readFont: (fontFamily) => readFile(`src/assets/fonts/${fontFamily}.ttf`),
       sharePdf: () => Promise.resolve(),
+      removeSharedPdf: () => Promise.resolve(),
     },
     files,
     http: createTransport(server, network, files),

@@ -103,6 +103,8 @@ export interface Documents {
   readFont(fontFamily: string): Promise<Uint8Array>;
   /** Opens the share sheet. Dismissing the sheet is not an error. */
   sharePdf(fileName: string, bytes: Uint8Array): Promise<void>;
+  /** Removes the copy that the last `sharePdf` left for the receiving app. */
+  removeSharedPdf(): Promise<void>;
 }
 
 export interface Localization {

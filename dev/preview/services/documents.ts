@@ -16,4 +16,6 @@ export const documents: Documents = {
     link.click();
     lastDeviceEvent.setValue(`Shared ${fileName}`);
   },
+  // A download leaves no copy in the app's storage.
+  removeSharedPdf: () => Promise.resolve(),
 };

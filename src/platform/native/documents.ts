@@ -35,4 +35,6 @@ export const documents: Documents = {
     await writeFile(path, fromByteArray(bytes), 'base64');
     await Share.open({ url: getFileUri(path), type: 'application/pdf', failOnCancel: false });
   },
+
+  removeSharedPdf: () => removeIfPresent(EXPORT_DIRECTORY),
 };

@@ -168,6 +168,13 @@ describe('signing out', () => {
     expect(phone.services.files.contents.size).toBe(0);
   });
 
+  test('removes the last exported PDF', async () => {
+    const phone = await createSignedInPhone();
+    const removeSharedPdf = jest.spyOn(phone.services.documents, 'removeSharedPdf');
+    await phone.dispatch(signOut());
+    expect(removeSharedPdf).toHaveBeenCalledTimes(1);
+  });
+
   test('removes and revokes the refresh token', async () => {
     const phone = await createSignedInPhone();
     await phone.dispatch(signOut());

@@ -28,6 +28,7 @@ export function signOut(): AppThunk {
       await removeRecords(account, selectSyncedRecords(getState()));
       await removeOrphanedFiles(account);
       await account.catalogCache.removeCatalog();
+      await services.documents.removeSharedPdf();
       await services.credentials.removeRefreshToken();
       account.close();
       context.account = null;

@@ -62,3 +62,11 @@ it('removes the previous export', async () => {
 
   expect(readdirSync(`${CachesDirectoryPath}/exports`)).toEqual(['second.pdf']);
 });
+
+it('removes the shared PDF', async () => {
+  await documents.sharePdf('record.pdf', PDF);
+
+  await documents.removeSharedPdf();
+
+  expect(readdirSync(CachesDirectoryPath)).toEqual([]);
+});
