@@ -1,5 +1,7 @@
 import type { MantineThemeComponents } from '@mantine/core';
 
+import { ChevronDown, ChevronLeft, ChevronRight, Ellipsis, X } from 'lucide-react';
+
 import classes from './components.module.css';
 
 const ON_PRIMARY = 'var(--color-on-primary)';
@@ -17,6 +19,7 @@ export const componentDefaults: MantineThemeComponents = {
     defaultProps: { radius: 'sm', iconColor: ON_PRIMARY },
     classNames: { input: classes.checkbox },
   },
+  CloseButton: { defaultProps: { icon: <X size={18} /> } },
   Combobox: { classNames: { option: classes.option } },
   Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
   InputWrapper: {
@@ -41,8 +44,17 @@ export const componentDefaults: MantineThemeComponents = {
       title: classes.modalTitle,
     },
   },
-  Pagination: { classNames: { control: classes.pageControl } },
-  Select: { defaultProps: { checkIconPosition: 'right', comboboxProps: { shadow: 'md' } } },
+  Pagination: {
+    defaultProps: { previousIcon: ChevronLeft, nextIcon: ChevronRight, dotsIcon: Ellipsis },
+    classNames: { control: classes.pageControl },
+  },
+  Select: {
+    defaultProps: {
+      checkIconPosition: 'right',
+      comboboxProps: { shadow: 'md' },
+      rightSection: <ChevronDown size={16} />,
+    },
+  },
   Skeleton: { classNames: { root: classes.skeleton } },
   Switch: {
     defaultProps: { withThumbIndicator: false },
