@@ -1,6 +1,7 @@
 """Everything that the server checks before it stores a record. It trusts no derived value."""
 
 from collections.abc import Collection
+from functools import lru_cache
 
 import msgspec
 from sqlalchemy import bindparam, select
@@ -18,17 +19,19 @@ from rangeseal.records.seal_blockers import list_seal_blockers
 from rangeseal.sessions.models import SealedSession
 from rangeseal.users.models import User
 
-# Building a statement costs more than running it, so those that every upload runs are built once.
+# Building a statement costs more than running it, so one that every upload runs is built once.
 _SELECT_GUARD = select(Guard.id).filter_by(id=bindparam("id"), company_id=bindparam("company_id"))
-
-_SELECT_COURSE = select(CourseVersion.snapshot).filter_by(
-    course_id=bindparam("id"), version=bindparam("version"), company_id=bindparam("company_id")
-)
 
 
 class RecordRefusedError(ApiError):
     def __init__(self, code: str, message: str) -> None:
         super().__init__(422, code, message)
+
+
+class CourseMismatchError(RecordRefusedError):
+    def __init__(self) -> None:
+        message = "The record's course differs from the version that the company published."
+        super().__init__("course_mismatch", message)
 
 
 class GuardErasedError(ApiError):
@@ -64,13 +67,21 @@ def check_not_stored(record: SessionRecord, seal_hash: str) -> None:
 
 
 def check_course(record: SessionRecord) -> None:
-    snapshot = db.session.connection().scalar(
-        _SELECT_COURSE,
-        {"id": record.course.id, "version": record.course.version, "company_id": record.company.id},
+    if _load_course(record.company.id, record.course.id, record.course.version) != record.course:
+        raise CourseMismatchError
+
+
+@lru_cache(maxsize=256)
+def _load_course(company_id: str, course_id: str, version: int) -> CourseSnapshot:
+    """A published version never changes. An unknown one raises, which is not cached."""
+    snapshot = db.session.scalar(
+        select(CourseVersion.snapshot).filter_by(
+            company_id=company_id, course_id=course_id, version=version
+        )
     )
-    if snapshot is None or msgspec.convert(snapshot, CourseSnapshot) != record.course:
-        message = "The record's course differs from the version that the company published."
-        raise RecordRefusedError("course_mismatch", message)
+    if snapshot is None:
+        raise CourseMismatchError
+    return msgspec.convert(snapshot, CourseSnapshot)
 
 
 def check_content(record: SessionRecord) -> None:
