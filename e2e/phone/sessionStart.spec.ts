@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { addFloridaCourse } from '../support/lineFlow';
+import { signInWithOlderRecord } from '../support/olderRecord';
 import { fillFirearm, LOCATION, pickGuard, startSession } from '../support/sessionFlow';
 
 test('empty start: Home and the guard picker explain an empty company', async ({
@@ -71,6 +72,20 @@ test('setup warns when less than 200 MB is free', async ({ company, phone }) => 
   await pickGuard(phone);
 
   await expect(phone.getText('Storage is low: 120 MB free')).toBeVisible();
+});
+
+test('the storage warning removes the records beyond the newest 20', async ({ company, phone }) => {
+  await signInWithOlderRecord(company, phone);
+  await phone.setDeviceSwitch('Low storage (120 MB free)', true);
+  await pickGuard(phone);
+
+  await phone.pressButton('Remove 1 older record');
+  await phone.pressButton('Remove');
+
+  await expect(phone.getButton('Remove 1 older record')).toBeHidden();
+  await phone.launch();
+  await phone.pressButton(/^All records/);
+  await expect(phone.getText(/^20 records/)).toBeVisible();
 });
 
 test('setup prefills the location of today’s earlier session', async ({ company, phone }) => {

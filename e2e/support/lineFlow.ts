@@ -5,7 +5,7 @@ import type { Phone } from './phone';
 
 import { expect } from '@playwright/test';
 
-import { fillFirearm, FIREARM, LOCATION } from './sessionFlow';
+import { fillFirearm, FIREARM, LOCATION, sealRecord, signAs } from './sessionFlow';
 
 export const LINE_GUARD_NAMES = ['Marcus Bell', 'Priya Nair', 'Tom Okafor'];
 
@@ -74,6 +74,14 @@ export async function endSession(
   await phone.getField('Reason').fill(reason);
   await phone.pressButton('End as a fail');
   await expect(phone.getButton('End as a fail')).toBeHidden();
+}
+
+/** Seals a session that ended early, from the line summary. */
+export async function sealEndedLane(phone: Phone, laneNumber: number): Promise<void> {
+  await phone.pressButton(`Sign lane ${laneNumber}`);
+  await phone.pressButton('The guard does not sign');
+  await signAs(phone, 'Trainer');
+  await sealRecord(phone);
 }
 
 /** Takes one photo on the "Photograph all lanes" screen. */
