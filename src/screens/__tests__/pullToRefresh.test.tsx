@@ -9,7 +9,7 @@ import { createSignedInPhone } from '../../../dev/fakes/FakePhone';
 
 // The preview has no pull gesture, so no end-to-end test reaches these handlers.
 
-async function renderHome(): Promise<FakeServices> {
+async function launchSignedInApp(): Promise<FakeServices> {
   const { services } = await createSignedInPhone();
   await renderApp(services);
   return services;
@@ -40,7 +40,7 @@ test.each([
   ['the guard picker', 'New session'],
   ['the requalification list', /^Due to requalify/],
 ])('%s shows a guard who was added on the server', async (_screenName, buttonName) => {
-  const services = await renderHome();
+  const services = await launchSignedInApp();
   await pressButton(buttonName);
   addGuard(services, 'Priya Nair');
 
@@ -50,7 +50,7 @@ test.each([
 });
 
 test('Home counts a guard who was added on the server', async () => {
-  addGuard(await renderHome(), 'Priya Nair');
+  addGuard(await launchSignedInApp(), 'Priya Nair');
 
   await pullToRefresh();
 
@@ -58,7 +58,7 @@ test('Home counts a guard who was added on the server', async () => {
 });
 
 test('the spinner shows until the server answers', async () => {
-  const { server } = await renderHome();
+  const { server } = await launchSignedInApp();
   server.injectFault('GET /roster', { type: 'delay', delayMs: 1500 });
 
   await pullToRefresh();
@@ -69,7 +69,7 @@ test('the spinner shows until the server answers', async () => {
 });
 
 test('a pull without a connection reports that the phone is offline', async () => {
-  const { network } = await renderHome();
+  const { network } = await launchSignedInApp();
   act(() => network.setConnected(false));
 
   await pullToRefresh();
