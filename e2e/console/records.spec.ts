@@ -220,3 +220,13 @@ test('an unknown record shows the not-found state', async ({ adminPage }) => {
 
   await expect(adminPage.getByText('Record not found')).toBeVisible();
 });
+
+test('the seal’s time is in the range’s time zone', async ({ adminPage, company, options }) => {
+  const sealedAt = '2026-03-02T20:00:00.000Z';
+  const content = { timeZone: 'Pacific/Honolulu' };
+
+  await openRecord(adminPage, await company.addRecord({ ...options, sealedAt, content }));
+
+  await expect(adminPage.getByText(/^Mar 2, 2026, 10:00\sAM$/).first()).toBeVisible();
+  await expect(adminPage.getByText(/3:00\sPM/)).toBeHidden();
+});

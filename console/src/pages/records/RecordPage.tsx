@@ -34,7 +34,7 @@ function ReadableRecord({ session }: { session: SessionDetail }): ReactElement {
           <TargetsCard record={record} />
         </Stack>
         <Stack gap="md">
-          <SealCard session={session} />
+          <SealCard session={session} recordTimeZone={record.timeZone} />
           <SignaturesCard record={record} />
           <InterruptionsCard record={record} />
         </Stack>

@@ -33,8 +33,15 @@ function VerificationNotice({ verification }: { verification: SessionVerificatio
   );
 }
 
-export function SealCard({ session }: { session: SessionSummary }): ReactElement {
-  const { timeZone } = useProfile().company;
+interface SealCardProps {
+  session: SessionSummary;
+  /** The zone of the page's other times. Without it, the company's zone applies. */
+  recordTimeZone?: string;
+}
+
+export function SealCard({ session, recordTimeZone }: SealCardProps): ReactElement {
+  const { company } = useProfile();
+  const timeZone = recordTimeZone ?? company.timeZone;
   const verification = useAction(() => verifySession(session.id));
   const hashGroups = splitHash(session.sealHash);
   return (
